@@ -1,0 +1,129 @@
+"""Registration, credential checks and password resets."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, update
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from crewmark.accounts.credentials import generate_code, hash_code, hash_password, verify_password
+from crewmark.accounts.models import PasswordReset, User
+from crewmark.accounts.principals import SELECT_ACTIVE_PRINCIPALS
+from crewmark.accounts.rate_limits import (
+    LOGINS_PER_EMAIL,
+    LOGINS_PER_EMAIL_AND_ADDRESS,
+    RESETS_PER_EMAIL,
+)
+from crewmark.accounts.schemas import LoginInput, RedeemCodeInput, RegisterInput
+from crewmark.accounts.sessions import revoke_user_sessions
+from crewmark.core.clock import get_now
+from crewmark.core.database import add_record, begin_transaction, fetch_rows
+from crewmark.core.errors import ConflictError, ForbiddenError, InvalidInputError, UnauthorizedError
+from crewmark.core.mail import send_mail
+from crewmark.core.principal import Role
+from crewmark.core.rate_limit import consume_rate_limit, reset_rate_limit
+from crewmark.core.settings import get_settings
+from crewmark.organisations.models import Organisation
+
+RESET_LIFETIME = timedelta(hours=1)
+SIGNUP_LOCK_ID = 1
+
+
+def build_email_conflict() -> ConflictError:
+    return ConflictError(
+        "email_taken", "email already has an account", fields={"email": "email_taken"}
+    )
+
+
+def build_code_error() -> InvalidInputError:
+    return InvalidInputError(
+        "invalid_code", "code is unknown, used or expired", fields={"code": "invalid_code"}
+    )
+
+
+async def add_user(db: AsyncSession, user: User) -> User:
+    try:
+        return await add_record(db, user)
+    except IntegrityError as error:
+        raise build_email_conflict() from error
+
+
+async def check_signup_open(db: AsyncSession) -> None:
+    if get_settings().allow_signup:
+        return
+    # Serialises concurrent first registrations.
+    await db.exec(select(func.pg_advisory_xact_lock(SIGNUP_LOCK_ID)))
+    if (await db.exec(select(Organisation.id).limit(1))).first():
+        raise ForbiddenError("signup_closed", "ALLOW_SIGNUP is false and an organisation exists")
+
+
+async def register_organisation(db: AsyncSession, body: RegisterInput) -> User:
+    await check_signup_open(db)
+    password_hash = await hash_password(body.password)
+    organisation = Organisation(name=body.organisation_name, timezone=body.timezone)
+    await add_record(db, organisation)
+    admin = User(
+        org_id=organisation.id,
+        role=Role.ADMIN,
+        name=body.name,
+        email=body.email,
+        password_hash=password_hash,
+    )
+    return await add_user(db, admin)
+
+
+async def verify_credentials(body: LoginInput, client_address: str) -> UUID:
+    """Return the user's id. No database connection is held while the hash is computed."""
+    await consume_rate_limit(LOGINS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
+    await consume_rate_limit(LOGINS_PER_EMAIL, body.email)
+    statement = SELECT_ACTIVE_PRINCIPALS.with_only_columns(col(User.id), col(User.password_hash))
+    async with begin_transaction() as db:
+        rows = await fetch_rows(db, statement.where(col(User.email) == body.email))
+    if not await verify_password(body.password, rows[0].password_hash if rows else None):
+        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
+    await reset_rate_limit(LOGINS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
+    user_id: UUID = rows[0].id
+    return user_id
+
+
+async def limit_reset_requests(email: str) -> None:
+    await consume_rate_limit(RESETS_PER_EMAIL, email)
+
+
+async def send_reset_link(email: str) -> None:
+    """Runs after the response, whose timing therefore does not reveal whether `email` exists."""
+    code = generate_code()
+    async with begin_transaction() as db:
+        user = (await db.exec(select(User).where(User.email == email, User.active))).first()
+        if user is None:
+            return
+        expires_at = get_now() + RESET_LIFETIME
+        db.add(PasswordReset(code_hash=hash_code(code), user_id=user.id, expires_at=expires_at))
+    await send_mail(
+        recipient=email,
+        subject="Reset your Crewmark password",
+        body=f"Hello {user.name},\n\nChoose a new password within the next hour:\n"
+        f"{get_settings().app_url}/reset-password?code={code}\n\n"
+        "If you did not ask for this, ignore this message. Your password stays the same.\n",
+    )
+
+
+async def set_password(db: AsyncSession, user_id: UUID, password: str) -> None:
+    """Also revokes the user's sessions and outstanding reset codes."""
+    password_hash = await hash_password(password)
+    await db.exec(update(User).where(col(User.id) == user_id).values(password_hash=password_hash))
+    await db.exec(delete(PasswordReset).where(col(PasswordReset.user_id) == user_id))
+    await revoke_user_sessions(db, user_id)
+
+
+async def redeem_reset_code(db: AsyncSession, body: RedeemCodeInput) -> UUID:
+    statement = select(PasswordReset.user_id).where(
+        PasswordReset.code_hash == hash_code(body.code), PasswordReset.expires_at > get_now()
+    )
+    user_id = (await db.exec(statement.with_for_update())).first()
+    if user_id is None:
+        raise build_code_error()
+    await set_password(db, user_id, body.password)
+    return user_id

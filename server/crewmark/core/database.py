@@ -1,0 +1,96 @@
+"""The database engine and the one transaction of each request or job."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping, Sequence
+from contextlib import asynccontextmanager
+from enum import StrEnum
+from functools import cache
+from typing import Annotated, Any, TypeVar
+
+from fastapi import Depends
+from sqlalchemy import ARRAY, Enum, Executable, Row, Uuid
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from crewmark.core.errors import NotFoundError
+from crewmark.core.settings import get_settings
+
+RecordT = TypeVar("RecordT", bound=SQLModel)
+AnyRow = Row[*tuple[Any, ...]]
+
+SQLModel.metadata.naming_convention = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+# Typed as Any because SQLModel annotates `sa_type` as a class but accepts an instance.
+UUID_ARRAY: Any = ARRAY(Uuid)
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Any:
+    """Store an enum's values as text, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=40,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+@cache
+def get_engine() -> AsyncEngine:
+    return create_async_engine(
+        get_settings().database_url, pool_size=10, max_overflow=5, hide_parameters=True
+    )
+
+
+@asynccontextmanager
+async def begin_transaction() -> AsyncIterator[AsyncSession]:
+    """Commit when the block ends without an exception, then run the post-commit callbacks."""
+    async with AsyncSession(get_engine(), expire_on_commit=False) as db:
+        yield db
+        await db.commit()
+    for callback in db.info.get("post_commit_callbacks", []):
+        await callback()
+
+
+def run_after_commit(db: AsyncSession, callback: Callable[[], Awaitable[None]]) -> None:
+    """`callback` must handle its own errors: the transaction cannot roll back by then."""
+    db.info.setdefault("post_commit_callbacks", []).append(callback)
+
+
+async def provide_transaction() -> AsyncIterator[AsyncSession]:
+    async with begin_transaction() as db:
+        yield db
+
+
+# scope="function" commits before the response is sent, so a failed commit is not a 200.
+Database = Annotated[AsyncSession, Depends(provide_transaction, scope="function")]
+
+
+async def add_record(db: AsyncSession, record: RecordT) -> RecordT:
+    """Insert at once: without ORM relationships, a deferred flush ignores foreign key order."""
+    db.add(record)
+    await db.flush()
+    return record
+
+
+async def fetch_record(db: AsyncSession, statement: SelectOfScalar[RecordT]) -> RecordT:
+    """Return the one record that `statement` selects, or raise NotFoundError."""
+    record = (await db.exec(statement)).first()
+    if record is None:
+        raise NotFoundError(statement.column_descriptions[0]["name"])
+    return record
+
+
+async def fetch_rows(
+    db: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> Sequence[AnyRow]:
+    """Return plain rows, without the cost of ORM objects."""
+    await db.flush()
+    connection = await db.connection()
+    return (await connection.execute(statement, parameters)).all()

@@ -1,0 +1,94 @@
+"""Read access to forms."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, or_
+from sqlalchemy.dialects.postgresql import array
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from crewmark.core.errors import NotFoundError
+from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
+from crewmark.core.principal import Principal, Role
+from crewmark.core.schemas import Line
+from crewmark.forms.definition import FormDefinition
+from crewmark.forms.models import FormStatus, FormTemplate, FormVersion
+from crewmark.forms.schemas import FormSummary, PublishedForm
+
+MAX_CACHED_DEFINITIONS = 500
+BY_TITLE = Keyset(FormTemplate.title, FormTemplate.id, value_types=tuple[Line, UUID])
+IS_CURRENT_VERSION = and_(
+    col(FormVersion.template_id) == FormTemplate.id,
+    col(FormVersion.version) == FormTemplate.version,
+)
+
+definition_cache: dict[tuple[UUID, UUID, int], FormDefinition] = {}
+
+
+def select_organisation_forms(org_id: UUID) -> SelectOfScalar[FormTemplate]:
+    return select(FormTemplate).where(FormTemplate.org_id == org_id)
+
+
+def select_visible_forms(principal: Principal) -> SelectOfScalar[FormTemplate]:
+    """Published forms that `principal` may fill in, joined to their current version."""
+    definition = col(FormVersion.definition)
+    statement = (
+        select_organisation_forms(principal.org_id)
+        .join(FormVersion, IS_CURRENT_VERSION)
+        .where(
+            FormTemplate.status == FormStatus.PUBLISHED,
+            definition["audience_roles"].has_key(principal.role.value),
+        )
+    )
+    if principal.role is Role.ADMIN:
+        return statement
+    site_ids = array([str(site_id) for site_id in principal.site_ids] or [""])
+    return statement.where(
+        or_(definition["site_ids"].astext == "[]", definition["site_ids"].has_any(site_ids))
+    )
+
+
+async def list_published_forms(
+    db: AsyncSession, principal: Principal, paging: PageRequest, site_id: UUID | None
+) -> Page[PublishedForm]:
+    definition = col(FormVersion.definition)
+    statement = select_visible_forms(principal).with_only_columns(
+        col(FormTemplate.id), col(FormTemplate.version), col(FormTemplate.status), definition
+    )
+    if site_id:
+        form_sites = definition["site_ids"]
+        statement = statement.where(
+            or_(form_sites.astext == "[]", form_sites.has_key(str(site_id)))
+        )
+    return await fetch_page(db, statement, keyset=BY_TITLE, paging=paging, item_type=PublishedForm)
+
+
+async def list_form_summaries(
+    db: AsyncSession, admin: Principal, paging: PageRequest
+) -> Page[FormSummary]:
+    columns = [getattr(FormTemplate, name) for name in FormSummary.model_fields]
+    statement = select_organisation_forms(admin.org_id).with_only_columns(*columns)
+    return await fetch_page(db, statement, keyset=BY_TITLE, paging=paging, item_type=FormSummary)
+
+
+async def get_form_definition(
+    db: AsyncSession, *, org_id: UUID, template_id: UUID, version: int
+) -> FormDefinition:
+    """Published versions are immutable, so each process caches them. Do not mutate the result."""
+    cache_key = (org_id, template_id, version)
+    if cached := definition_cache.get(cache_key):
+        return cached
+    statement = (
+        select(FormVersion.definition)
+        .join(FormTemplate, col(FormTemplate.id) == FormVersion.template_id)
+        .where(FormTemplate.org_id == org_id, FormTemplate.id == template_id)
+        .where(FormVersion.version == version)
+    )
+    stored = (await db.exec(statement)).first()
+    if stored is None:
+        raise NotFoundError(f"form templateId={template_id} version={version}")
+    if len(definition_cache) >= MAX_CACHED_DEFINITIONS:
+        del definition_cache[next(iter(definition_cache))]
+    definition_cache[cache_key] = FormDefinition.model_validate(stored)
+    return definition_cache[cache_key]

@@ -1,0 +1,42 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from crewmark.core.schemas import ApiModel, Ordinal
+from crewmark.forms.definition import FormDefinition
+from crewmark.forms.models import FormStatus
+
+
+class FormInput(FormDefinition):
+    draft_revision: Ordinal | None = Field(
+        default=None, description="When given, a save over a later revision is a 409."
+    )
+
+
+class PublishedForm(FormDefinition):
+    id: UUID
+    version: int
+    status: FormStatus
+
+    @model_validator(mode="before")
+    @classmethod
+    def flatten_definition(cls, row: Any) -> Any:
+        return {**row, **row.get("definition", {})} if isinstance(row, dict) else row
+
+
+class FormDetail(PublishedForm):
+    """The draft for an admin; the published version for everyone else."""
+
+    draft_revision: int
+    has_unpublished_changes: bool
+
+
+class FormSummary(ApiModel):
+    id: UUID
+    title: str
+    status: FormStatus
+    version: int
+    has_unpublished_changes: bool
+    updated_at: datetime

@@ -1,0 +1,20 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlmodel import select
+
+from crewmark.core.database import Database
+from crewmark.core.schemas import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class HealthOutput(ApiModel):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+async def get_health(db: Database) -> HealthOutput:
+    """200 when the database answers."""
+    await db.exec(select(1))
+    return HealthOutput(status="ok")

@@ -1,0 +1,35 @@
+"""Entry point of an API process: `uvicorn crewmark.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from urllib.parse import urlsplit
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from crewmark.api import create_api
+from crewmark.core.database import get_engine
+from crewmark.core.settings import get_settings
+
+PREFLIGHT_MAX_AGE_SECONDS = 7200
+
+
+@asynccontextmanager
+async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+    yield
+    await get_engine().dispose()
+
+
+def create_app() -> FastAPI:
+    app_url = urlsplit(get_settings().app_url)
+    app = create_api(lifespan=lifespan)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=[f"{app_url.scheme}://{app_url.netloc}"],
+        allow_credentials=True,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Retry-After"],
+        max_age=PREFLIGHT_MAX_AGE_SECONDS,
+    )
+    return app

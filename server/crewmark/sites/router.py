@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
+from crewmark.core.database import Database
+from crewmark.core.pagination import Page, Paging
+from crewmark.sites import service
+from crewmark.sites.schemas import SiteInput, SiteOutput
+
+router = APIRouter(prefix="/sites", tags=["sites"])
+
+
+@router.get("")
+async def list_sites(db: Database, principal: CurrentUser, paging: Paging) -> Page[SiteOutput]:
+    return await service.list_sites(db, principal, paging)
+
+
+@router.post("", status_code=201)
+async def create_site(db: Database, admin: CurrentAdmin, body: SiteInput) -> SiteOutput:
+    return await service.create_site(db, admin, body)
+
+
+@router.put("/{id}")
+async def update_site(db: Database, admin: CurrentAdmin, id: UUID, body: SiteInput) -> SiteOutput:
+    return await service.update_site(db, admin, id, body)

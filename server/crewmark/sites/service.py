@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from crewmark.core.database import add_record, fetch_record
+from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
+from crewmark.core.principal import Principal
+from crewmark.core.schemas import Line
+from crewmark.organisations.models import CompanyKind, Site
+from crewmark.organisations.references import check_company_id
+from crewmark.sites.schemas import SiteInput, SiteOutput
+
+BY_NAME = Keyset(Site.name, Site.id, value_types=tuple[Line, UUID])
+
+
+def select_visible_sites(principal: Principal) -> SelectOfScalar[Site]:
+    return select(Site).where(Site.org_id == principal.org_id, principal.match_sites(Site.id))
+
+
+async def list_sites(
+    db: AsyncSession, principal: Principal, paging: PageRequest
+) -> Page[SiteOutput]:
+    statement = select_visible_sites(principal)
+    return await fetch_page(db, statement, keyset=BY_NAME, paging=paging, item_type=SiteOutput)
+
+
+async def check_client(db: AsyncSession, admin: Principal, body: SiteInput) -> None:
+    if body.client_id:
+        await check_company_id(
+            db, admin.org_id, body.client_id, kind=CompanyKind.CLIENT, field="clientId"
+        )
+
+
+async def create_site(db: AsyncSession, admin: Principal, body: SiteInput) -> SiteOutput:
+    await check_client(db, admin, body)
+    site = await add_record(db, Site(org_id=admin.org_id, **body.model_dump()))
+    return SiteOutput.model_validate(site)
+
+
+async def update_site(
+    db: AsyncSession, admin: Principal, site_id: UUID, body: SiteInput
+) -> SiteOutput:
+    site = await fetch_record(db, select_visible_sites(admin).where(Site.id == site_id))
+    await check_client(db, admin, body)
+    return SiteOutput.model_validate(site.sqlmodel_update(body.model_dump()))

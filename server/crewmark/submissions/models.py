@@ -1,0 +1,89 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlmodel import Field, ForeignKeyConstraint, Index, SQLModel, UniqueConstraint
+
+from crewmark.core.clock import get_now
+from crewmark.core.database import create_enum_type
+from crewmark.core.encryption import EncryptedJson
+
+
+class SubmissionStatus(StrEnum):
+    SUBMITTED = "submitted"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    SIGNED_OFF = "signedOff"
+
+
+class Submission(SQLModel, table=True):
+    """A submission's identity, and the columns of its current revision that lists need."""
+
+    __tablename__ = "submissions"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["template_id", "template_version"],
+            ["form_versions.template_id", "form_versions.version"],
+        ),
+        Index(None, "org_id", "submitted_at", "id"),
+        Index(None, "site_id", "submitted_at", "id"),
+        Index(None, "user_id", "submitted_at", "id"),
+        Index(None, "template_id", "submitted_at", "id"),
+    )
+
+    id: UUID = Field(primary_key=True)
+    org_id: UUID = Field(foreign_key="organisations.id")
+    template_id: UUID
+    template_version: int
+    site_id: UUID = Field(foreign_key="sites.id")
+    user_id: UUID = Field(foreign_key="users.id")
+    # The submitter's company, for a vendor or client.
+    company_id: UUID | None = Field(foreign_key="companies.id")
+    # The site's client on receipt, so that a later client does not inherit the submission.
+    client_id: UUID | None = Field(foreign_key="companies.id")
+    confidential: bool
+    client_signoff: bool
+    status: SubmissionStatus = Field(sa_type=create_enum_type(SubmissionStatus))
+    revision: int
+    submitted_at: datetime
+    clock_skewed: bool
+    score: float | None
+    flag_count: int
+
+
+class SubmissionRevision(SQLModel, table=True):
+    """Rows are immutable."""
+
+    __tablename__ = "submission_revisions"
+
+    submission_id: UUID = Field(foreign_key="submissions.id", primary_key=True)
+    revision: int = Field(primary_key=True)
+    answers: dict[str, Any] = Field(sa_type=EncryptedJson)
+    started_at: datetime
+    submitted_at: datetime
+    sent_at: datetime
+    received_at: datetime
+
+
+class SubmissionMedia(SQLModel, table=True):
+    __tablename__ = "submission_media"
+
+    media_id: UUID = Field(foreign_key="media.id", primary_key=True)
+    submission_id: UUID = Field(foreign_key="submissions.id", primary_key=True)
+    revision: int = Field(primary_key=True)
+
+
+class SubmissionDecision(SQLModel, table=True):
+    """An approval, rejection or sign-off of one revision."""
+
+    __tablename__ = "submission_decisions"
+    __table_args__ = (UniqueConstraint("submission_id", "revision", "status"),)
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    submission_id: UUID = Field(foreign_key="submissions.id")
+    revision: int
+    status: SubmissionStatus = Field(sa_type=create_enum_type(SubmissionStatus))
+    user_id: UUID = Field(foreign_key="users.id")
+    reason: str | None = Field(default=None, sa_type=EncryptedJson)
+    decided_at: datetime = Field(default_factory=get_now)
