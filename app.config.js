@@ -1,0 +1,50 @@
+const path = require("node:path");
+
+const { light, dark } = require("./lib/theme/palette.json");
+
+function resolveImage(name) {
+  return path.join(__dirname, "assets/images", name);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: "Crewmark",
+  slug: "crewmark",
+  scheme: "crewmark",
+  version: "0.1.0",
+  icon: resolveImage("icon.png"),
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: "app.crewmark", supportsTablet: true },
+  android: {
+    package: "app.crewmark",
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolveImage("adaptive-icon.png"),
+      backgroundColor: light.primary,
+    },
+  },
+  web: { output: "single", favicon: resolveImage("favicon.png") },
+  plugins: [
+    "expo-router",
+    "expo-font",
+    "expo-localization",
+    "expo-sqlite",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Crewmark uses the camera to add photos and video to your forms.",
+        microphonePermission: "Crewmark records sound with the videos you add to your forms.",
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: resolveImage("splash.png"),
+        imageWidth: 120,
+        backgroundColor: light.background,
+        dark: { backgroundColor: dark.background },
+      },
+    ],
+  ],
+};

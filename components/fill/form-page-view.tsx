@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ProgressBar } from "~/components/ui/progress-bar";
+import { Text } from "~/components/ui/text";
+import type { FormField } from "~/lib/api/generated";
+import { splitIntoPages, type FormPage } from "~/lib/forms/pages";
+import { evaluateValues } from "~/lib/forms/values";
+
+import { FieldView } from "./field-view";
+import type { AnswerForm } from "./fill-context";
+
+/** Renders again only when an answer shows or hides a field. */
+export function useVisiblePages(form: AnswerForm, fields: FormField[]): FormPage[] {
+  const visiblePaths = useWatch({
+    control: form.control,
+    compute: (values) => evaluateValues(fields, values).visiblePaths,
+  });
+  return splitIntoPages(fields, visiblePaths);
+}
+
+interface FormPageViewProps {
+  pages: FormPage[];
+  pageIndex: number;
+  targetPath?: string | null;
+}
+
+/** One page of a form with its progress bar. Needs a `FillContext`. */
+export function FormPageView({ pages, pageIndex, targetPath }: FormPageViewProps): ReactElement {
+  const { t } = useTranslation();
+  const page = pages[pageIndex];
+  const position = t("fill.pagePosition", { number: pageIndex + 1, total: pages.length });
+  return (
+    <View className="gap-5">
+      {pages.length > 1 && (
+        <View className="gap-2">
+          <View className="flex-row items-center gap-3">
+            <Text variant="heading" className="flex-1">
+              {page?.title}
+            </Text>
+            <Text variant="caption" color="muted">
+              {position}
+            </Text>
+          </View>
+          <ProgressBar fraction={(pageIndex + 1) / pages.length} label={position} />
+        </View>
+      )}
+      {page?.fields.map((field) => (
+        <FieldView
+          key={field.key}
+          field={field}
+          path={field.key}
+          isScrollTarget={targetPath?.split(".")[0] === field.key}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { useDestinations, type Destination } from "~/components/shell/destinations";
+import { Icon } from "~/components/ui/icon";
+import { Text } from "~/components/ui/text";
+import { useSiteFormsQuery } from "~/services/forms";
+
+/** Live figures, where a module has one, in place of its fixed description. */
+function useTileCaptions(): Partial<Record<Destination["name"], string>> {
+  const { t } = useTranslation();
+  const forms = useSiteFormsQuery().data;
+  return { forms: forms && t("forms.availableCount", { count: forms.length }) };
+}
+
+export function ModuleTiles(): ReactElement {
+  const { t } = useTranslation();
+  const captions = useTileCaptions();
+  const modules = useDestinations().filter((destination) => destination.name !== "home");
+  return (
+    <View className="-m-1.5 flex-row flex-wrap pt-1">
+      {modules.map(({ name, href, icon }) => (
+        <View key={name} className="w-1/2 p-1.5">
+          <Pressable
+            role="link"
+            onPress={() => router.push(href)}
+            className="min-h-16 grow flex-row items-center gap-2.5 rounded-2xl border border-primary-border bg-primary-tint px-3.5 py-2.5 active:opacity-70"
+          >
+            <Icon name={icon} />
+            <View className="flex-1">
+              <Text variant="captionStrong">{t(`modules.${name}`)}</Text>
+              <Text variant="small" color="muted">
+                {captions[name] ?? t(`home.tiles.${name}`)}
+              </Text>
+            </View>
+          </Pressable>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "~/components/ui/badge";
+import { RowGroup } from "~/components/ui/card";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
+import { flattenPages } from "~/components/ui/record-list";
+import { Section } from "~/components/ui/section";
+import { useFormSummariesQuery } from "~/services/form-builder";
+import { useSitesQuery } from "~/services/sites";
+import { useInvitesQuery, useUsersQuery } from "~/services/users";
+
+/** A new admin's first steps. Renders nothing once all are done. */
+export function SetupSteps(): ReactElement | null {
+  const { t } = useTranslation();
+  const sites = useSitesQuery().data;
+  const invites = useInvitesQuery().data;
+  const users = useUsersQuery().data;
+  const forms = useFormSummariesQuery().data;
+  if (!sites || !invites || !users || !forms) return null;
+
+  const hasTeam = invites.length > 0 || flattenPages(users).length > 1;
+  const hasForm = flattenPages(forms).some((form) => form.version > 0);
+  const steps = [
+    { name: "site", href: "/sites", icon: "map-marker-outline", isDone: sites.length > 0 },
+    { name: "team", href: "/team", icon: "account-plus-outline", isDone: hasTeam },
+    { name: "form", href: "/builder", icon: "form-select", isDone: hasForm },
+  ] as const;
+  if (steps.every((step) => step.isDone)) return null;
+  return (
+    <Section title={t("home.setup.title")}>
+      <RowGroup>
+        {steps.map(({ name, href, icon, isDone }) => (
+          <ListRow
+            key={name}
+            title={t(`home.setup.${name}`)}
+            subtitle={t(`home.setup.${name}Hint`)}
+            leading={
+              <IconTile icon={isDone ? "check" : icon} tone={isDone ? "success" : "primary"} />
+            }
+            trailing={isDone ? <Badge tone="success" label={t("common.done")} /> : undefined}
+            onPress={() => router.push(href)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

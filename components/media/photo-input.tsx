@@ -1,0 +1,63 @@
+import { useCameraPermissions } from "expo-camera";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+
+import { FieldFrame, type FieldProps } from "~/components/ui/field-frame";
+import { Icon } from "~/components/ui/icon";
+import type { LocalFile } from "~/lib/device/types";
+import { MAX_PHOTO_COUNT } from "~/lib/forms/value-rules";
+import { useImportFile } from "~/services/media";
+
+import { CameraModal } from "./camera-modal";
+import { PermissionPrompt } from "./permission-prompt";
+import { PhotoStrip } from "./photo-strip";
+
+interface PhotoInputProps extends FieldProps {
+  ids: string[];
+  onChange: (ids: string[]) => void;
+  /** Called before `onChange` for each new file, which the owner uploads or deletes. */
+  onAddFile: (file: LocalFile) => void;
+}
+
+export function PhotoInput({ ids, onChange, onAddFile, ...field }: PhotoInputProps): ReactElement {
+  const { t } = useTranslation();
+  const importFile = useImportFile();
+  const [, requestPermission] = useCameraPermissions({ get: false });
+  const [cameraState, setCameraState] = useState<"closed" | "open" | "denied">("closed");
+
+  async function openCamera(): Promise<void> {
+    const { granted } = await requestPermission();
+    setCameraState(granted ? "open" : "denied");
+  }
+
+  async function addPhoto(uri: string): Promise<void> {
+    const file = await importFile("photo", uri);
+    onAddFile(file);
+    onChange([...ids, file.id]);
+  }
+
+  return (
+    <FieldFrame {...field}>
+      <PhotoStrip
+        ids={ids}
+        onRemove={(removedId) => onChange(ids.filter((id) => id !== removedId))}
+      >
+        {ids.length < MAX_PHOTO_COUNT && (
+          <Pressable
+            role="button"
+            aria-label={t("media.addPhoto", { label: field.label })}
+            onPress={openCamera}
+            className={`h-[76px] w-[76px] items-center justify-center rounded-xl border-dashed active:opacity-70 ${field.error ? "border-2 border-danger" : "border border-input"}`}
+          >
+            <Icon name="camera-plus-outline" size={26} />
+          </Pressable>
+        )}
+      </PhotoStrip>
+      {cameraState === "denied" && <PermissionPrompt message={t("media.cameraDenied")} />}
+      {cameraState === "open" && (
+        <CameraModal onCapture={addPhoto} onClose={() => setCameraState("closed")} />
+      )}
+    </FieldFrame>
+  );
+}

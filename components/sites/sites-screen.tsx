@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "~/components/shell/screen";
+import { Badge } from "~/components/ui/badge";
+import { IconTile } from "~/components/ui/icon-tile";
+import { RecordList } from "~/components/ui/record-list";
+import type { SiteOutput } from "~/lib/api/generated";
+import { useSitesQuery } from "~/services/sites";
+
+import { SiteSheet } from "./site-sheet";
+
+export function SitesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [editor, setEditor] = useState<{ site?: SiteOutput } | null>(null);
+  const addSite = { label: t("sites.add"), icon: "plus", onPress: () => setEditor({}) } as const;
+  const renderStatus = ({ active }: SiteOutput): ReactElement => (
+    <Badge
+      tone={active ? "success" : "neutral"}
+      label={t(active ? "sites.active" : "sites.closed")}
+    />
+  );
+  return (
+    <Screen title={t("modules.sites")} layout="list" primaryAction={addSite}>
+      <RecordList
+        query={useSitesQuery()}
+        describeRow={(site) => ({
+          title: site.name,
+          leading: <IconTile icon="map-marker-outline" />,
+          trailing: renderStatus(site),
+        })}
+        columns={[
+          { title: t("sites.name"), flex: 3, render: (site) => site.name },
+          { title: t("common.status"), render: renderStatus },
+        ]}
+        onPressItem={(site) => setEditor({ site })}
+        empty={{
+          icon: "map-marker-outline",
+          title: t("sites.emptyTitle"),
+          message: t("sites.emptyMessage"),
+          action: addSite,
+        }}
+      />
+      {editor && <SiteSheet site={editor.site} onClose={() => setEditor(null)} />}
+    </Screen>
+  );
+}

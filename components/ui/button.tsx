@@ -1,0 +1,85 @@
+import { cva } from "class-variance-authority";
+import type { ReactElement } from "react";
+import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
+
+import { mergeClasses } from "~/lib/theme/class-names";
+import { useThemeColors } from "~/lib/theme/colors";
+
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+const LABEL_COLORS = {
+  primary: "on-fill",
+  danger: "on-fill",
+  outline: "primary",
+  dangerOutline: "danger",
+  link: "primary",
+} as const;
+
+const buttonVariants = cva(
+  "flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70",
+  {
+    variants: {
+      variant: {
+        primary: "bg-primary px-5",
+        danger: "bg-danger px-5",
+        outline: "border border-outline bg-surface px-5",
+        dangerOutline: "border border-danger-border bg-surface px-5",
+        link: "px-1",
+      },
+      size: { regular: "min-h-[54px]", compact: "min-h-12" },
+    },
+  },
+);
+
+export interface ButtonAction {
+  label: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+interface ButtonProps extends ButtonAction, Omit<PressableProps, "onPress" | "children"> {
+  variant?: keyof typeof LABEL_COLORS;
+  size?: "regular" | "compact";
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  icon,
+  variant = "primary",
+  size = "regular",
+  isLoading = false,
+  disabled,
+  className,
+  onPress,
+  ...props
+}: ButtonProps): ReactElement {
+  const color = LABEL_COLORS[variant];
+  const colors = useThemeColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      className={mergeClasses(
+        buttonVariants({ variant, size }),
+        disabled && "opacity-40",
+        className,
+      )}
+      {...props}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !isLoading && <Icon name={icon} color={color} size={20} />}
+      <Text
+        variant={size === "compact" ? "captionStrong" : "label"}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { mergeClasses } from "~/lib/theme/class-names";
+
+import type { Option } from "./option";
+import { Text } from "./text";
+
+interface SegmentedControlProps<Value extends string> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="tablist" className="flex-row rounded-full bg-control p-1 lg:self-start">
+      {options.map((option) => (
+        <Pressable
+          key={option.value}
+          role="tab"
+          aria-selected={option.value === value}
+          hitSlop={{ top: 4, bottom: 4 }}
+          onPress={() => onChange(option.value)}
+          className={mergeClasses(
+            "min-h-10 shrink grow items-center justify-center rounded-full px-2 active:opacity-70 lg:px-5",
+            option.value === value && "bg-primary",
+          )}
+        >
+          <Text
+            variant="captionStrong"
+            color={option.value === value ? "on-fill" : "muted"}
+            className="text-center"
+          >
+            {option.label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

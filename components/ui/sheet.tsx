@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Pressable aria-hidden tabIndex={-1} onPress={onPress} className="absolute inset-0 bg-scrim" />
+  );
+}
+
+interface SheetProps {
+  title: string;
+  description?: string;
+  onClose: () => void;
+  /** Buttons that stay visible below the content. */
+  footer?: ReactNode;
+  /** False when `children` hold their own list. */
+  isScrollable?: boolean;
+}
+
+/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is mounted. */
+export function Sheet({
+  title,
+  description,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Backdrop onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+        <View
+          pointerEvents="box-none"
+          className="flex-1 items-center justify-end lg:justify-center lg:pb-8"
+          style={{ paddingTop: top + 32 }}
+        >
+          <View
+            className="w-full max-w-xl shrink rounded-t-3xl bg-surface lg:rounded-3xl lg:px-2"
+            style={{ paddingBottom: Math.max(bottom, 16) }}
+          >
+            <View className="flex-row items-center pl-4 pr-1 pt-3">
+              <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconButton
+                variant="plain"
+                icon="close"
+                label={t("common.close")}
+                onPress={onClose}
+              />
+            </View>
+            {description ? (
+              <Text variant="caption" color="muted" className="px-4 pb-2">
+                {description}
+              </Text>
+            ) : null}
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="gap-4 px-4 py-1"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="shrink gap-3 px-4 py-1">{children}</View>
+            )}
+            {footer ? <View className="flex-row gap-3 px-4 pt-3">{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

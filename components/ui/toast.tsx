@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+
+import { describeError } from "~/lib/format/errors";
+
+import type { ButtonAction } from "./button";
+import { Notice } from "./notice";
+import type { Tone } from "./tones";
+
+const VISIBLE_MS = 3000;
+const VISIBLE_WITH_ACTION_MS = 6000;
+
+const RENDERERS: ToastConfig = {
+  notice: ({ text1, props, isVisible }) =>
+    isVisible && (
+      <View className="w-11/12 max-w-md rounded-xl bg-surface shadow-lg">
+        <Notice message={text1} {...props} />
+      </View>
+    ),
+};
+
+export function showToast(message: string, tone: Tone = "success", action?: ButtonAction): void {
+  const visibilityTime = action || tone === "danger" ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS;
+  const closingAction = action && {
+    ...action,
+    onPress: (): void => {
+      Toast.hide();
+      action.onPress();
+    },
+  };
+  Toast.show({
+    type: "notice",
+    text1: message,
+    props: { tone, action: closingAction },
+    visibilityTime,
+  });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), "danger");
+}
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  // Above a screen's bottom bar, clear of the header's buttons.
+  return <Toast config={RENDERERS} position="bottom" bottomOffset={bottom + 96} />;
+}

@@ -1,0 +1,76 @@
+import * as Checkbox from "@rn-primitives/checkbox";
+import * as Switch from "@rn-primitives/switch";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { mergeClasses } from "~/lib/theme/class-names";
+
+import { FieldError, type FieldProps } from "./field-frame";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+interface ToggleProps extends FieldProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+function ToggleLabel({ label, helpText, isRequired }: FieldProps): ReactElement {
+  return (
+    <View className="flex-1">
+      <Text variant="value">
+        {label}
+        {isRequired && <Text color="danger">{" *"}</Text>}
+      </Text>
+      {helpText ? (
+        <Text variant="caption" color="muted">
+          {helpText}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function CheckboxField({ value, onChange, error, ...field }: ToggleProps): ReactElement {
+  return (
+    <View className="gap-2">
+      <Checkbox.Root asChild checked={value} onCheckedChange={onChange} aria-label={field.label}>
+        <Pressable
+          className={mergeClasses(
+            "min-h-[54px] flex-row items-center gap-3 rounded-xl border px-3.5 py-3 active:opacity-70",
+            value ? "border-primary bg-primary-tint" : "border-outline bg-surface",
+            error && "border-2 border-danger",
+          )}
+        >
+          <Icon
+            name={value ? "checkbox-marked" : "checkbox-blank-outline"}
+            color={value ? "primary" : "input"}
+            size={26}
+          />
+          <ToggleLabel {...field} />
+        </Pressable>
+      </Checkbox.Root>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+export function SwitchField({ value, onChange, error, ...field }: ToggleProps): ReactElement {
+  return (
+    <View>
+      <Switch.Root asChild checked={value} onCheckedChange={onChange} aria-label={field.label}>
+        <Pressable className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70">
+          <ToggleLabel {...field} />
+          <View
+            className={mergeClasses(
+              "h-7 w-12 justify-center rounded-full px-1",
+              value ? "items-end bg-primary" : "items-start bg-input",
+            )}
+          >
+            <View className="h-5 w-5 rounded-full bg-background" />
+          </View>
+        </Pressable>
+      </Switch.Root>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { isAxiosError, type AxiosResponse } from "axios";
+import { Platform } from "react-native";
+
+import { useSessionStore } from "~/lib/store/session";
+
+import { UnexpectedResponseError } from "./errors";
+import { client } from "./generated/client.gen";
+import type { SessionManager } from "./session";
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+function rejectForeignResponse(response: AxiosResponse): AxiosResponse {
+  const contentType = String(response.headers["content-type"]);
+  if (contentType.startsWith("text/html")) {
+    throw new UnexpectedResponseError(`url=${response.config.url} answered with ${contentType}`);
+  }
+  return response;
+}
+
+export function configureApiClient(apiUrl: string, session: SessionManager): void {
+  client.setConfig({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // A phone keeps its token in the keystore and must not also keep the refresh cookie.
+    withCredentials: Platform.OS === "web",
+    auth: () => session.getToken(useSessionStore.getState().user?.id),
+  });
+  client.instance.interceptors.response.clear();
+  client.instance.interceptors.response.use(rejectForeignResponse, async (error: unknown) => {
+    // A late 401 for an earlier token must not end the session that replaced it.
+    const currentHeader = `Bearer ${useSessionStore.getState().token}`;
+    if (
+      isAxiosError(error) &&
+      error.response?.status === 401 &&
+      error.config?.headers.Authorization === currentHeader
+    ) {
+      await session.endSession({ hasExpired: true });
+    }
+    throw error;
+  });
+}

@@ -1,0 +1,17 @@
+import { useColorScheme } from "react-native";
+
+import palette from "./palette.json";
+
+export type ColorName = keyof typeof palette.light;
+
+/** Colours that stay the same in both themes: the logo, and overlays on camera images. */
+export const FIXED_COLORS = {
+  navy: palette.light.primary,
+  orange: palette.light.accent,
+  white: palette.light.background,
+} as const;
+
+/** The palette as values, for props that take no class name. */
+export function useThemeColors(): Record<ColorName, string> {
+  return useColorScheme() === "dark" ? palette.dark : palette.light;
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from "@hey-api/openapi-ts";
+
+export default defineConfig({
+  input: "./server/openapi.json",
+  output: "lib/api/generated",
+  plugins: [
+    { name: "@hey-api/client-axios", throwOnError: true },
+    "@hey-api/sdk",
+    {
+      name: "@tanstack/react-query",
+      queryKeys: { tags: true },
+      infiniteQueryOptions: false,
+    },
+  ],
+});

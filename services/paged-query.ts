@@ -1,0 +1,19 @@
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+
+import type { Page } from "~/lib/api/pagination";
+
+/** A cursor-paged list under a generated query key. Rows stay in view while a filter changes. */
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>,
+  { enabled = true } = {},
+) {
+  return useInfiniteQuery({
+    queryKey: [...queryKey, "pages"],
+    queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+}
