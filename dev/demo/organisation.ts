@@ -1,0 +1,30 @@
+import { createSite } from "~/lib/api/generated";
+
+import { addMember, registerAdmin, type ApiUser } from "../api-users";
+import { DEMO_PASSWORD, DEMO_USERS } from "./logins";
+
+export interface DemoOrganisation extends Record<keyof typeof DEMO_USERS, ApiUser> {
+  siteIds: { riverside: string; harbour: string };
+}
+
+export async function createDemoOrganisation(apiUrl: string): Promise<DemoOrganisation> {
+  const admin = await registerAdmin(apiUrl, {
+    ...DEMO_USERS.admin,
+    organisationName: "Northgate",
+    timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    password: DEMO_PASSWORD,
+  });
+  const addSite = async (name: string, lat: number, lng: number): Promise<string> =>
+    (await createSite({ client: admin.client, body: { name, lat, lng } })).data.id;
+  const riverside = await addSite("Riverside Tower", 53.4794, -2.2571);
+  const harbour = await addSite("Harbour Yard", 53.4451, -3.0089);
+  const addStaff = (name: keyof typeof DEMO_USERS, siteIds: string[]): Promise<ApiUser> =>
+    addMember(admin, { ...DEMO_USERS[name], siteIds }, DEMO_PASSWORD);
+  return {
+    admin,
+    supervisor: await addStaff("supervisor", [riverside, harbour]),
+    employee: await addStaff("employee", [riverside]),
+    secondEmployee: await addStaff("secondEmployee", [harbour]),
+    siteIds: { riverside, harbour },
+  };
+}
