@@ -17,6 +17,7 @@ import { UploadQueue } from "~/lib/sync/upload-queue";
 import { useCurrentUser } from "./account";
 import { useDeviceServices } from "./device";
 
+const SUBMISSION_TAGS = ["submissions", "schedules", "equipment", "actions"];
 const RETRY_POLL_INTERVAL_MS = 2000;
 
 interface OutboxServices {
@@ -41,7 +42,8 @@ export function OutboxProvider({ children }: PropsWithChildren): ReactElement {
       outbox,
       transport: createTransport(fileStore, () => session.getToken(userId)),
       getNow: Date.now,
-      onDelivered: () => void invalidateTags(queryClient, ["submissions"]),
+      onDelivered: (item) =>
+        void invalidateTags(queryClient, item.type === "request" ? item.tags : SUBMISSION_TAGS),
     });
     return { outbox, queue };
   });

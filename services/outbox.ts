@@ -2,7 +2,8 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import type { OutboxItem } from "~/lib/sync/items";
+import type { OutboxItem, SubmissionItem } from "~/lib/sync/items";
+import { createRequestItem } from "~/lib/sync/requests";
 import { useOutboxServices } from "~/providers/outbox";
 
 /** Drafts and unsent items, newest first. */
@@ -12,6 +13,19 @@ export function useOutboxItems(): OutboxItem[] {
     () => Object.values(items).sort((left, right) => right.updatedAt.localeCompare(left.updatedAt)),
     [items],
   );
+}
+
+export function useLocalSubmissions(): SubmissionItem[] {
+  return useOutboxItems().filter((item) => item.type === "submission");
+}
+
+/** Returns a function that stores a request and sends it as soon as there is a connection. */
+export function useEnqueueRequest() {
+  const { outbox, queue } = useOutboxServices();
+  return async (request: Parameters<typeof createRequestItem>[0]): Promise<void> => {
+    await outbox.enqueueItem(createRequestItem(request));
+    void queue.sendDueItems();
+  };
 }
 
 /** Items that were submitted on this device and that the server has not confirmed. */

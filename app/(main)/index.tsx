@@ -3,9 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ClientSection } from "~/components/companies/client-section";
+import { ScanButton } from "~/components/equipment/scan-button";
 import { AttentionList } from "~/components/home/attention-list";
 import { ModuleTiles } from "~/components/home/module-tiles";
 import { SetupSteps } from "~/components/home/setup-steps";
+import { UnreadNewsSection } from "~/components/news/unread-section";
+import { ExpiringSection } from "~/components/roster/expiring-section";
+import { DueSection } from "~/components/schedules/due-section";
 import { Screen } from "~/components/shell/screen";
 import { SiteSelector } from "~/components/sites/site-selector";
 import { UnsentBanner } from "~/components/sync/unsent-banner";
@@ -43,13 +48,18 @@ export default function HomeRoute(): ReactElement {
         )}
         <SiteSelector />
       </View>
-      <View className="gap-3 lg:flex-row-reverse lg:items-start lg:gap-6">
+      <View className="gap-3 lg:flex-row lg:items-start lg:gap-6">
         <View className="gap-3 lg:flex-1">
           <UnsentBanner />
           {user.role === "admin" && <SetupSteps />}
+          <DueSection />
           <AttentionList />
+          <ExpiringSection />
+          {user.role === "client" && <ClientSection />}
+          <UnreadNewsSection />
         </View>
-        <View className="lg:flex-1">
+        <View className="gap-3 lg:flex-1">
+          <ScanButton />
           <ModuleTiles />
         </View>
       </View>

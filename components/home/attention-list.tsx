@@ -2,6 +2,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useActionAttentionItems } from "~/components/actions/use-attention-items";
+import { useDocumentAttentionItems } from "~/components/documents/use-attention-items";
+import { useTrainingAttentionItems } from "~/components/roster/use-attention-items";
 import { useSubmissionAttentionItems } from "~/components/submissions/use-attention-items";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
@@ -10,7 +13,12 @@ import { Section } from "~/components/ui/section";
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
-  const items = [...useSubmissionAttentionItems()];
+  const items = [
+    ...useSubmissionAttentionItems(),
+    ...useActionAttentionItems(),
+    ...useDocumentAttentionItems(),
+    ...useTrainingAttentionItems(),
+  ];
   if (items.length === 0) return null;
   return (
     <Section title={t("home.needsYou")}>

@@ -3,6 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { useActionsCaption } from "~/components/actions/use-tile-caption";
+import { useDocumentsCaption } from "~/components/documents/use-tile-caption";
+import { useEquipmentCaption } from "~/components/equipment/use-tile-caption";
+import { useNewsCaption } from "~/components/news/use-tile-caption";
+import { useReportsCaption } from "~/components/reports/use-tile-caption";
+import { useRosterCaption } from "~/components/roster/use-tile-caption";
 import { useDestinations, type Destination } from "~/components/shell/destinations";
 import { Icon } from "~/components/ui/icon";
 import { Text } from "~/components/ui/text";
@@ -12,7 +18,15 @@ import { useSiteFormsQuery } from "~/services/forms";
 function useTileCaptions(): Partial<Record<Destination["name"], string>> {
   const { t } = useTranslation();
   const forms = useSiteFormsQuery().data;
-  return { forms: forms && t("forms.availableCount", { count: forms.length }) };
+  return {
+    forms: forms && t("forms.availableCount", { count: forms.length }),
+    actions: useActionsCaption(),
+    documents: useDocumentsCaption(),
+    news: useNewsCaption(),
+    roster: useRosterCaption(),
+    equipment: useEquipmentCaption(),
+    reports: useReportsCaption(),
+  };
 }
 
 export function ModuleTiles(): ReactElement {

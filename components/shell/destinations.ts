@@ -1,14 +1,29 @@
 import type { IconName } from "~/components/ui/icon";
 import type { Role } from "~/lib/api/generated";
-import { ALL_ROLES } from "~/lib/roles";
+import { ALL_ROLES, MANAGER_ROLES, STAFF_ROLES } from "~/lib/roles";
 import { useCurrentUser } from "~/providers/account";
 
 const DESTINATIONS = [
   { name: "home", href: "/", icon: "home-outline", roles: ALL_ROLES },
   { name: "forms", href: "/forms", icon: "clipboard-text-outline", roles: ALL_ROLES },
   { name: "builder", href: "/builder", icon: "form-select", roles: ["admin"] },
+  { name: "schedules", href: "/schedules", icon: "calendar-check-outline", roles: MANAGER_ROLES },
+  { name: "actions", href: "/actions", icon: "checkbox-marked-circle-outline", roles: STAFF_ROLES },
+  { name: "documents", href: "/documents", icon: "folder-outline", roles: ALL_ROLES },
+  { name: "roster", href: "/roster", icon: "account-hard-hat-outline", roles: MANAGER_ROLES },
+  {
+    name: "certifications",
+    href: "/certifications",
+    icon: "certificate-outline",
+    roles: ["employee", "vendor"],
+  },
+  { name: "equipment", href: "/equipment", icon: "forklift", roles: STAFF_ROLES },
+  { name: "companies", href: "/companies", icon: "domain", roles: MANAGER_ROLES },
+  { name: "news", href: "/news", icon: "newspaper-variant-outline", roles: STAFF_ROLES },
+  { name: "reports", href: "/reports", icon: "chart-bar", roles: [...MANAGER_ROLES, "client"] },
   { name: "sites", href: "/sites", icon: "map-marker-outline", roles: ["admin"] },
   { name: "team", href: "/team", icon: "account-multiple-outline", roles: ["admin"] },
+  { name: "integrations", href: "/integrations", icon: "connection", roles: ["admin"] },
   { name: "sync", href: "/sync", icon: "sync", roles: ALL_ROLES },
   { name: "settings", href: "/settings", icon: "cog-outline", roles: ALL_ROLES },
 ] as const satisfies { name: string; href: string; icon: IconName; roles: Role[] }[];

@@ -12,7 +12,7 @@ import { formatScore } from "~/lib/format/numbers";
 import { joinDetails, matchesSearch } from "~/lib/format/text";
 import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
 import { useCurrentUser } from "~/providers/account";
-import { useOutboxItems } from "~/services/outbox";
+import { useLocalSubmissions } from "~/services/outbox";
 import { useSiteNames } from "~/services/sites";
 import { useSubmissionsQuery } from "~/services/submissions";
 
@@ -40,7 +40,7 @@ export function SubmissionList({ fixedStatus, empty }: SubmissionListProps): Rea
     search: useDebouncedValue(search) || undefined,
   });
 
-  const localRows = useOutboxItems()
+  const localRows = useLocalSubmissions()
     .filter(
       (item) => (filter === "all" || item.status === filter) && matchesSearch(item.title, search),
     )

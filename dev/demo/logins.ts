@@ -5,4 +5,6 @@ export const DEMO_USERS = {
   supervisor: { role: "supervisor", name: "Dana Reyes", email: "dana@northgate.example" },
   employee: { role: "employee", name: "Sam Okafor", email: "sam@northgate.example" },
   secondEmployee: { role: "employee", name: "Lee Tran", email: "lee@northgate.example" },
+  client: { role: "client", name: "Priya Shah", email: "priya@meridian.example" },
+  vendor: { role: "vendor", name: "Tom Berg", email: "tom@apex.example" },
 } as const;

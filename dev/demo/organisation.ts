@@ -1,4 +1,4 @@
-import { createSite } from "~/lib/api/generated";
+import { createCompany, createSite } from "~/lib/api/generated";
 
 import { addMember, registerAdmin, type ApiUser } from "../api-users";
 import { DEMO_PASSWORD, DEMO_USERS } from "./logins";
@@ -20,11 +20,18 @@ export async function createDemoOrganisation(apiUrl: string): Promise<DemoOrgani
   const harbour = await addSite("Harbour Yard", 53.4451, -3.0089);
   const addStaff = (name: keyof typeof DEMO_USERS, siteIds: string[]): Promise<ApiUser> =>
     addMember(admin, { ...DEMO_USERS[name], siteIds }, DEMO_PASSWORD);
+  const addCompanyUser = async (kind: "client" | "vendor", name: string): Promise<ApiUser> => {
+    const body = { kind, name, contactEmail: DEMO_USERS[kind].email, siteIds: [riverside] };
+    const { data } = await createCompany({ client: admin.client, body });
+    return addMember(admin, { ...DEMO_USERS[kind], companyId: data.id }, DEMO_PASSWORD);
+  };
   return {
     admin,
     supervisor: await addStaff("supervisor", [riverside, harbour]),
     employee: await addStaff("employee", [riverside]),
     secondEmployee: await addStaff("secondEmployee", [harbour]),
+    client: await addCompanyUser("client", "Meridian Homes"),
+    vendor: await addCompanyUser("vendor", "Apex Scaffolding"),
     siteIds: { riverside, harbour },
   };
 }

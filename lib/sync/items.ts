@@ -44,9 +44,22 @@ const submissionItemSchema = baseItemSchema.extend({
   submittedAt: z.string().nullable(),
 });
 
-export const outboxItemSchema = z.discriminatedUnion("type", [submissionItemSchema]);
+/** Any other idempotent POST whose response repeats the item's id. */
+const requestItemSchema = baseItemSchema.extend({
+  type: z.literal("request"),
+  url: z.string(),
+  body: jsonObjectSchema,
+  /** The OpenAPI tags whose queries the request changes. */
+  tags: z.array(z.string()),
+});
+
+export const outboxItemSchema = z.discriminatedUnion("type", [
+  submissionItemSchema,
+  requestItemSchema,
+]);
 
 export type SubmissionItem = z.infer<typeof submissionItemSchema>;
+export type RequestItem = z.infer<typeof requestItemSchema>;
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 
 /** The delivery state of an item that has not been attempted. */

@@ -90,7 +90,7 @@ export class Outbox {
       const { [id]: item, ...items } = this.store.getState().items;
       if (!item) return;
       await this.storage.removeItem(this.keyPrefix + id);
-      this.closedDrafts.add(getDraftIdentity(item));
+      if (item.type === "submission") this.closedDrafts.add(getDraftIdentity(item));
       this.store.setState({ items });
       await Promise.allSettled(item.files.map((file) => this.fileStore.deleteFile(file)));
     });

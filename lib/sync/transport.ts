@@ -1,5 +1,6 @@
 import { UnexpectedResponseError } from "~/lib/api/errors";
 import { createMedia, createSubmission } from "~/lib/api/generated";
+import { client } from "~/lib/api/generated/client.gen";
 import type { FileStore, LocalFile } from "~/lib/device/types";
 
 import type { OutboxItem } from "./items";
@@ -41,6 +42,15 @@ export function createTransport(fileStore: FileStore, auth: () => Promise<string
     },
 
     async sendRecord(item) {
+      if (item.type === "request") {
+        const { data } = await client.post<{ id?: string }, unknown, true>({
+          auth,
+          security: [{ scheme: "bearer", type: "http" }],
+          url: item.url,
+          body: item.body,
+        });
+        return confirmId(data as { id?: string }, item.id);
+      }
       const { id, revision, templateId, templateVersion, siteId, answers, startedAt } = item;
       const { data } = await createSubmission({
         auth,

@@ -9,6 +9,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from crewmark.api import create_api
 from crewmark.core.database import get_engine
+from crewmark.core.redis import wait_for_pending_operations
 from crewmark.core.settings import get_settings
 
 PREFLIGHT_MAX_AGE_SECONDS = 7200
@@ -17,6 +18,7 @@ PREFLIGHT_MAX_AGE_SECONDS = 7200
 @asynccontextmanager
 async def lifespan(_: FastAPI) -> AsyncIterator[None]:
     yield
+    await wait_for_pending_operations()
     await get_engine().dispose()
 
 

@@ -12,9 +12,10 @@ from alembic.config import Config
 from sqlalchemy import make_url
 
 from crewmark.core.database import get_engine
+from crewmark.core.redis import wait_for_pending_operations
 from crewmark.main import create_app
 from tests.support.clients import create_client, create_member, register_admin
-from tests.support.factories import create_site, publish_form, submit_form
+from tests.support.factories import create_company, create_site, publish_form, submit_form
 from tests.support.mail import MailSink, find_free_port
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/crewmark"
@@ -62,6 +63,7 @@ def environment(database_url, mail_sink, tmp_path_factory):
 @pytest.fixture(scope="session")
 async def app(environment):
     yield create_app()
+    await wait_for_pending_operations()
     await get_engine().dispose()
 
 
@@ -109,3 +111,17 @@ async def form(admin):
 @pytest.fixture
 async def submission(employee, form, site):
     return await submit_form(employee, form, site)
+
+
+@pytest.fixture
+async def client_user(admin, site):
+    """A user of the client company of `site`."""
+    company = await create_company(admin, "client", name="Meridian Homes", siteIds=[site["id"]])
+    return await create_member(admin, "client", company=company, name="Priya Shah")
+
+
+@pytest.fixture
+async def vendor_user(admin, site):
+    """A user of a vendor company that works at `site`."""
+    company = await create_company(admin, "vendor", name="Apex Scaffold", siteIds=[site["id"]])
+    return await create_member(admin, "vendor", company=company, name="Tom Berg")

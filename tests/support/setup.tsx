@@ -17,5 +17,7 @@ jest.mock("@shopify/flash-list", () => ({
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-camera", () => jest.requireActual("./fake-camera"));
 jest.mock("expo-image-manipulator", () => jest.requireActual("./fake-image-manipulator"));
+jest.mock("expo-video", () => ({ useVideoPlayer: () => ({}), VideoView: "VideoView" }));
+jest.mock("react-native-pdf", () => "Pdf");
 
 beforeEach(() => AsyncStorage.clear());

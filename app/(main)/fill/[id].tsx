@@ -22,7 +22,8 @@ export default function FillRoute(): ReactElement {
 
   function resolveDraft(): SubmissionItem | null {
     const stored = outbox.getItem(id);
-    if (stored) return ["draft", "refused"].includes(stored.status) ? stored : null;
+    if (stored?.type === "submission")
+      return ["draft", "refused"].includes(stored.status) ? stored : null;
     const form = forms.data?.find((candidate) => candidate.id === formId);
     return form && siteId ? createDraft(id, form, siteId) : null;
   }

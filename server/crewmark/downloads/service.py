@@ -1,18 +1,24 @@
 """A file is readable by its uploader and by whoever may read a record that uses it."""
 
+from collections.abc import Callable
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import ColumnElement, or_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.actions.visibility import match_action_media
 from crewmark.core.database import fetch_record
 from crewmark.core.principal import Principal
+from crewmark.documents.visibility import match_document_media
 from crewmark.media.models import Media
+from crewmark.roster.visibility import match_certificate_media
 from crewmark.submissions.visibility import match_submission_media
 
-# Each returns an EXISTS clause for (principal, media_id).
-MEDIA_ACCESS_RULES = [
+MEDIA_ACCESS_RULES: list[Callable[[Principal, UUID], ColumnElement[bool]]] = [
+    match_action_media,
+    match_certificate_media,
+    match_document_media,
     match_submission_media,
 ]
 

@@ -7,6 +7,7 @@ from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.core.database import UUID_ARRAY
 from crewmark.core.errors import InvalidInputError
 from crewmark.organisations.models import Company, CompanyKind, Site
 
@@ -16,6 +17,7 @@ COMPANY_SITE_IDS = func.array_cat(
     func.array(
         select(Site.id).where(Site.client_id == Company.id).correlate(Company).scalar_subquery()
     ),
+    type_=UUID_ARRAY,
 )
 
 

@@ -1,8 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from crewmark.core.database import add_record, fetch_record
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
@@ -10,13 +8,10 @@ from crewmark.core.principal import Principal
 from crewmark.core.schemas import Line
 from crewmark.organisations.models import CompanyKind, Site
 from crewmark.organisations.references import check_company_id
+from crewmark.organisations.visibility import select_visible_sites
 from crewmark.sites.schemas import SiteInput, SiteOutput
 
 BY_NAME = Keyset(Site.name, Site.id, value_types=tuple[Line, UUID])
-
-
-def select_visible_sites(principal: Principal) -> SelectOfScalar[Site]:
-    return select(Site).where(Site.org_id == principal.org_id, principal.match_sites(Site.id))
 
 
 async def list_sites(

@@ -8,6 +8,7 @@ from sqlmodel import Field, ForeignKeyConstraint, Index, SQLModel, UniqueConstra
 from crewmark.core.clock import get_now
 from crewmark.core.database import create_enum_type
 from crewmark.core.encryption import EncryptedJson
+from crewmark.forms.definition import LinkEntity
 
 
 class SubmissionStatus(StrEnum):
@@ -87,3 +88,17 @@ class SubmissionDecision(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id")
     reason: str | None = Field(default=None, sa_type=EncryptedJson)
     decided_at: datetime = Field(default_factory=get_now)
+
+
+class SubmissionLink(SQLModel, table=True):
+    """A record-link answer, in plain columns so that SQL can find a record's submissions."""
+
+    __tablename__ = "submission_links"
+
+    submission_id: UUID = Field(foreign_key="submissions.id", primary_key=True)
+    revision: int = Field(primary_key=True)
+    path: str = Field(primary_key=True)
+    entity: LinkEntity = Field(sa_type=create_enum_type(LinkEntity))
+    record_id: UUID = Field(index=True)
+    # The qualification warnings as of the time of filling.
+    warnings: list[dict[str, Any]] = Field(sa_type=EncryptedJson)

@@ -7,13 +7,12 @@ from crewmark.accounts.dependencies import CurrentUser
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.schemas import OptionalLine
-from crewmark.submissions import intake, queries, review
+from crewmark.submissions import queries, review
 from crewmark.submissions.models import SubmissionStatus
 from crewmark.submissions.schemas import (
     DecisionInput,
     RejectionInput,
     SubmissionDetail,
-    SubmissionInput,
     SubmissionReceipt,
     SubmissionSummary,
 )
@@ -38,15 +37,6 @@ async def list_submissions(
     paging: Paging,
 ) -> Page[SubmissionSummary]:
     return await queries.list_submissions(db, principal, filters, paging)
-
-
-@router.post("")
-async def create_submission(
-    db: Database, principal: CurrentUser, body: SubmissionInput
-) -> SubmissionReceipt:
-    """Repeating an id, revision and content returns the stored record; other content is a 409."""
-    result = await intake.accept_submission(db, principal, body)
-    return SubmissionReceipt.model_validate(result.submission)
 
 
 @router.get("/{id}")

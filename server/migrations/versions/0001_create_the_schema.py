@@ -146,6 +146,45 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "employees",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("job_title", sa.String(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("badge_tag", sa.String(), nullable=True),
+        sa.Column("hired_on", sa.Date(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_employees_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_employees_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_employees_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_employees")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_employees_user_id")),
+    )
+    op.create_index(
+        op.f("ix_employees_org_id_name_id"), "employees", ["org_id", "name", "id"], unique=False
+    )
+    op.create_index(op.f("ix_employees_site_id"), "employees", ["site_id"], unique=False)
+    op.create_table(
+        "equipment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("serial", sa.String(), nullable=False),
+        sa.Column("tag_id", sa.String(), nullable=True),
+        sa.Column("last_inspected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_equipment_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_equipment_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_equipment")),
+    )
+    op.create_index(
+        op.f("ix_equipment_org_id_name_id"), "equipment", ["org_id", "name", "id"], unique=False
+    )
+    op.create_index(op.f("ix_equipment_site_id"), "equipment", ["site_id"], unique=False)
+    op.create_table(
         "form_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -188,6 +227,100 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_media_org_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "reviewRequested",
+                "submissionApproved",
+                "submissionRejected",
+                "signoffRequested",
+                "submissionSignedOff",
+                "commentAdded",
+                "triggerSubmitted",
+                "triggerRejected",
+                "triggerAnswer",
+                "actionAssigned",
+                "actionOverdue",
+                "actionClosed",
+                "formOverdue",
+                "certificationExpiring",
+                "certificationExpired",
+                "documentPublished",
+                "documentReminder",
+                "newsPosted",
+                "equipmentOutOfService",
+                "archiveReady",
+                "archiveFailed",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "action",
+                "archive",
+                "company",
+                "document",
+                "employee",
+                "equipment",
+                "form",
+                "news",
+                "notification",
+                "schedule",
+                "site",
+                "submission",
+                "user",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("person_name", sa.String(), nullable=True),
+        sa.Column("day_count", sa.Integer(), nullable=True),
+        sa.Column("deduplication_key", sa.String(), nullable=True),
+        sa.Column("push_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_push",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("push_pending"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_notifications_deduplication",
+        "notifications",
+        ["user_id", "deduplication_key"],
+        unique=True,
+        postgresql_where=sa.text("deduplication_key IS NOT NULL"),
     )
     op.create_table(
         "password_resets",
@@ -273,6 +406,81 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "tags",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("tag_key", sa.String(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=True),
+        sa.Column("equipment_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(employee_id, equipment_id) = 1", name=op.f("ck_tags_one_owner")
+        ),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["employees.id"], name=op.f("fk_tags_employee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_tags_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tags_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "tag_key", name=op.f("pk_tags")),
+        sa.UniqueConstraint("employee_id", name=op.f("uq_tags_employee_id")),
+        sa.UniqueConstraint("equipment_id", name=op.f("uq_tags_equipment_id")),
+    )
+    op.create_table(
+        "training_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=True),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("course_name", sa.String(), nullable=False),
+        sa.Column("course_key", sa.String(), nullable=False),
+        sa.Column("completed_on", sa.Date(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("certificate_media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(employee_id, company_id) = 1", name=op.f("ck_training_records_one_holder")
+        ),
+        sa.ForeignKeyConstraint(
+            ["certificate_media_id"],
+            ["media.id"],
+            name=op.f("fk_training_records_certificate_media_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_training_records_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["employees.id"], name=op.f("fk_training_records_employee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_training_records_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_training_records")),
+    )
+    op.create_index(
+        op.f("ix_training_records_certificate_media_id"),
+        "training_records",
+        ["certificate_media_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_training_records_company_id_course_key_completed_on"),
+        "training_records",
+        ["company_id", "course_key", "completed_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_training_records_employee_id_course_key_completed_on"),
+        "training_records",
+        ["employee_id", "course_key", "completed_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_training_records_org_id_expires_on"),
+        "training_records",
+        ["org_id", "expires_on"],
+        unique=False,
+    )
+    op.create_table(
         "submission_decisions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -310,6 +518,30 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "submission_links",
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("path", sa.String(), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum(
+                "employee", "equipment", "company", name="linkentity", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("warnings", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_submission_links_submission_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "submission_id", "revision", "path", name=op.f("pk_submission_links")
+        ),
+    )
+    op.create_index(
+        op.f("ix_submission_links_record_id"), "submission_links", ["record_id"], unique=False
+    )
+    op.create_table(
         "submission_media",
         sa.Column("media_id", sa.Uuid(), nullable=False),
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -345,7 +577,21 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("submission_revisions")
     op.drop_table("submission_media")
+    op.drop_index(op.f("ix_submission_links_record_id"), table_name="submission_links")
+    op.drop_table("submission_links")
     op.drop_table("submission_decisions")
+    op.drop_index(op.f("ix_training_records_org_id_expires_on"), table_name="training_records")
+    op.drop_index(
+        op.f("ix_training_records_employee_id_course_key_completed_on"),
+        table_name="training_records",
+    )
+    op.drop_index(
+        op.f("ix_training_records_company_id_course_key_completed_on"),
+        table_name="training_records",
+    )
+    op.drop_index(op.f("ix_training_records_certificate_media_id"), table_name="training_records")
+    op.drop_table("training_records")
+    op.drop_table("tags")
     op.drop_index(op.f("ix_submissions_user_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_template_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_site_id_submitted_at_id"), table_name="submissions")
@@ -353,8 +599,31 @@ def downgrade() -> None:
     op.drop_table("submissions")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
+    op.drop_index(
+        "uq_notifications_deduplication",
+        table_name="notifications",
+        postgresql_where=sa.text("deduplication_key IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_notifications_push",
+        table_name="notifications",
+        postgresql_where=sa.text("push_pending"),
+    )
+    op.drop_table("notifications")
     op.drop_table("media")
     op.drop_table("form_versions")
+    op.drop_index(op.f("ix_equipment_site_id"), table_name="equipment")
+    op.drop_index(op.f("ix_equipment_org_id_name_id"), table_name="equipment")
+    op.drop_table("equipment")
+    op.drop_index(op.f("ix_employees_site_id"), table_name="employees")
+    op.drop_index(op.f("ix_employees_org_id_name_id"), table_name="employees")
+    op.drop_table("employees")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")

@@ -31,6 +31,29 @@ async def create_site(admin, **overrides):
     return await post_json(admin, "/sites", {"name": "Riverside Tower", **overrides})
 
 
+async def create_company(admin, kind, **overrides):
+    return await post_json(admin, "/companies", {"kind": kind, "name": "Acme", **overrides})
+
+
+async def create_employee(admin, site, **overrides):
+    body = {"name": "Lee Tran", "jobTitle": "Forklift operator", "siteId": site["id"]}
+    return await post_json(admin, "/roster", body | overrides)
+
+
+async def create_training_record(manager, **overrides):
+    body = {"courseName": "First aid", "completedOn": "2020-01-01"}
+    return await post_json(manager, "/training-records", body | overrides)
+
+
+async def create_equipment(admin, site, **overrides):
+    body = {"name": "Toyota 8FG25", "serial": "8FG-1042", "siteId": site["id"]}
+    return await post_json(admin, "/equipment", body | overrides)
+
+
+async def list_notification_types(client):
+    return [item["type"] for item in (await get_json(client, "/notifications"))["items"]]
+
+
 async def publish_form(admin, **overrides):
     body = {"title": "Site walk", "fields": [NOTES_FIELD, PHOTO_FIELD], **overrides}
     draft = await post_json(admin, "/forms", body)

@@ -1,0 +1,3 @@
+export function useActionsCaption(): string | undefined {
+  return undefined; // SCAFFOLD
+}

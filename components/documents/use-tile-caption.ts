@@ -1,0 +1,3 @@
+export function useDocumentsCaption(): string | undefined {
+  return undefined; // SCAFFOLD
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function ScanButton(): ReactElement | null {
+  return null; // SCAFFOLD
+}

@@ -1,0 +1,3 @@
+export function useEquipmentCaption(): string | undefined {
+  return undefined; // SCAFFOLD
+}

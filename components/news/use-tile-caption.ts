@@ -1,0 +1,3 @@
+export function useNewsCaption(): string | undefined {
+  return undefined; // SCAFFOLD
+}

@@ -1,0 +1,3 @@
+export function useReportsCaption(): string | undefined {
+  return undefined; // SCAFFOLD
+}

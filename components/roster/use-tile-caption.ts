@@ -1,0 +1,3 @@
+export function useRosterCaption(): string | undefined {
+  return undefined; // SCAFFOLD
+}

@@ -1,0 +1,5 @@
+import type { DemoOrganisation } from "./organisation";
+
+export async function loadEquipment(_demo: DemoOrganisation): Promise<void> {
+  // SCAFFOLD
+}

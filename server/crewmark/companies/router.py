@@ -1,0 +1,21 @@
+from fastapi import APIRouter
+
+from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
+from crewmark.companies import service
+from crewmark.companies.schemas import CompanyInput, CompanyOutput
+from crewmark.core.database import Database
+from crewmark.core.pagination import Page, Paging
+
+router = APIRouter(prefix="/companies", tags=["companies"])
+
+
+@router.get("")
+async def list_companies(
+    db: Database, principal: CurrentUser, paging: Paging
+) -> Page[CompanyOutput]:
+    return await service.list_companies(db, principal, paging)
+
+
+@router.post("", status_code=201)
+async def create_company(db: Database, admin: CurrentAdmin, body: CompanyInput) -> CompanyOutput:
+    return await service.create_company(db, admin, body)

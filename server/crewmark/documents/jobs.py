@@ -1,0 +1,3 @@
+from arq.cron import CronJob
+
+CRON_JOBS: list[CronJob] = []  # SCAFFOLD

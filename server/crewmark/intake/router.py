@@ -1,0 +1,24 @@
+"""Receives a submission and applies its effects on other domains, in one transaction."""
+
+from fastapi import APIRouter
+
+from crewmark.accounts.dependencies import CurrentUser
+from crewmark.core.database import Database
+from crewmark.record_links.service import store_links
+from crewmark.submissions.announcements import announce_submission
+from crewmark.submissions.intake import accept_submission
+from crewmark.submissions.schemas import SubmissionInput, SubmissionReceipt
+
+router = APIRouter(prefix="/submissions", tags=["submissions"])
+
+
+@router.post("")
+async def create_submission(
+    db: Database, principal: CurrentUser, body: SubmissionInput
+) -> SubmissionReceipt:
+    """Repeating an id, revision and content returns the stored record; other content is a 409."""
+    intake = await accept_submission(db, principal, body)
+    if intake.is_new:
+        await store_links(db, intake)
+        await announce_submission(db, intake)
+    return SubmissionReceipt.model_validate(intake.submission)

@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from crewmark.accounts.dependencies import CurrentUser
+from crewmark.core.database import Database
+from crewmark.core.pagination import Page, Paging
+from crewmark.notifications import inbox
+from crewmark.notifications.schemas import NotificationOutput, UnreadCount
+
+router = APIRouter(prefix="/notifications", tags=["notifications"])
+
+
+@router.get("")
+async def list_notifications(
+    db: Database, principal: CurrentUser, paging: Paging
+) -> Page[NotificationOutput]:
+    return await inbox.list_notifications(db, principal, paging)
+
+
+@router.get("/unread")
+async def count_unread_notifications(db: Database, principal: CurrentUser) -> UnreadCount:
+    """Counts up to 100."""
+    return await inbox.count_unread(db, principal)
+
+
+@router.post("/read", status_code=204)
+async def mark_all_notifications_read(db: Database, principal: CurrentUser) -> None:
+    await inbox.mark_all_read(db, principal)
+
+
+@router.post("/{id}/read", status_code=204)
+async def mark_notification_read(db: Database, principal: CurrentUser, id: UUID) -> None:
+    await inbox.mark_read(db, principal, id)
