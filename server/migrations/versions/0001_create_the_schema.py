@@ -35,6 +35,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_companies_org_id"), "companies", ["org_id"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("folder", sa.String(), nullable=False),
+        sa.Column("requires_ack", sa.Boolean(), nullable=False),
+        sa.Column("audience_site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("audience_company_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("released", sa.Boolean(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_documents_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_org_id_title_id"), "documents", ["org_id", "title", "id"], unique=False
+    )
+    op.create_table(
         "form_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -229,6 +247,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_table(
+        "news_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("company", "site", name="newsscope", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("push", sa.Boolean(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(scope = 'site') = (site_id IS NOT NULL)", name=op.f("ck_news_posts_scope_site")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_news_posts_author_id")),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_news_posts_org_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_news_posts_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_news_posts")),
+    )
+    op.create_index(
+        op.f("ix_news_posts_org_id_posted_at_id"),
+        "news_posts",
+        ["org_id", "posted_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -332,6 +383,43 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
+    )
+    op.create_table(
+        "document_versions",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_on", sa.Date(), nullable=False),
+        sa.Column("change_note", sa.String(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_document_versions_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_document_versions_document_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_document_versions_media_id")
+        ),
+        sa.PrimaryKeyConstraint("document_id", "version", name=op.f("pk_document_versions")),
+    )
+    op.create_index(
+        op.f("ix_document_versions_media_id"), "document_versions", ["media_id"], unique=False
+    )
+    op.create_table(
+        "news_read_receipts",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["news_posts.id"], name=op.f("fk_news_read_receipts_post_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_news_read_receipts_user_id")
+        ),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_news_read_receipts")),
     )
     op.create_table(
         "submissions",
@@ -481,6 +569,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "acknowledgements",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("document_version", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id", "document_version"],
+            ["document_versions.document_id", "document_versions.version"],
+            name=op.f("fk_acknowledgements_document_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_acknowledgements_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "document_id", "document_version", "user_id", name=op.f("pk_acknowledgements")
+        ),
+    )
+    op.create_table(
         "submission_decisions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -580,6 +687,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submission_links_record_id"), table_name="submission_links")
     op.drop_table("submission_links")
     op.drop_table("submission_decisions")
+    op.drop_table("acknowledgements")
     op.drop_index(op.f("ix_training_records_org_id_expires_on"), table_name="training_records")
     op.drop_index(
         op.f("ix_training_records_employee_id_course_key_completed_on"),
@@ -597,6 +705,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submissions_site_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_org_id_submitted_at_id"), table_name="submissions")
     op.drop_table("submissions")
+    op.drop_table("news_read_receipts")
+    op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
+    op.drop_table("document_versions")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
     op.drop_index(
@@ -616,6 +727,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("push_pending"),
     )
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_news_posts_org_id_posted_at_id"), table_name="news_posts")
+    op.drop_table("news_posts")
     op.drop_table("media")
     op.drop_table("form_versions")
     op.drop_index(op.f("ix_equipment_site_id"), table_name="equipment")
@@ -634,6 +747,8 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_form_templates_org_id"), table_name="form_templates")
     op.drop_table("form_templates")
+    op.drop_index(op.f("ix_documents_org_id_title_id"), table_name="documents")
+    op.drop_table("documents")
     op.drop_index(op.f("ix_companies_org_id"), table_name="companies")
     op.drop_table("companies")
     op.drop_table("organisations")
