@@ -3,11 +3,13 @@
 from fastapi import APIRouter
 
 from crewmark.accounts.dependencies import CurrentUser
+from crewmark.actions.service import create_submitted_actions
 from crewmark.core.database import Database
+from crewmark.intake.schemas import SubmissionInput
 from crewmark.record_links.service import store_links
 from crewmark.submissions.announcements import announce_submission
 from crewmark.submissions.intake import accept_submission
-from crewmark.submissions.schemas import SubmissionInput, SubmissionReceipt
+from crewmark.submissions.schemas import SubmissionReceipt
 
 router = APIRouter(prefix="/submissions", tags=["submissions"])
 
@@ -20,5 +22,6 @@ async def create_submission(
     intake = await accept_submission(db, principal, body)
     if intake.is_new:
         await store_links(db, intake)
+        await create_submitted_actions(db, intake, body.actions)
         await announce_submission(db, intake)
     return SubmissionReceipt.model_validate(intake.submission)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Index, SQLModel, text
 
 from crewmark.core.clock import get_now
 from crewmark.core.database import create_enum_type
@@ -18,6 +18,9 @@ class MediaKind(StrEnum):
 
 class Media(SQLModel, table=True):
     __tablename__ = "media"
+    __table_args__ = (
+        Index("ix_media_unused", "created_at", postgresql_where=text("NOT attached")),
+    )
 
     id: UUID = Field(primary_key=True)
     org_id: UUID = Field(foreign_key="organisations.id")
@@ -27,6 +30,8 @@ class Media(SQLModel, table=True):
     byte_count: int
     storage_key: UUID
     file_key: bytes = Field(sa_type=EncryptedBytes)
+    # The progress of an upload in parts.
+    received_bytes: int = 0
     uploaded: bool = True
     # True once a record refers to the file.
     attached: bool = False

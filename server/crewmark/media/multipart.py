@@ -3,12 +3,15 @@
 FastAPI's UploadFile is not used because it spools plaintext to the temporary directory.
 """
 
+from collections.abc import AsyncIterator
+
 from anyio import to_thread
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import MultipartParser, parse_options_header
+from starlette.requests import ClientDisconnect
 
 from crewmark.core.errors import InvalidInputError
 from crewmark.media.file_types import check_media_size, detect_mime_type
@@ -21,6 +24,15 @@ MAX_METADATA_BYTES = 100
 
 def build_multipart_error(reason: str) -> InvalidInputError:
     return InvalidInputError("invalid_input", f"expected multipart id, kind and file: {reason}")
+
+
+async def stream_body(request: Request) -> AsyncIterator[bytes]:
+    """A dropped connection is routine on a phone, so it is a client error with no traceback."""
+    try:
+        async for chunk in request.stream():
+            yield chunk
+    except ClientDisconnect as error:
+        raise InvalidInputError("invalid_input", "the connection closed mid-body") from error
 
 
 class MultipartUpload:
@@ -79,7 +91,7 @@ class MultipartUpload:
                     "on_end": self.mark_complete,
                 },
             )
-            async for chunk in request.stream():
+            async for chunk in stream_body(request):
                 parser.write(chunk)
                 while len(self.values["file"]) > PART_BYTES:
                     await self.write_next_part()

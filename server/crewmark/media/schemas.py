@@ -15,3 +15,13 @@ class MediaOutput(MediaMetadata):
     mime: str
     byte_count: int = Field(serialization_alias="bytes")
     uploaded: bool
+
+
+class UploadInput(MediaMetadata):
+    byte_count: int = Field(alias="bytes", ge=1)
+
+
+class UploadStatus(ApiModel):
+    id: UUID
+    received_bytes: int = Field(description="The offset of the next part.")
+    uploaded: bool

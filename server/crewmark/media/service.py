@@ -12,6 +12,7 @@ from crewmark.core.database import fetch_record, fetch_rows
 from crewmark.core.errors import ConflictError, InvalidInputError
 from crewmark.core.principal import Principal
 from crewmark.media.file_types import detect_mime_type
+from crewmark.media.inspection import check_content
 from crewmark.media.models import Media, MediaKind
 from crewmark.media.multipart import MultipartUpload
 from crewmark.media.schemas import MediaOutput
@@ -45,17 +46,22 @@ async def receive_media(db: AsyncSession, owner: Principal, request: Request) ->
     stored = None
     try:
         metadata = await upload.receive_body(request)
+        mime = detect_mime_type(metadata.kind, upload.first_part)
+        await check_content(file, mime=mime, byte_count=upload.byte_count)
         media = Media(
             id=metadata.id,
             org_id=owner.org_id,
             owner_id=owner.id,
             kind=metadata.kind,
-            mime=detect_mime_type(metadata.kind, upload.first_part),
+            mime=mime,
             byte_count=upload.byte_count,
+            received_bytes=upload.byte_count,
             storage_key=file.storage_key,
             file_key=file.file_key,
         )
         stored = await insert_media(db, media)
+        if not stored.uploaded:
+            raise ConflictError("id_conflict", f"media id={media.id} is being uploaded in parts")
     finally:
         if stored is None or stored.storage_key != file.storage_key:
             await file.delete_file()
