@@ -239,12 +239,20 @@ def upgrade() -> None:
         sa.Column("byte_count", sa.Integer(), nullable=False),
         sa.Column("storage_key", sa.Uuid(), nullable=False),
         sa.Column("file_key", sa.LargeBinary(), nullable=False),
+        sa.Column("received_bytes", sa.Integer(), nullable=False),
         sa.Column("uploaded", sa.Boolean(), nullable=False),
         sa.Column("attached", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_media_org_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        "ix_media_unused",
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT attached"),
     )
     op.create_table(
         "news_posts",
@@ -588,6 +596,83 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.LargeBinary(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("low", "medium", "high", name="actionpriority", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", name="actionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=True),
+        sa.Column("answer_path", sa.String(), nullable=True),
+        sa.Column("answer_label", sa.String(), nullable=True),
+        sa.Column("equipment_id", sa.Uuid(), nullable=True),
+        sa.Column("overdue_notified", sa.Boolean(), nullable=False),
+        sa.Column("closer_id", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closing_note", sa.LargeBinary(), nullable=True),
+        sa.Column("closing_photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_actions_assignee_id")),
+        sa.ForeignKeyConstraint(["closer_id"], ["users.id"], name=op.f("fk_actions_closer_id")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_actions_creator_id")),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_actions_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_actions_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_actions_site_id")),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_actions_submission_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_actions")),
+    )
+    op.create_index(op.f("ix_actions_assignee_id"), "actions", ["assignee_id"], unique=False)
+    op.create_index(
+        op.f("ix_actions_closing_photo_ids"),
+        "actions",
+        ["closing_photo_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_actions_creator_id"), "actions", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_actions_equipment_id"), "actions", ["equipment_id"], unique=False)
+    op.create_index(
+        op.f("ix_actions_org_id_closed_at_id"),
+        "actions",
+        ["org_id", "closed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_actions_org_id_status_due_on_id"),
+        "actions",
+        ["org_id", "status", "due_on", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_actions_photo_ids"), "actions", ["photo_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        "ix_actions_reminder",
+        "actions",
+        ["due_on"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND NOT overdue_notified"),
+    )
+    op.create_index(op.f("ix_actions_site_id"), "actions", ["site_id"], unique=False)
+    op.create_index(op.f("ix_actions_submission_id"), "actions", ["submission_id"], unique=False)
+    op.create_table(
         "submission_decisions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -687,6 +772,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submission_links_record_id"), table_name="submission_links")
     op.drop_table("submission_links")
     op.drop_table("submission_decisions")
+    op.drop_index(op.f("ix_actions_submission_id"), table_name="actions")
+    op.drop_index(op.f("ix_actions_site_id"), table_name="actions")
+    op.drop_index(
+        "ix_actions_reminder",
+        table_name="actions",
+        postgresql_where=sa.text("status = 'open' AND NOT overdue_notified"),
+    )
+    op.drop_index(op.f("ix_actions_photo_ids"), table_name="actions", postgresql_using="gin")
+    op.drop_index(op.f("ix_actions_org_id_status_due_on_id"), table_name="actions")
+    op.drop_index(op.f("ix_actions_org_id_closed_at_id"), table_name="actions")
+    op.drop_index(op.f("ix_actions_equipment_id"), table_name="actions")
+    op.drop_index(op.f("ix_actions_creator_id"), table_name="actions")
+    op.drop_index(
+        op.f("ix_actions_closing_photo_ids"), table_name="actions", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_actions_assignee_id"), table_name="actions")
+    op.drop_table("actions")
     op.drop_table("acknowledgements")
     op.drop_index(op.f("ix_training_records_org_id_expires_on"), table_name="training_records")
     op.drop_index(
@@ -729,6 +831,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_news_posts_org_id_posted_at_id"), table_name="news_posts")
     op.drop_table("news_posts")
+    op.drop_index("ix_media_unused", table_name="media", postgresql_where=sa.text("NOT attached"))
     op.drop_table("media")
     op.drop_table("form_versions")
     op.drop_index(op.f("ix_equipment_site_id"), table_name="equipment")
