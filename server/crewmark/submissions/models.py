@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlmodel import Field, ForeignKeyConstraint, Index, SQLModel, UniqueConstraint
+from sqlmodel import Field, ForeignKeyConstraint, Index, SQLModel, UniqueConstraint, text
 
 from crewmark.core.clock import get_now
 from crewmark.core.database import create_enum_type
@@ -16,6 +16,11 @@ class SubmissionStatus(StrEnum):
     APPROVED = "approved"
     REJECTED = "rejected"
     SIGNED_OFF = "signedOff"
+
+
+def create_partial_index(name: str, leading_column: str, condition: str) -> Index:
+    columns = (leading_column, "submitted_at", "id")
+    return Index(f"ix_submissions_{name}", *columns, postgresql_where=text(condition))
 
 
 class Submission(SQLModel, table=True):
@@ -31,6 +36,11 @@ class Submission(SQLModel, table=True):
         Index(None, "site_id", "submitted_at", "id"),
         Index(None, "user_id", "submitted_at", "id"),
         Index(None, "template_id", "submitted_at", "id"),
+        Index(None, "org_id", "status", "submitted_at", "id"),
+        create_partial_index("company", "company_id", "company_id IS NOT NULL"),
+        create_partial_index("client", "client_id", "client_id IS NOT NULL"),
+        create_partial_index("flagged", "org_id", "flag_count > 0"),
+        create_partial_index("unsigned", "client_id", "client_signoff AND status = 'approved'"),
     )
 
     id: UUID = Field(primary_key=True)
@@ -86,7 +96,10 @@ class SubmissionDecision(SQLModel, table=True):
     revision: int
     status: SubmissionStatus = Field(sa_type=create_enum_type(SubmissionStatus))
     user_id: UUID = Field(foreign_key="users.id")
+    # The name at the time of the decision, which a later rename must not change.
+    user_name: str
     reason: str | None = Field(default=None, sa_type=EncryptedJson)
+    signature_media_id: UUID | None = Field(default=None, foreign_key="media.id")
     decided_at: datetime = Field(default_factory=get_now)
 
 

@@ -1,48 +1,35 @@
-"""Lists and details of submissions."""
+"""Lists and counts of submissions."""
 
-from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_
-from sqlmodel import col, select
+from sqlalchemy import Select, and_, func
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.accounts.models import User
 from crewmark.core.database import fetch_rows
-from crewmark.core.errors import NotFoundError
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
-from crewmark.core.principal import Principal, Role
+from crewmark.core.principal import Principal
 from crewmark.core.schemas import Timestamp
 from crewmark.forms.models import FormTemplate
-from crewmark.forms.queries import get_form_definition
+from crewmark.forms.queries import BY_TITLE, select_organisation_forms
 from crewmark.organisations.models import Site
-from crewmark.submissions.models import (
-    Submission,
-    SubmissionDecision,
-    SubmissionRevision,
-    SubmissionStatus,
-)
-from crewmark.submissions.review import is_reviewer
-from crewmark.submissions.schemas import HistoryEntry, SubmissionDetail, SubmissionSummary
+from crewmark.submissions.filters import SubmissionFilter, build_conditions
+from crewmark.submissions.models import Submission, SubmissionDecision, SubmissionStatus
+from crewmark.submissions.review import match_awaiting
+from crewmark.submissions.schemas import SubmissionCounts, SubmissionSummary, SubmittedForm
 from crewmark.submissions.visibility import select_visible_submissions
 
 NEWEST_FIRST = Keyset(
     Submission.submitted_at, Submission.id, value_types=tuple[Timestamp, UUID], descending=True
 )
+OLDEST_FIRST = Keyset(Submission.submitted_at, Submission.id, value_types=tuple[Timestamp, UUID])
 IS_CURRENT_REJECTION = and_(
     col(SubmissionDecision.submission_id) == Submission.id,
     col(SubmissionDecision.revision) == Submission.revision,
     col(SubmissionDecision.status) == SubmissionStatus.REJECTED,
 )
-
-
-@dataclass(frozen=True)
-class SubmissionFilter:
-    status: SubmissionStatus | None = None
-    site_id: UUID | None = None
-    user_id: UUID | None = None
-    search: str = ""
 
 
 def select_summaries(principal: Principal) -> Select[*tuple[Any, ...]]:
@@ -64,77 +51,36 @@ def select_summaries(principal: Principal) -> Select[*tuple[Any, ...]]:
 async def list_submissions(
     db: AsyncSession, principal: Principal, filters: SubmissionFilter, paging: PageRequest
 ) -> Page[SubmissionSummary]:
-    statement = select_summaries(principal)
-    for name in ("status", "site_id", "user_id"):
-        if value := getattr(filters, name):
-            statement = statement.where(getattr(Submission, name) == value)
-    if filters.search:
-        names = (FormTemplate.title, Site.name, User.name)
-        statement = statement.where(
-            or_(*(col(name).icontains(filters.search, autoescape=True) for name in names))
-        )
+    statement = select_summaries(principal).where(*await build_conditions(db, principal, filters))
+    keyset = OLDEST_FIRST if filters.order == "oldest" else NEWEST_FIRST
     return await fetch_page(
-        db, statement, keyset=NEWEST_FIRST, paging=paging, item_type=SubmissionSummary
+        db, statement, keyset=keyset, paging=paging, item_type=SubmissionSummary
     )
 
 
-async def list_decisions(db: AsyncSession, submission_id: UUID) -> list[HistoryEntry]:
+async def count_submissions(db: AsyncSession, principal: Principal) -> SubmissionCounts:
+    visible = select_visible_submissions(principal)
+    own_rejections = visible.with_only_columns(func.count(col(Submission.id))).where(
+        col(Submission.user_id) == principal.id, col(Submission.status) == SubmissionStatus.REJECTED
+    )
+    statement = visible.where(match_awaiting(principal)).with_only_columns(
+        func.count().label("awaiting_count"),
+        func.min(col(Submission.submitted_at)).label("oldest_awaiting_at"),
+        own_rejections.correlate(None).scalar_subquery().label("rejected_count"),
+    )
+    [row] = await fetch_rows(db, statement)
+    return SubmissionCounts.model_validate(row)
+
+
+async def list_submitted_forms(
+    db: AsyncSession, principal: Principal, paging: PageRequest
+) -> Page[SubmittedForm]:
+    submissions = select_visible_submissions(principal).where(
+        Submission.template_id == FormTemplate.id
+    )
     statement = (
-        select(SubmissionDecision, User.name)
-        .join(User, col(User.id) == SubmissionDecision.user_id)
-        .where(SubmissionDecision.submission_id == submission_id)
+        select_organisation_forms(principal.org_id)
+        .with_only_columns(col(FormTemplate.id), col(FormTemplate.title))
+        .where(submissions.exists())
     )
-    return [
-        HistoryEntry(
-            revision=decision.revision,
-            status=decision.status,
-            user_name=user_name,
-            reason=decision.reason,
-            at=decision.decided_at,
-        )
-        for decision, user_name in await db.exec(statement)
-    ]
-
-
-async def get_submission(
-    db: AsyncSession, principal: Principal, submission_id: UUID
-) -> SubmissionDetail:
-    rows = await fetch_rows(
-        db, select_summaries(principal).where(col(Submission.id) == submission_id)
-    )
-    if not rows:
-        raise NotFoundError("Submission")
-    summary = SubmissionSummary.model_validate(rows[0])
-    statement = select(SubmissionRevision).where(SubmissionRevision.submission_id == submission_id)
-    revisions = {revision.revision: revision for revision in await db.exec(statement)}
-    current = revisions[summary.revision]
-    history = await list_decisions(db, submission_id) + [
-        HistoryEntry(
-            revision=revision.revision,
-            status=SubmissionStatus.SUBMITTED,
-            user_name=summary.user_name,
-            reason=None,
-            at=revision.received_at,
-        )
-        for revision in revisions.values()
-    ]
-    if principal.role is Role.CLIENT:
-        history = [entry for entry in history if entry.revision == summary.revision]
-    definition = await get_form_definition(
-        db,
-        org_id=principal.org_id,
-        template_id=summary.template_id,
-        version=summary.template_version,
-    )
-    return SubmissionDetail(
-        **summary.model_dump(exclude={"title"}),
-        title=definition.title,
-        fields=definition.fields,
-        answers=current.answers,
-        started_at=current.started_at,
-        sent_at=current.sent_at,
-        received_at=current.received_at,
-        history=sorted(history, key=lambda entry: entry.at),
-        can_review=summary.status is SubmissionStatus.SUBMITTED
-        and is_reviewer(principal, summary.user_id),
-    )
+    return await fetch_page(db, statement, keyset=BY_TITLE, paging=paging, item_type=SubmittedForm)

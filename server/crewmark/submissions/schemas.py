@@ -6,6 +6,7 @@ from pydantic import Field
 
 from crewmark.core.schemas import ApiModel, Ordinal, Text, Timestamp
 from crewmark.forms.definition import FormField
+from crewmark.submissions.location import CompassDirection
 from crewmark.submissions.models import SubmissionStatus
 
 
@@ -47,7 +48,13 @@ class HistoryEntry(ApiModel):
     status: SubmissionStatus
     user_name: str
     reason: str | None
+    signature_media_id: UUID | None = None
     at: datetime
+
+
+class EarlierRevision(ApiModel):
+    revision: int
+    answers: dict[str, Any]
 
 
 class SubmissionDetail(SubmissionSummary):
@@ -57,7 +64,26 @@ class SubmissionDetail(SubmissionSummary):
     sent_at: datetime
     received_at: datetime
     history: list[HistoryEntry]
+    earlier_revisions: list[EarlierRevision] = Field(description="Oldest first; none for a client.")
+    gps_lat: float | None
+    gps_lng: float | None
+    gps_accuracy_m: float | None
+    site_distance_m: float | None = Field(description="From the site to the GPS fix.")
+    site_direction: CompassDirection | None
+    is_awaiting_signoff: bool
     can_review: bool
+    can_sign_off: bool
+
+
+class SubmissionCounts(ApiModel):
+    awaiting_count: int = Field(description="Submissions that the caller can review or sign off.")
+    oldest_awaiting_at: datetime | None
+    rejected_count: int = Field(description="The caller's own rejected submissions.")
+
+
+class SubmittedForm(ApiModel):
+    id: UUID
+    title: str
 
 
 class DecisionInput(ApiModel):
@@ -66,3 +92,7 @@ class DecisionInput(ApiModel):
 
 class RejectionInput(DecisionInput):
     reason: Text
+
+
+class SignoffInput(DecisionInput):
+    signature_media_id: UUID

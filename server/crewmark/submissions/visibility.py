@@ -2,13 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import Exists, and_, not_, or_
+from sqlalchemy import Exists, and_, any_, not_, or_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from crewmark.accounts.models import User
 from crewmark.core.principal import Principal, Role
 from crewmark.forms.models import FormTemplate
+from crewmark.organisations.models import Company, Site
 from crewmark.submissions.models import Submission, SubmissionMedia, SubmissionStatus
 
 RELEASED_STATUSES = (SubmissionStatus.APPROVED, SubmissionStatus.SIGNED_OFF)
@@ -39,6 +41,32 @@ def select_visible_submissions(principal: Principal) -> SelectOfScalar[Submissio
                 col(Submission.status).in_(RELEASED_STATUSES),
                 not_(IS_CONFIDENTIAL),
             )
+
+
+def match_submission_readers(submission_id: UUID) -> Exists:
+    """The inverse of `select_visible_submissions`, as a condition on the organisation's users."""
+    role, company_id = col(User.role), col(User.company_id)
+    is_company_active = select(Company.id).where(Company.id == company_id, Company.active)
+    is_site_client = select(Site.id).where(
+        Site.id == Submission.site_id, Site.client_id == Submission.client_id
+    )
+    is_company_reader = or_(
+        and_(role == Role.VENDOR, company_id == Submission.company_id),
+        and_(
+            role == Role.CLIENT,
+            company_id == Submission.client_id,
+            is_site_client.exists(),
+            col(Submission.status).in_(RELEASED_STATUSES),
+            not_(IS_CONFIDENTIAL),
+        ),
+    )
+    is_reader = or_(
+        role == Role.ADMIN,
+        and_(role == Role.SUPERVISOR, col(Submission.site_id) == any_(col(User.site_ids))),
+        and_(role == Role.EMPLOYEE, col(User.id) == Submission.user_id),
+        and_(is_company_reader, is_company_active.correlate(User).exists()),
+    )
+    return select(Submission.id).where(Submission.id == submission_id, is_reader).exists()
 
 
 def match_submission_media(principal: Principal, media_id: UUID) -> Exists:
