@@ -478,6 +478,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
     )
     op.create_index(
+        "ix_submissions_client",
+        "submissions",
+        ["client_id", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("client_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_submissions_company",
+        "submissions",
+        ["company_id", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("company_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_submissions_flagged",
+        "submissions",
+        ["org_id", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("flag_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_submissions_org_id_status_submitted_at_id"),
+        "submissions",
+        ["org_id", "status", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_submissions_org_id_submitted_at_id"),
         "submissions",
         ["org_id", "submitted_at", "id"],
@@ -494,6 +521,13 @@ def upgrade() -> None:
         "submissions",
         ["template_id", "submitted_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_submissions_unsigned",
+        "submissions",
+        ["client_id", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("client_signoff AND status = 'approved'"),
     )
     op.create_index(
         op.f("ix_submissions_user_id_submitted_at_id"),
@@ -673,6 +707,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_actions_site_id"), "actions", ["site_id"], unique=False)
     op.create_index(op.f("ix_actions_submission_id"), "actions", ["submission_id"], unique=False)
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_client", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_comments_submission_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_submission_id_created_at_id"),
+        "comments",
+        ["submission_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "submission_decisions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -691,8 +745,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.String(), nullable=False),
         sa.Column("reason", sa.LargeBinary(), nullable=True),
+        sa.Column("signature_media_id", sa.Uuid(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["signature_media_id"],
+            ["media.id"],
+            name=op.f("fk_submission_decisions_signature_media_id"),
+        ),
         sa.ForeignKeyConstraint(
             ["submission_id"],
             ["submissions.id"],
@@ -772,6 +833,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submission_links_record_id"), table_name="submission_links")
     op.drop_table("submission_links")
     op.drop_table("submission_decisions")
+    op.drop_index(op.f("ix_comments_submission_id_created_at_id"), table_name="comments")
+    op.drop_table("comments")
     op.drop_index(op.f("ix_actions_submission_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_site_id"), table_name="actions")
     op.drop_index(
@@ -803,9 +866,30 @@ def downgrade() -> None:
     op.drop_table("training_records")
     op.drop_table("tags")
     op.drop_index(op.f("ix_submissions_user_id_submitted_at_id"), table_name="submissions")
+    op.drop_index(
+        "ix_submissions_unsigned",
+        table_name="submissions",
+        postgresql_where=sa.text("client_signoff AND status = 'approved'"),
+    )
     op.drop_index(op.f("ix_submissions_template_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_site_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_org_id_submitted_at_id"), table_name="submissions")
+    op.drop_index(op.f("ix_submissions_org_id_status_submitted_at_id"), table_name="submissions")
+    op.drop_index(
+        "ix_submissions_flagged",
+        table_name="submissions",
+        postgresql_where=sa.text("flag_count > 0"),
+    )
+    op.drop_index(
+        "ix_submissions_company",
+        table_name="submissions",
+        postgresql_where=sa.text("company_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_submissions_client",
+        table_name="submissions",
+        postgresql_where=sa.text("client_id IS NOT NULL"),
+    )
     op.drop_table("submissions")
     op.drop_table("news_read_receipts")
     op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
