@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { LiveListener } from "~/components/notifications/live-listener";
 import { Sidebar } from "~/components/shell/sidebar";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useSessionStore } from "~/lib/store/session";
@@ -23,6 +24,7 @@ export default function MainLayout(): ReactElement | null {
             <Stack screenOptions={{ headerShown: false }} />
           </View>
         </View>
+        <LiveListener />
       </OutboxProvider>
     </AccountProvider>
   );

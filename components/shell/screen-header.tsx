@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "~/components/ui/icon-button";
 import { Text } from "~/components/ui/text";
 
+import { BellButton } from "./bell-button";
 import { DrawerButton } from "./drawer";
 import { navigateBack } from "./navigation";
 
@@ -14,7 +15,7 @@ export interface HeaderProps {
   subtitle?: string;
   /** Replaces the back button. */
   leading?: ReactNode;
-  /** On a phone these replace the menu button, so keep them to one short control. */
+  /** On a phone these replace the bell and the menu button, so keep them to one short control. */
   actions?: ReactNode;
 }
 
@@ -40,7 +41,12 @@ export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElem
         </Text>
       )}
       <View className="grow basis-0 flex-row items-center justify-end gap-2">
-        {actions ?? <DrawerButton />}
+        {actions ?? (
+          <>
+            <BellButton />
+            <DrawerButton />
+          </>
+        )}
       </View>
     </View>
   );

@@ -22,6 +22,7 @@ from crewmark.imports.router import router as imports_router
 from crewmark.intake.router import router as intake_router
 from crewmark.invites.router import router as invites_router
 from crewmark.live.router import router as live_router
+from crewmark.live.router import webhooks
 from crewmark.maps.router import router as maps_router
 from crewmark.media.router import router as media_router
 from crewmark.news.router import router as news_router
@@ -74,6 +75,7 @@ def create_api(**options: Any) -> FastAPI:
         version="0.1.0",
         # The interactive documentation pages load their scripts from a CDN.
         docs=None,
+        webhooks=webhooks,
         max_body_size=MAX_BODY_BYTES,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,

@@ -28,3 +28,4 @@ class WorkerSettings:
     )
     functions = (*notifications_jobs.FUNCTIONS, *reports_jobs.FUNCTIONS)
     keep_result = 0
+    poll_delay = 0.25

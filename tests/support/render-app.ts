@@ -1,12 +1,14 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
+import { FakePushService } from "~/dev/push-fake";
 import { SessionManager } from "~/lib/api/session";
 import { useSessionStore } from "~/lib/store/session";
 import { createAppWrapper } from "~/providers/app-wrapper";
 
 import { createPage, FakeApi } from "./fake-api";
 import { createFakeDevice } from "./fake-device";
+import { FakeSocket } from "./fake-socket";
 
 // expo-router's testing library installs a mock that lacks what NativeWind uses.
 jest.dontMock("react-native-reanimated");
@@ -37,7 +39,7 @@ export function buildUser(overrides = {}) {
 
 /** A device on which `user` signed in earlier, and an API with an empty organisation. */
 export async function createSignedInPhone(user = buildUser()) {
-  const device = createFakeDevice();
+  const device = { ...createFakeDevice(), pushService: new FakePushService() };
   const session = { token: "token", user };
   await new SessionManager(device).startSession(session);
   const api = new FakeApi()
@@ -51,6 +53,7 @@ export async function createSignedInPhone(user = buildUser()) {
 
 /** A cold start: only what `device` and AsyncStorage hold is left from earlier. */
 export function launchApp(device, initialUrl = "/") {
+  globalThis.WebSocket = FakeSocket;
   useSessionStore.setState(useSessionStore.getInitialState());
   return renderRouter("./app", { initialUrl, wrapper: createAppWrapper(device) });
 }

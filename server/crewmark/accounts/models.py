@@ -32,6 +32,8 @@ class AuthSession(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", index=True)
     expires_at: datetime
+    # The device's APNs or FCM token. It ends with the session, so a shared phone stays private.
+    push_token: str | None = None
 
 
 class PasswordReset(SQLModel, table=True):

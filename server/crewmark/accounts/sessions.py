@@ -71,6 +71,12 @@ async def extend_session(db: AsyncSession, session_id: UUID) -> None:
     )
 
 
+async def set_push_token(db: AsyncSession, session_id: UUID, token: str) -> None:
+    await db.exec(
+        update(AuthSession).where(col(AuthSession.id) == session_id).values(push_token=token)
+    )
+
+
 async def revoke_session(db: AsyncSession, session_id: UUID) -> None:
     await db.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))
 

@@ -35,7 +35,7 @@ class Change(BaseModel):
     target_type: TargetType
     target_id: UUID | None
     site_id: UUID | None
-    user_ids: list[UUID]
+    user_ids: frozenset[UUID]
 
 
 def announce_change(
@@ -59,6 +59,6 @@ def announce_change(
         target_type=target_type,
         target_id=target_id,
         site_id=site_id,
-        user_ids=list(user_ids),
+        user_ids=frozenset(user_ids),
     )
     send_after_commit(db, lambda: get_redis().publish(CHANGE_CHANNEL, change.model_dump_json()))

@@ -2,11 +2,12 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from crewmark.accounts.dependencies import CurrentUser
+from crewmark.accounts.dependencies import CurrentUser, SessionId
+from crewmark.accounts.sessions import set_push_token
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.notifications import inbox
-from crewmark.notifications.schemas import NotificationOutput, UnreadCount
+from crewmark.notifications.schemas import NotificationOutput, PushTokenInput, UnreadCount
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 
@@ -22,6 +23,13 @@ async def list_notifications(
 async def count_unread_notifications(db: Database, principal: CurrentUser) -> UnreadCount:
     """Counts up to 100."""
     return await inbox.count_unread(db, principal)
+
+
+@router.put("/push-token", status_code=204)
+async def register_push_token(
+    db: Database, _: CurrentUser, session_id: SessionId, body: PushTokenInput
+) -> None:
+    await set_push_token(db, session_id, body.token)
 
 
 @router.post("/read", status_code=204)

@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from crewmark.core.live_events import TargetType
 from crewmark.core.schemas import ApiModel
 from crewmark.notifications.models import NotificationType
@@ -17,6 +19,10 @@ class NotificationOutput(ApiModel):
     day_count: int | None
     created_at: datetime
     read_at: datetime | None
+
+
+class PushTokenInput(ApiModel):
+    token: str = Field(pattern=r"^[!-~]{1,4096}$")
 
 
 class UnreadCount(ApiModel):

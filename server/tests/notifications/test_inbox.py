@@ -1,28 +1,9 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from crewmark.core.database import begin_transaction
-from crewmark.core.live_events import TargetType
 from crewmark.core.principal import MANAGER_ROLES
-from crewmark.notifications.models import NotificationType
-from crewmark.notifications.sending import Message, match_recipients, notify_users
 from tests.support.clients import create_member
 from tests.support.factories import get_json, list_ids
-
-
-async def send_notification(sender, *, deduplication_key=None, **recipients):
-    message = Message(
-        type=NotificationType.NEWS_POSTED,
-        target_type=TargetType.NEWS,
-        target_id=uuid4(),
-        subject="Gate closed",
-        deduplication_key=deduplication_key,
-    )
-    recipients = recipients or {"user_ids": [UUID(sender.user["id"])]}
-    async with begin_transaction() as db:
-        user_ids = await notify_users(
-            db, UUID(sender.user["orgId"]), match_recipients(**recipients), message
-        )
-    return {str(user_id) for user_id in user_ids}
+from tests.support.notifications import send_notification
 
 
 async def get_unread_count(client):

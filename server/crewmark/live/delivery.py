@@ -1,0 +1,90 @@
+"""Decides which sockets hear of a change, with the same queries that guard the records."""
+
+from collections import defaultdict
+from collections.abc import Callable, Hashable
+from dataclasses import replace
+from typing import Any
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from crewmark.core.database import fetch_rows
+from crewmark.core.live_events import Change, TargetType
+from crewmark.core.principal import Principal, Role
+from crewmark.equipment.visibility import select_visible_equipment
+from crewmark.forms.queries import select_visible_forms
+from crewmark.live.connections import Connection, reload_principals
+from crewmark.live.schemas import ChangeEvent
+from crewmark.organisations.visibility import select_visible_companies, select_visible_sites
+from crewmark.roster.visibility import select_visible_employees
+from crewmark.submissions.visibility import select_visible_submissions
+
+NO_USER_ID = UUID(int=0)
+
+# A change of any other type is delivered without its record's id.
+VISIBILITY_QUERIES: dict[TargetType, Callable[[Principal], SelectOfScalar[Any]]] = {
+    TargetType.COMPANY: select_visible_companies,
+    TargetType.EMPLOYEE: select_visible_employees,
+    TargetType.EQUIPMENT: select_visible_equipment,
+    TargetType.FORM: select_visible_forms,
+    TargetType.SITE: select_visible_sites,
+    TargetType.SUBMISSION: select_visible_submissions,
+}
+
+
+def is_candidate(principal: Principal, change: Change) -> bool:
+    if principal.id in change.user_ids:
+        return True
+    if change.user_ids and change.target_id is None:
+        return False
+    return change.site_id is None or principal.has_site(change.site_id)
+
+
+def group_by_visibility(
+    connections: list[Connection], change: Change
+) -> list[tuple[Principal, list[Connection]]]:
+    """Users with the same role, sites and company share one query, unless `change` names them."""
+    groups: dict[tuple[UUID, Hashable], list[Connection]] = defaultdict(list)
+    for connection in connections:
+        principal = connection.principal
+        user_id = principal.id if principal.id in change.user_ids else NO_USER_ID
+        site_ids = frozenset(principal.site_ids if principal.role is not Role.ADMIN else ())
+        if change.site_id:
+            # The record belongs to one site, so the user's other sites make no difference.
+            site_ids &= {change.site_id}
+        groups[user_id, (principal.role, site_ids, principal.company_id)].append(connection)
+    return [
+        (replace(members[0].principal, id=user_id), members)
+        for (user_id, _), members in groups.items()
+    ]
+
+
+async def find_readers(
+    db: AsyncSession, connections: list[Connection], change: Change
+) -> list[Connection]:
+    readers = []
+    for principal, members in group_by_visibility(connections, change):
+        statement = VISIBILITY_QUERIES[change.target_type](principal)
+        id_column = statement.column_descriptions[0]["entity"].id
+        statement = statement.where(id_column == change.target_id)
+        if await fetch_rows(db, statement.with_only_columns(id_column)):
+            readers += members
+    return readers
+
+
+async def deliver_change(db: AsyncSession, connections: set[Connection], change: Change) -> None:
+    """`connections` are those of the change's organisation."""
+    candidates = [item for item in connections if is_candidate(item.principal, change)]
+    names_record = change.target_id is not None and change.target_type in VISIBILITY_QUERIES
+    if names_record or change.target_type is TargetType.USER:
+        await reload_principals(db, candidates)
+    readers = await find_readers(db, candidates, change) if names_record else candidates
+    event = ChangeEvent(
+        type="change",
+        target_type=change.target_type,
+        target_id=change.target_id if names_record else None,
+    )
+    message = event.model_dump_json(by_alias=True)
+    for connection in readers:
+        connection.send_message(message)
