@@ -1,7 +1,11 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from crewmark.core.schemas import ApiModel, Line, OptionalLine
+from pydantic import Field
+
+from crewmark.core.schemas import ApiModel, Line, OptionalLine, Text
+
+MAX_INSPECTION_INTERVAL_DAYS = 3650
 
 
 class EquipmentInput(ApiModel):
@@ -9,6 +13,10 @@ class EquipmentInput(ApiModel):
     name: Line
     serial: OptionalLine = ""
     tag_id: OptionalLine | None = None
+    inspection_form_id: UUID | None = None
+    inspection_interval_days: int | None = Field(
+        default=None, ge=1, le=MAX_INSPECTION_INTERVAL_DAYS
+    )
     active: bool = True
 
 
@@ -19,4 +27,15 @@ class EquipmentOutput(ApiModel):
     serial: str
     tag_id: str | None
     last_inspected_at: datetime | None
+    inspection_form_id: UUID | None
+    inspection_interval_days: int | None
+    inspection_due_on: date | None = Field(description="The item is overdue after this day.")
+    out_of_service: bool
+    service_reason: str | None
+    service_changed_at: datetime | None
     active: bool
+
+
+class ServiceStatusInput(ApiModel):
+    out_of_service: bool
+    reason: Text
