@@ -35,6 +35,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_companies_org_id"), "companies", ["org_id"], unique=False)
     op.create_table(
+        "device_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "rfid", "beacon", "fleetGps", name="devicesource", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("device_id", sa.String(), nullable=False),
+        sa.Column("tag_id", sa.String(), nullable=True),
+        sa.Column("tag_key", sa.String(), nullable=False),
+        sa.Column("lat", sa.LargeBinary(), nullable=True),
+        sa.Column("lng", sa.LargeBinary(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_device_events_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_events")),
+    )
+    op.create_index(
+        op.f("ix_device_events_org_id_at_id"), "device_events", ["org_id", "at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_events_org_id_tag_key_at_id"),
+        "device_events",
+        ["org_id", "tag_key", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -155,6 +186,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_org_id"), "users", ["org_id"], unique=False)
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("prefix", sa.String(), nullable=False),
+        sa.Column("secret_hash", sa.String(), nullable=False),
+        sa.Column("scopes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_api_keys_created_by")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_api_keys_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_api_keys_secret_hash")),
+    )
+    op.create_index(
+        op.f("ix_api_keys_org_id_created_at_id"),
+        "api_keys",
+        ["org_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -195,6 +249,22 @@ def upgrade() -> None:
         sa.Column("tag_id", sa.String(), nullable=True),
         sa.Column("last_inspected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("inspection_form_id", sa.Uuid(), nullable=True),
+        sa.Column("inspection_interval_days", sa.Integer(), nullable=True),
+        sa.Column("out_of_service", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("service_reason", sa.LargeBinary(), nullable=True),
+        sa.Column("service_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspection_form_id"],
+            ["form_templates.id"],
+            name=op.f("fk_equipment_inspection_form_id"),
+        ),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_equipment_org_id")),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_equipment_site_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_equipment")),
@@ -429,6 +499,53 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_news_read_receipts_user_id")
         ),
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_news_read_receipts")),
+    )
+    op.create_table(
+        "released_tags",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("tag_key", sa.String(), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=True),
+        sa.Column("equipment_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(employee_id, equipment_id) = 1", name=op.f("ck_released_tags_one_owner")
+        ),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["employees.id"], name=op.f("fk_released_tags_employee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_released_tags_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_released_tags_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "tag_key", "released_at", name=op.f("pk_released_tags")),
+    )
+    op.create_index(
+        op.f("ix_released_tags_employee_id"), "released_tags", ["employee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_released_tags_equipment_id"), "released_tags", ["equipment_id"], unique=False
+    )
+    op.create_table(
+        "service_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("out_of_service", sa.Boolean(), nullable=False),
+        sa.Column("reason", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_service_changes_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_service_changes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_changes")),
+    )
+    op.create_index(
+        op.f("ix_service_changes_equipment_id_at_id"),
+        "service_changes",
+        ["equipment_id", "at", "id"],
+        unique=False,
     )
     op.create_table(
         "submissions",
@@ -728,6 +845,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "inspections",
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("inspected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_inspections_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_inspections_submission_id")
+        ),
+        sa.PrimaryKeyConstraint("submission_id", "equipment_id", name=op.f("pk_inspections")),
+    )
+    op.create_index(
+        op.f("ix_inspections_equipment_id_inspected_at_submission_id"),
+        "inspections",
+        ["equipment_id", "inspected_at", "submission_id"],
+        unique=False,
+    )
+    op.create_table(
         "submission_decisions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -834,6 +971,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submission_links_record_id"), table_name="submission_links")
     op.drop_table("submission_links")
     op.drop_table("submission_decisions")
+    op.drop_index(
+        op.f("ix_inspections_equipment_id_inspected_at_submission_id"), table_name="inspections"
+    )
+    op.drop_table("inspections")
     op.drop_index(op.f("ix_comments_submission_id_created_at_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_actions_submission_id"), table_name="actions")
@@ -892,6 +1033,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("client_id IS NOT NULL"),
     )
     op.drop_table("submissions")
+    op.drop_index(op.f("ix_service_changes_equipment_id_at_id"), table_name="service_changes")
+    op.drop_table("service_changes")
+    op.drop_index(op.f("ix_released_tags_equipment_id"), table_name="released_tags")
+    op.drop_index(op.f("ix_released_tags_employee_id"), table_name="released_tags")
+    op.drop_table("released_tags")
     op.drop_table("news_read_receipts")
     op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
     op.drop_table("document_versions")
@@ -927,6 +1073,8 @@ def downgrade() -> None:
     op.drop_table("employees")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_api_keys_org_id_created_at_id"), table_name="api_keys")
+    op.drop_table("api_keys")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_sites_org_id"), table_name="sites")
@@ -937,6 +1085,9 @@ def downgrade() -> None:
     op.drop_table("form_templates")
     op.drop_index(op.f("ix_documents_org_id_title_id"), table_name="documents")
     op.drop_table("documents")
+    op.drop_index(op.f("ix_device_events_org_id_tag_key_at_id"), table_name="device_events")
+    op.drop_index(op.f("ix_device_events_org_id_at_id"), table_name="device_events")
+    op.drop_table("device_events")
     op.drop_index(op.f("ix_companies_org_id"), table_name="companies")
     op.drop_table("companies")
     op.drop_table("organisations")
