@@ -16,6 +16,11 @@ ORANGE = "#EC7414"
 TEXT = "#0F172A"
 MUTED = "#5B6780"
 BORDER = "#E2E8F0"
+CANVAS = "#F6F8FC"
+SUCCESS = "#166534"
+WARNING = "#9A3412"
+DANGER = "#B91C1C"
+DANGER_TINT = "#FEF2F2"
 
 for font_name, font_path in FONT_PATHS.items():
     pdfmetrics.registerFont(TTFont(font_name, font_path))

@@ -79,6 +79,7 @@ class SubmissionRevision(SQLModel, table=True):
 
 class SubmissionMedia(SQLModel, table=True):
     __tablename__ = "submission_media"
+    __table_args__ = (Index(None, "submission_id"),)
 
     media_id: UUID = Field(foreign_key="media.id", primary_key=True)
     submission_id: UUID = Field(foreign_key="submissions.id", primary_key=True)
