@@ -947,6 +947,12 @@ def upgrade() -> None:
             "media_id", "submission_id", "revision", name=op.f("pk_submission_media")
         ),
     )
+    op.create_index(
+        op.f("ix_submission_media_submission_id"),
+        "submission_media",
+        ["submission_id"],
+        unique=False,
+    )
     op.create_table(
         "submission_revisions",
         sa.Column("submission_id", sa.Uuid(), nullable=False),
@@ -967,6 +973,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("submission_revisions")
+    op.drop_index(op.f("ix_submission_media_submission_id"), table_name="submission_media")
     op.drop_table("submission_media")
     op.drop_index(op.f("ix_submission_links_record_id"), table_name="submission_links")
     op.drop_table("submission_links")
