@@ -1,23 +1,27 @@
 """Read access to forms."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, or_
+from sqlalchemy import ColumnElement, Select, and_, or_, true
 from sqlalchemy.dialects.postgresql import array
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from crewmark.accounts.models import User
+from crewmark.core.database import fetch_record
 from crewmark.core.errors import NotFoundError
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal, Role
-from crewmark.core.schemas import Line
+from crewmark.core.schemas import Line, Ordinal
 from crewmark.forms.definition import FormDefinition
 from crewmark.forms.models import FormStatus, FormTemplate, FormVersion
-from crewmark.forms.schemas import FormSummary, PublishedForm
+from crewmark.forms.schemas import FormSummary, FormVersionSummary, PublishedForm
 
 MAX_CACHED_DEFINITIONS = 500
 BY_TITLE = Keyset(FormTemplate.title, FormTemplate.id, value_types=tuple[Line, UUID])
+LATEST_FIRST = Keyset(col(FormVersion.version), value_types=tuple[Ordinal], descending=True)
 IS_CURRENT_VERSION = and_(
     col(FormVersion.template_id) == FormTemplate.id,
     col(FormVersion.version) == FormTemplate.version,
@@ -30,22 +34,25 @@ def select_organisation_forms(org_id: UUID) -> SelectOfScalar[FormTemplate]:
     return select(FormTemplate).where(FormTemplate.org_id == org_id)
 
 
+def match_form_sites(principal: Principal) -> ColumnElement[bool]:
+    """Match each `FormVersion` that applies to a site of `principal`."""
+    if principal.role is Role.ADMIN:
+        return true()
+    form_sites = col(FormVersion.definition)["site_ids"]
+    site_ids = array([str(site_id) for site_id in principal.site_ids] or [""])
+    return or_(form_sites.astext == "[]", form_sites.has_any(site_ids))
+
+
 def select_visible_forms(principal: Principal) -> SelectOfScalar[FormTemplate]:
     """Published forms that `principal` may fill in, joined to their current version."""
-    definition = col(FormVersion.definition)
-    statement = (
+    return (
         select_organisation_forms(principal.org_id)
         .join(FormVersion, IS_CURRENT_VERSION)
         .where(
             FormTemplate.status == FormStatus.PUBLISHED,
-            definition["audience_roles"].has_key(principal.role.value),
+            col(FormVersion.definition)["audience_roles"].has_key(principal.role.value),
+            match_form_sites(principal),
         )
-    )
-    if principal.role is Role.ADMIN:
-        return statement
-    site_ids = array([str(site_id) for site_id in principal.site_ids] or [""])
-    return statement.where(
-        or_(definition["site_ids"].astext == "[]", definition["site_ids"].has_any(site_ids))
     )
 
 
@@ -70,6 +77,27 @@ async def list_form_summaries(
     columns = [getattr(FormTemplate, name) for name in FormSummary.model_fields]
     statement = select_organisation_forms(admin.org_id).with_only_columns(*columns)
     return await fetch_page(db, statement, keyset=BY_TITLE, paging=paging, item_type=FormSummary)
+
+
+async def list_form_versions(
+    db: AsyncSession, admin: Principal, form_id: UUID, paging: PageRequest
+) -> Page[FormVersionSummary]:
+    await fetch_record(
+        db, select_organisation_forms(admin.org_id).where(FormTemplate.id == form_id)
+    )
+    statement: Select[*tuple[Any, ...]] = (
+        select(
+            col(FormVersion.version),
+            col(FormVersion.definition)["title"].astext.label("title"),
+            col(FormVersion.published_at),
+            col(User.name).label("published_by_name"),
+        )
+        .join(User, col(User.id) == FormVersion.published_by)
+        .where(FormVersion.template_id == form_id)
+    )
+    return await fetch_page(
+        db, statement, keyset=LATEST_FIRST, paging=paging, item_type=FormVersionSummary
+    )
 
 
 async def get_form_definition(

@@ -6,8 +6,19 @@ from fastapi import APIRouter, Query
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
+from crewmark.core.schemas import Ordinal
 from crewmark.forms import queries, service
-from crewmark.forms.schemas import FormDetail, FormInput, FormSummary, PublishedForm
+from crewmark.forms.definition import FormDefinition
+from crewmark.forms.schemas import (
+    FormCopyInput,
+    FormDetail,
+    FormInput,
+    FormSummary,
+    FormVersionSummary,
+    PublishedForm,
+    StarterForm,
+)
+from crewmark.forms.starters.library import STARTER_FORMS
 
 router = APIRouter(prefix="/forms", tags=["forms"])
 
@@ -31,6 +42,12 @@ async def list_form_summaries(
     return await queries.list_form_summaries(db, admin, paging)
 
 
+@router.get("/starters")
+async def list_starter_forms(_: CurrentAdmin) -> Page[StarterForm]:
+    """Ready-made definitions, each a body that `POST /forms` accepts."""
+    return Page(items=STARTER_FORMS, next_cursor=None)
+
+
 @router.post("", status_code=201)
 async def create_form(db: Database, admin: CurrentAdmin, body: FormInput) -> FormDetail:
     return await service.create_form(db, admin, body)
@@ -47,5 +64,44 @@ async def update_form(db: Database, admin: CurrentAdmin, id: UUID, body: FormInp
 
 
 @router.post("/{id}/publish")
-async def publish_form(db: Database, admin: CurrentAdmin, id: UUID) -> FormDetail:
-    return await service.publish_form(db, admin, id)
+async def publish_form(
+    db: Database,
+    admin: CurrentAdmin,
+    id: UUID,
+    draft_revision: Annotated[Ordinal | None, Query(alias="draftRevision")] = None,
+) -> FormDetail:
+    """With `draftRevision`, publishing a draft that has changed since is a 409."""
+    return await service.publish_form(db, admin, id, draft_revision)
+
+
+@router.post("/{id}/duplicate", status_code=201)
+async def duplicate_form(
+    db: Database, admin: CurrentAdmin, id: UUID, body: FormCopyInput
+) -> FormDetail:
+    return await service.duplicate_form(db, admin, id, body.title)
+
+
+@router.post("/{id}/retire")
+async def retire_form(db: Database, admin: CurrentAdmin, id: UUID) -> FormDetail:
+    return await service.set_form_retired(db, admin, id, is_retired=True)
+
+
+@router.post("/{id}/restore")
+async def restore_form(db: Database, admin: CurrentAdmin, id: UUID) -> FormDetail:
+    return await service.set_form_retired(db, admin, id, is_retired=False)
+
+
+@router.get("/{id}/versions")
+async def list_form_versions(
+    db: Database, admin: CurrentAdmin, id: UUID, paging: Paging
+) -> Page[FormVersionSummary]:
+    return await queries.list_form_versions(db, admin, id, paging)
+
+
+@router.get("/{id}/versions/{version}")
+async def get_form_version(
+    db: Database, admin: CurrentAdmin, id: UUID, version: Ordinal
+) -> FormDefinition:
+    return await queries.get_form_definition(
+        db, org_id=admin.org_id, template_id=id, version=version
+    )

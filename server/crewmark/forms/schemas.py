@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Any
+from typing import Any, Literal
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from crewmark.core.schemas import ApiModel, Ordinal
+from crewmark.core.schemas import ApiModel, Line, Ordinal
 from crewmark.forms.definition import FormDefinition
 from crewmark.forms.models import FormStatus
 
@@ -40,3 +40,27 @@ class FormSummary(ApiModel):
     version: int
     has_unpublished_changes: bool
     updated_at: datetime
+
+
+class StarterForm(FormDefinition):
+    id: Literal[
+        "hazardAssessment",
+        "toolboxTalk",
+        "incidentReport",
+        "forkliftCheck",
+        "vehicleInspection",
+        "scaffoldInspection",
+        "hotWorkPermit",
+        "insuranceDeclaration",
+    ]
+
+
+class FormCopyInput(ApiModel):
+    title: Line
+
+
+class FormVersionSummary(ApiModel):
+    version: int
+    title: str
+    published_at: datetime
+    published_by_name: str

@@ -1,0 +1,120 @@
+from crewmark.core.principal import Role
+from crewmark.forms.schemas import StarterForm
+from crewmark.forms.starters.fields import (
+    build_defect_fields,
+    build_field,
+    build_pass_fail_fields,
+    build_value_trigger,
+    build_yes_no_field,
+)
+
+FORKLIFT_CHECK = StarterForm(
+    id="forkliftCheck",
+    title="Forklift pre-use check",
+    approver_role=Role.SUPERVISOR,
+    triggers=[build_value_trigger("safeToUse", "No")],
+    fields=[
+        build_field("detailsPage", "page", "Details"),
+        build_field("forklift", "recordLink", "Forklift", link_entity="equipment"),
+        build_field(
+            "operator",
+            "recordLink",
+            "Operator",
+            link_entity="employee",
+            required_courses=["Forklift licence"],
+        ),
+        build_field("hourMeter", "number", "Hour meter", min=0, max=99999, unit="hours"),
+        build_field("walkPage", "page", "Walk-around"),
+        *build_pass_fail_fields(
+            tyres="Tyres and wheels",
+            forks="Forks, mast and chains",
+            hoses="Hydraulic hoses",
+            guard="Overhead guard and load backrest",
+            fuel="Battery, fuel or gas cylinder",
+        ),
+        build_field("runningPage", "page", "Engine on"),
+        *build_pass_fail_fields(
+            seatBelt="Seat belt",
+            brakes="Foot brake and parking brake",
+            steering="Steering",
+            controls="Lift, lower and tilt",
+            alarms="Horn, lights and reversing alarm",
+        ),
+        build_field("signPage", "page", "Sign"),
+        build_yes_no_field("safeToUse", "Is the forklift safe to use?", flagged="No"),
+        *build_defect_fields("safeToUse"),
+        build_field("location", "gps", "Location", required=False),
+        build_field("signature", "signature", "Operator's signature"),
+    ],
+)
+
+VEHICLE_INSPECTION = StarterForm(
+    id="vehicleInspection",
+    title="Vehicle inspection",
+    approver_role=Role.SUPERVISOR,
+    triggers=[build_value_trigger("safeToDrive", "No")],
+    fields=[
+        build_field("detailsPage", "page", "Details"),
+        build_field("vehicle", "recordLink", "Vehicle", link_entity="equipment"),
+        build_field("odometer", "number", "Odometer", min=0, max=2_000_000, unit="km"),
+        build_field("outsidePage", "page", "Outside"),
+        *build_pass_fail_fields(
+            tyres="Tyres and wheel nuts",
+            lights="Lights and indicators",
+            glass="Windscreen, wipers and mirrors",
+            fluids="Oil, coolant and washer fluid",
+            leaks="No leaks under the vehicle",
+            load="Load and tow hitch are secure",
+        ),
+        build_field("cabPage", "page", "In the cab"),
+        *build_pass_fail_fields(
+            seatBelts="Seat belts",
+            brakes="Brakes and steering",
+            dashboard="No warning lights on the dashboard",
+            horn="Horn",
+            emergencyKit="First aid kit and fire extinguisher",
+        ),
+        build_field("signPage", "page", "Sign"),
+        build_yes_no_field("safeToDrive", "Is the vehicle safe to drive?", flagged="No"),
+        *build_defect_fields("safeToDrive"),
+        build_field("fitToDrive", "checkbox", "I am licensed, rested and fit to drive"),
+        build_field("signature", "signature", "Driver's signature"),
+    ],
+)
+
+SCAFFOLD_INSPECTION = StarterForm(
+    id="scaffoldInspection",
+    title="Scaffold inspection",
+    approver_role=Role.SUPERVISOR,
+    client_signoff=True,
+    triggers=[build_value_trigger("safeToUse", "No")],
+    fields=[
+        build_field("detailsPage", "page", "Details"),
+        build_field("scaffold", "text", "Scaffold location or tag number"),
+        build_field(
+            "reason",
+            "choice",
+            "Reason for the inspection",
+            options=["Before first use", "Weekly", "After alteration", "After bad weather"],
+        ),
+        build_field("duty", "choice", "Load class", options=["Light", "General", "Heavy"]),
+        build_field("location", "gps", "Location", required=False),
+        build_field("structurePage", "page", "Structure"),
+        *build_pass_fail_fields(
+            foundations="Base plates and sole boards are on firm ground",
+            standards="Standards are plumb and undamaged",
+            bracing="Ledgers and bracing are complete",
+            ties="Ties are in place and secure",
+            platforms="Platforms are fully boarded and clear",
+            guardrails="Guardrails and toe boards are fitted",
+            ladders="Ladders are tied and gates close",
+            loading="Loads are within the limit",
+        ),
+        build_field("signPage", "page", "Result"),
+        build_yes_no_field("safeToUse", "Is the scaffold safe to use?", flagged="No"),
+        *build_defect_fields("safeToUse"),
+        build_field("tagUpdated", "checkbox", "I have updated the scaffold tag"),
+        build_field("photos", "photo", "Photo of the scaffold and its tag", required=False),
+        build_field("signature", "signature", "Inspector's signature"),
+    ],
+)
