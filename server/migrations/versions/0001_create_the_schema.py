@@ -140,6 +140,49 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "email", name=op.f("uq_invites_org_id_email")),
     )
     op.create_table(
+        "schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("user_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin",
+                "supervisor",
+                "employee",
+                "client",
+                "vendor",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "completion",
+            sa.Enum(
+                "eachPerson", "onePerSite", name="completionrule", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("recurrence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("generated_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_schedules_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["form_templates.id"], name=op.f("fk_schedules_form_id")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_schedules_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
+    )
+    op.create_index(op.f("ix_schedules_org_id"), "schedules", ["org_id"], unique=False)
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -464,6 +507,44 @@ def upgrade() -> None:
         op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
     )
     op.create_table(
+        "schedule_occurrences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminder_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_schedule_occurrences_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["schedules.id"], name=op.f("fk_schedule_occurrences_schedule_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_occurrences")),
+        sa.UniqueConstraint(
+            "schedule_id", "ends_at", "starts_at", "subject_id", name="uq_occurrence"
+        ),
+    )
+    op.create_index(
+        "ix_occurrences_reminder",
+        "schedule_occurrences",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_pending"),
+    )
+    op.create_index(
+        op.f("ix_schedule_occurrences_org_id_due_at_id"),
+        "schedule_occurrences",
+        ["org_id", "due_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "document_versions",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -627,6 +708,13 @@ def upgrade() -> None:
         "submissions",
         ["org_id", "submitted_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_submissions_resubmitted",
+        "submissions",
+        ["template_id", "site_id", "submitted_at"],
+        unique=False,
+        postgresql_where=sa.text("revision > 1"),
     )
     op.create_index(
         op.f("ix_submissions_site_id_submitted_at_id"),
@@ -1022,6 +1110,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_submissions_template_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_site_id_submitted_at_id"), table_name="submissions")
+    op.drop_index(
+        "ix_submissions_resubmitted",
+        table_name="submissions",
+        postgresql_where=sa.text("revision > 1"),
+    )
     op.drop_index(op.f("ix_submissions_org_id_submitted_at_id"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_org_id_status_submitted_at_id"), table_name="submissions")
     op.drop_index(
@@ -1048,6 +1141,15 @@ def downgrade() -> None:
     op.drop_table("news_read_receipts")
     op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
     op.drop_table("document_versions")
+    op.drop_index(
+        op.f("ix_schedule_occurrences_org_id_due_at_id"), table_name="schedule_occurrences"
+    )
+    op.drop_index(
+        "ix_occurrences_reminder",
+        table_name="schedule_occurrences",
+        postgresql_where=sa.text("reminder_pending"),
+    )
+    op.drop_table("schedule_occurrences")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
     op.drop_index(
@@ -1087,6 +1189,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sites_org_id"), table_name="sites")
     op.drop_index(op.f("ix_sites_client_id"), table_name="sites")
     op.drop_table("sites")
+    op.drop_index(op.f("ix_schedules_org_id"), table_name="schedules")
+    op.drop_table("schedules")
     op.drop_table("invites")
     op.drop_index(op.f("ix_form_templates_org_id"), table_name="form_templates")
     op.drop_table("form_templates")
