@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
@@ -19,3 +21,15 @@ async def list_companies(
 @router.post("", status_code=201)
 async def create_company(db: Database, admin: CurrentAdmin, body: CompanyInput) -> CompanyOutput:
     return await service.create_company(db, admin, body)
+
+
+@router.get("/{id}")
+async def get_company(db: Database, principal: CurrentUser, id: UUID) -> CompanyOutput:
+    return await service.get_company(db, principal, id)
+
+
+@router.put("/{id}")
+async def update_company(
+    db: Database, admin: CurrentAdmin, id: UUID, body: CompanyInput
+) -> CompanyOutput:
+    return await service.update_company(db, admin, id, body)

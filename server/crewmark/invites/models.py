@@ -20,5 +20,7 @@ class Invite(SQLModel, table=True):
     role: Role = Field(sa_type=create_enum_type(Role))
     site_ids: list[UUID] = Field(sa_type=UUID_ARRAY)
     company_id: UUID | None = Field(foreign_key="companies.id")
+    # The roster entry that the new user is linked to.
+    employee_id: UUID | None = Field(default=None, foreign_key="employees.id")
     code_hash: str = Field(unique=True)
     expires_at: datetime

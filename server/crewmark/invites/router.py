@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter, BackgroundTasks, Depends, Response
 
 from crewmark.accounts.dependencies import CurrentAdmin
@@ -25,6 +27,21 @@ async def create_invite(
     invite = await service.create_invite(db, admin, body)
     tasks.add_task(service.send_invite_mail, admin, invite)
     return invite
+
+
+@router.post("/invites/{id}/resend")
+async def resend_invite(
+    db: Database, admin: CurrentAdmin, tasks: BackgroundTasks, id: UUID
+) -> IssuedInvite:
+    """Issues a new code. The previous one stops working."""
+    invite = await service.resend_invite(db, admin, id)
+    tasks.add_task(service.send_invite_mail, admin, invite)
+    return invite
+
+
+@router.delete("/invites/{id}", status_code=204)
+async def revoke_invite(db: Database, admin: CurrentAdmin, id: UUID) -> None:
+    await service.revoke_invite(db, admin, id)
 
 
 @router.post("/auth/accept-invite", dependencies=[Depends(limit_auth_requests)])

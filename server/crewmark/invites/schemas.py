@@ -13,6 +13,7 @@ class InviteInput(ApiModel):
     role: Role
     site_ids: IdList = Field(default_factory=list)
     company_id: UUID | None = None
+    employee_id: UUID | None = None
 
 
 class InviteOutput(ApiModel):
@@ -22,6 +23,7 @@ class InviteOutput(ApiModel):
     role: Role
     site_ids: list[UUID]
     company_id: UUID | None
+    employee_id: UUID | None
     expires_at: datetime
 
 
@@ -30,3 +32,4 @@ class IssuedInvite(InviteOutput):
 
     code: str
     link: str
+    qr_code: str = Field(description="`link` as a QR code, in a PNG data URI.")

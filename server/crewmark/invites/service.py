@@ -1,7 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+import segno
+from anyio import to_thread
+from sqlalchemy import delete, or_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,7 +12,8 @@ from crewmark.accounts.models import User
 from crewmark.accounts.schemas import RedeemCodeInput
 from crewmark.accounts.service import add_user, build_code_error, build_email_conflict
 from crewmark.core.clock import get_now
-from crewmark.core.database import add_record
+from crewmark.core.database import add_record, fetch_record
+from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.mail import send_mail
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import STAFF_ROLES, Principal
@@ -20,8 +23,11 @@ from crewmark.invites.models import Invite
 from crewmark.invites.schemas import InviteInput, InviteOutput, IssuedInvite
 from crewmark.organisations.models import CompanyKind
 from crewmark.organisations.references import check_company_id, check_site_ids
+from crewmark.organisations.locking import lock_organisation
+from crewmark.roster.logins import check_employee_has_no_login, link_roster_entry
 
 INVITE_LIFETIME = timedelta(days=14)
+QR_MODULE_PIXELS = 12
 BY_NAME = Keyset(Invite.name, Invite.id, value_types=tuple[Line, UUID])
 
 
@@ -33,19 +39,23 @@ async def list_invites(
 
 
 async def create_invite(db: AsyncSession, admin: Principal, body: InviteInput) -> IssuedInvite:
-    """Replaces any pending invite to the same address."""
+    """Replaces any pending invite to the same address or for the same employee."""
+    await lock_organisation(db, admin.org_id)
     is_staff = body.role in STAFF_ROLES
     await check_site_ids(db, admin.org_id, body.site_ids)
     if not is_staff:
         kind = CompanyKind(body.role.value)
         await check_company_id(db, admin.org_id, body.company_id, kind=kind, field="companyId")
+    employee_id = body.employee_id if is_staff else None
+    if employee_id:
+        await check_employee_has_no_login(db, admin, employee_id)
     members = select(User.id).where(User.org_id == admin.org_id, User.email == body.email)
     if (await db.exec(members)).first():
         raise build_email_conflict()
-    await db.exec(
-        delete(Invite).where(col(Invite.org_id) == admin.org_id, col(Invite.email) == body.email)
-    )
-    code = generate_code()
+    is_replaced = col(Invite.email) == body.email
+    if employee_id:
+        is_replaced = or_(is_replaced, col(Invite.employee_id) == employee_id)
+    await db.exec(delete(Invite).where(col(Invite.org_id) == admin.org_id, is_replaced))
     invite = Invite(
         org_id=admin.org_id,
         name=body.name,
@@ -53,12 +63,37 @@ async def create_invite(db: AsyncSession, admin: Principal, body: InviteInput) -
         role=body.role,
         site_ids=body.site_ids if is_staff else [],
         company_id=None if is_staff else body.company_id,
-        code_hash=hash_code(code),
-        expires_at=get_now() + INVITE_LIFETIME,
+        employee_id=employee_id,
     )
+    return await issue_code(db, invite)
+
+
+def render_qr_code(link: str) -> str:
+    return segno.make_qr(link).png_data_uri(scale=QR_MODULE_PIXELS)
+
+
+async def issue_code(db: AsyncSession, invite: Invite) -> IssuedInvite:
+    """Store `invite` with a new code and lifetime. Its previous code stops working."""
+    code = generate_code()
+    invite.code_hash = hash_code(code)
+    invite.expires_at = get_now() + INVITE_LIFETIME
     await add_record(db, invite)
     link = f"{get_settings().app_url}/join?code={code}"
-    return IssuedInvite.model_validate({**invite.model_dump(), "code": code, "link": link})
+    qr_code = await to_thread.run_sync(render_qr_code, link)
+    return IssuedInvite(**invite.model_dump(), code=code, link=link, qr_code=qr_code)
+
+
+async def lock_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> Invite:
+    statement = select(Invite).where(Invite.org_id == admin.org_id, Invite.id == invite_id)
+    return await fetch_record(db, statement.with_for_update())
+
+
+async def resend_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> IssuedInvite:
+    return await issue_code(db, await lock_invite(db, admin, invite_id))
+
+
+async def revoke_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> None:
+    await db.delete(await lock_invite(db, admin, invite_id))
 
 
 async def send_invite_mail(admin: Principal, invite: IssuedInvite) -> None:
@@ -89,4 +124,7 @@ async def accept_invite(db: AsyncSession, body: RedeemCodeInput) -> User:
         site_ids=invite.site_ids,
         company_id=invite.company_id,
     )
-    return await add_user(db, user)
+    await add_user(db, user)
+    await link_roster_entry(db, user, invite.employee_id)
+    announce_change(db, user.org_id, TargetType.USER, user.id)
+    return user

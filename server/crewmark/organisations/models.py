@@ -2,8 +2,10 @@
 
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from crewmark.core.clock import get_now
@@ -32,6 +34,10 @@ class Company(SQLModel, table=True):
     kind: CompanyKind = Field(sa_type=create_enum_type(CompanyKind))
     name: str
     contact_email: str | None = None
+    # Each item is a dumped `CompanyContact`.
+    contacts: list[dict[str, Any]] = Field(
+        default_factory=list, sa_type=JSONB, sa_column_kwargs={"server_default": "[]"}
+    )
     # Empty for a client, whose sites are those with its id in `Site.client_id`.
     vendor_site_ids: list[UUID] = Field(default_factory=list, sa_type=UUID_ARRAY)
     active: bool = True

@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, or_, tuple_
+from sqlalchemy import ColumnElement, and_, case, func, tuple_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
@@ -31,10 +31,9 @@ def match_current_records(as_of: date | None = None) -> ColumnElement[bool]:
     """
     later = aliased(TrainingRecord)
     renewals = select(later.id).where(
-        or_(
-            col(later.employee_id) == TrainingRecord.employee_id,
-            col(later.company_id) == TrainingRecord.company_id,
-        ),
+        # One equality, where an OR of two would rule out a hash anti-join.
+        func.coalesce(later.employee_id, later.company_id)
+        == func.coalesce(TrainingRecord.employee_id, TrainingRecord.company_id),
         later.course_key == TrainingRecord.course_key,
         tuple_(col(later.completed_on), col(later.created_at), col(later.id))
         > tuple_(
@@ -56,3 +55,9 @@ def build_status_expression(expires_on: Any, today: date) -> ColumnElement[str]:
         (expires_on <= today + EXPIRY_WINDOW, ComplianceStatus.EXPIRING.value),
         else_=ComplianceStatus.OK.value,
     )
+
+
+def build_earliest_expiry(is_holder: Any) -> ColumnElement[date | None]:
+    """The first expiry date among the current records that the `is_holder` condition matches."""
+    earliest = select(func.min(TrainingRecord.expires_on)).where(is_holder, match_current_records())
+    return earliest.correlate_except(TrainingRecord).scalar_subquery()

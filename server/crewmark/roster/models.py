@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field, Index, SQLModel
+from sqlmodel import CheckConstraint, Field, Index, SQLModel, text
 
 from crewmark.core.clock import get_now
 
@@ -30,6 +30,9 @@ class TrainingRecord(SQLModel, table=True):
         Index(None, "employee_id", "course_key", "completed_on"),
         Index(None, "company_id", "course_key", "completed_on"),
         Index(None, "org_id", "expires_on"),
+        Index(
+            "ix_training_records_holder", text("COALESCE(employee_id, company_id)"), "course_key"
+        ),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -43,3 +46,18 @@ class TrainingRecord(SQLModel, table=True):
     expires_on: date | None = None
     certificate_media_id: UUID | None = Field(default=None, foreign_key="media.id", index=True)
     created_at: datetime = Field(default_factory=get_now)
+    # The day on which the most recently sent reminder was due.
+    last_reminder_on: date | None = None
+
+
+class RequiredCourse(SQLModel, table=True):
+    """A course that everyone with a job title must hold."""
+
+    __tablename__ = "required_courses"
+
+    org_id: UUID = Field(foreign_key="organisations.id", primary_key=True)
+    # `build_job_key(job_title)`.
+    job_key: str = Field(primary_key=True)
+    course_key: str = Field(primary_key=True)
+    job_title: str
+    course_name: str

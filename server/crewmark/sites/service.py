@@ -2,6 +2,8 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.companies.service import announce_company_change
+from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.database import add_record, fetch_record
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
@@ -28,9 +30,19 @@ async def check_client(db: AsyncSession, admin: Principal, body: SiteInput) -> N
         )
 
 
+async def announce_site_change(
+    db: AsyncSession, admin: Principal, client_ids: set[UUID | None]
+) -> None:
+    """`client_ids` are the clients that gained or lost the site."""
+    announce_change(db, admin.org_id, TargetType.SITE)
+    for client_id in filter(None, client_ids):
+        await announce_company_change(db, admin.org_id, client_id)
+
+
 async def create_site(db: AsyncSession, admin: Principal, body: SiteInput) -> SiteOutput:
     await check_client(db, admin, body)
     site = await add_record(db, Site(org_id=admin.org_id, **body.model_dump()))
+    await announce_site_change(db, admin, {site.client_id})
     return SiteOutput.model_validate(site)
 
 
@@ -39,4 +51,5 @@ async def update_site(
 ) -> SiteOutput:
     site = await fetch_record(db, select_visible_sites(admin).where(Site.id == site_id))
     await check_client(db, admin, body)
+    await announce_site_change(db, admin, {site.client_id} ^ {body.client_id})
     return SiteOutput.model_validate(site.sqlmodel_update(body.model_dump()))

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from crewmark.core.principal import Role
-from crewmark.core.schemas import ApiModel
+from crewmark.core.schemas import ApiModel, IdList, Line
 
 
 class Colleague(ApiModel):
@@ -16,4 +16,11 @@ class Colleague(ApiModel):
 class UserOutput(Colleague):
     email: str
     company_id: UUID | None
+    active: bool
+
+
+class UserInput(ApiModel):
+    name: Line
+    role: Role
+    site_ids: IdList
     active: bool
