@@ -20,6 +20,7 @@ from crewmark.core.principal import Principal
 from crewmark.core.rate_limit import consume_rate_limit
 from crewmark.core.schemas import get_timezone_names
 from crewmark.organisations.locking import lock_organisation
+from crewmark.users.announcements import announce_user_change
 
 
 def list_timezone_names() -> list[str]:
@@ -38,7 +39,7 @@ async def update_organisation(
 
 async def update_profile(db: AsyncSession, principal: Principal, body: ProfileInput) -> None:
     await db.exec(update(User).where(col(User.id) == principal.id).values(name=body.name))
-    announce_change(db, principal.org_id, TargetType.USER, principal.id, user_ids=[principal.id])
+    await announce_user_change(db, principal.org_id, principal.id)
 
 
 async def change_password(

@@ -13,7 +13,6 @@ from crewmark.accounts.schemas import RedeemCodeInput
 from crewmark.accounts.service import add_user, build_code_error, build_email_conflict
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record
-from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.mail import send_mail
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import STAFF_ROLES, Principal
@@ -21,10 +20,11 @@ from crewmark.core.schemas import Line
 from crewmark.core.settings import get_settings
 from crewmark.invites.models import Invite
 from crewmark.invites.schemas import InviteInput, InviteOutput, IssuedInvite
+from crewmark.organisations.locking import lock_organisation
 from crewmark.organisations.models import CompanyKind
 from crewmark.organisations.references import check_company_id, check_site_ids
-from crewmark.organisations.locking import lock_organisation
 from crewmark.roster.logins import check_employee_has_no_login, link_roster_entry
+from crewmark.users.announcements import announce_user_change
 
 INVITE_LIFETIME = timedelta(days=14)
 QR_MODULE_PIXELS = 12
@@ -56,15 +56,8 @@ async def create_invite(db: AsyncSession, admin: Principal, body: InviteInput) -
     if employee_id:
         is_replaced = or_(is_replaced, col(Invite.employee_id) == employee_id)
     await db.exec(delete(Invite).where(col(Invite.org_id) == admin.org_id, is_replaced))
-    invite = Invite(
-        org_id=admin.org_id,
-        name=body.name,
-        email=body.email,
-        role=body.role,
-        site_ids=body.site_ids if is_staff else [],
-        company_id=None if is_staff else body.company_id,
-        employee_id=employee_id,
-    )
+    scope = {"company_id": None} if is_staff else {"site_ids": [], "employee_id": None}
+    invite = Invite(org_id=admin.org_id, **body.model_dump() | scope)
     return await issue_code(db, invite)
 
 
@@ -126,5 +119,5 @@ async def accept_invite(db: AsyncSession, body: RedeemCodeInput) -> User:
     )
     await add_user(db, user)
     await link_roster_entry(db, user, invite.employee_id)
-    announce_change(db, user.org_id, TargetType.USER, user.id)
+    await announce_user_change(db, user.org_id, user.id)
     return user

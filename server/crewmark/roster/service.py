@@ -120,7 +120,7 @@ async def create_employee(
     """A user has at most one entry, so the entry that they got on joining is filled in."""
     employee = await find_roster_entry(db, admin.org_id, body.user_id) if body.user_id else None
     return await save_employee(
-        db, admin, employee or Employee(org_id=admin.org_id, user_id=body.user_id), body
+        db, admin, employee or Employee(org_id=admin.org_id, **body.model_dump()), body
     )
 
 

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.companies.service import announce_company_change
-from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.database import add_record, fetch_record
+from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import Line

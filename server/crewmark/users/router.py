@@ -1,14 +1,14 @@
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from typing import Annotated
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentStaff
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
+from crewmark.core.schemas import OptionalLine
 from crewmark.users import service
 from crewmark.users.schemas import Colleague, UserInput, UserOutput
-from crewmark.core.schemas import OptionalLine
 
 router = APIRouter(tags=["users"])
 

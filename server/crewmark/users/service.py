@@ -6,18 +6,18 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from crewmark.accounts.models import User
-from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
-from crewmark.core.principal import STAFF_ROLES, Principal, Role
-from crewmark.core.schemas import Line
-from crewmark.users.schemas import Colleague, UserInput, UserOutput
 from crewmark.accounts.sessions import revoke_user_sessions
 from crewmark.core.database import fetch_record
 from crewmark.core.errors import ConflictError, InvalidInputError
-from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.name_search import match_name
+from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
+from crewmark.core.principal import STAFF_ROLES, Principal, Role
+from crewmark.core.schemas import Line
 from crewmark.organisations.locking import lock_organisation
 from crewmark.organisations.references import check_site_ids
 from crewmark.roster.logins import link_roster_entry
+from crewmark.users.announcements import announce_user_change
+from crewmark.users.schemas import Colleague, UserInput, UserOutput
 
 BY_NAME = Keyset(User.name, User.id, value_types=tuple[Line, UUID])
 
@@ -79,5 +79,5 @@ async def update_user(
         await link_roster_entry(db, user)
     else:
         await revoke_user_sessions(db, user.id)
-    announce_change(db, admin.org_id, TargetType.USER, user.id, user_ids=[user.id])
+    await announce_user_change(db, admin.org_id, user.id)
     return UserOutput.model_validate(user)
