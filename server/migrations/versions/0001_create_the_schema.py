@@ -28,6 +28,9 @@ def upgrade() -> None:
         ),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("contact_email", sa.String(), nullable=True),
+        sa.Column(
+            "contacts", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
         sa.Column("vendor_site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_companies_org_id")),
@@ -108,36 +111,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_form_templates_org_id"), "form_templates", ["org_id"], unique=False)
     op.create_table(
-        "invites",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        "required_courses",
         sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.String(), nullable=False),
-        sa.Column("email", sa.String(), nullable=False),
-        sa.Column(
-            "role",
-            sa.Enum(
-                "admin",
-                "supervisor",
-                "employee",
-                "client",
-                "vendor",
-                name="role",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=True),
-        sa.Column("code_hash", sa.String(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_key", sa.String(), nullable=False),
+        sa.Column("course_key", sa.String(), nullable=False),
+        sa.Column("job_title", sa.String(), nullable=False),
+        sa.Column("course_name", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id")
+            ["org_id"], ["organisations.id"], name=op.f("fk_required_courses_org_id")
         ),
-        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_invites_org_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
-        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
-        sa.UniqueConstraint("org_id", "email", name=op.f("uq_invites_org_id_email")),
+        sa.PrimaryKeyConstraint(
+            "org_id", "job_key", "course_key", name=op.f("pk_required_courses")
+        ),
     )
     op.create_table(
         "schedules",
@@ -569,6 +554,42 @@ def upgrade() -> None:
         op.f("ix_document_versions_media_id"), "document_versions", ["media_id"], unique=False
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin",
+                "supervisor",
+                "employee",
+                "client",
+                "vendor",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("employee_id", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["employees.id"], name=op.f("fk_invites_employee_id")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_invites_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+        sa.UniqueConstraint("org_id", "email", name=op.f("uq_invites_org_id_email")),
+    )
+    op.create_table(
         "news_read_receipts",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -773,6 +794,7 @@ def upgrade() -> None:
         sa.Column("expires_on", sa.Date(), nullable=True),
         sa.Column("certificate_media_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_reminder_on", sa.Date(), nullable=True),
         sa.CheckConstraint(
             "num_nonnulls(employee_id, company_id) = 1", name=op.f("ck_training_records_one_holder")
         ),
@@ -808,6 +830,12 @@ def upgrade() -> None:
         op.f("ix_training_records_employee_id_course_key_completed_on"),
         "training_records",
         ["employee_id", "course_key", "completed_on"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_training_records_holder",
+        "training_records",
+        [sa.literal_column("COALESCE(employee_id, company_id)"), "course_key"],
         unique=False,
     )
     op.create_index(
@@ -1091,6 +1119,7 @@ def downgrade() -> None:
     op.drop_table("actions")
     op.drop_table("acknowledgements")
     op.drop_index(op.f("ix_training_records_org_id_expires_on"), table_name="training_records")
+    op.drop_index("ix_training_records_holder", table_name="training_records")
     op.drop_index(
         op.f("ix_training_records_employee_id_course_key_completed_on"),
         table_name="training_records",
@@ -1139,6 +1168,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_released_tags_employee_id"), table_name="released_tags")
     op.drop_table("released_tags")
     op.drop_table("news_read_receipts")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
     op.drop_table("document_versions")
     op.drop_index(
@@ -1191,7 +1221,7 @@ def downgrade() -> None:
     op.drop_table("sites")
     op.drop_index(op.f("ix_schedules_org_id"), table_name="schedules")
     op.drop_table("schedules")
-    op.drop_table("invites")
+    op.drop_table("required_courses")
     op.drop_index(op.f("ix_form_templates_org_id"), table_name="form_templates")
     op.drop_table("form_templates")
     op.drop_index(op.f("ix_documents_org_id_title_id"), table_name="documents")
