@@ -33,10 +33,21 @@ module.exports = {
     [
       "expo-camera",
       {
-        cameraPermission: "Crewmark uses the camera to add photos and video to your forms.",
+        cameraPermission:
+          "Crewmark uses the camera to add photos and video to your forms and to scan equipment tags.",
         microphonePermission: "Crewmark records sound with the videos you add to your forms.",
       },
     ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Crewmark records where you are when a form asks for it.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-video", { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     [
       "expo-splash-screen",
       {

@@ -1,15 +1,18 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
 import { FieldError } from "~/components/ui/field-frame";
 import { IconButton } from "~/components/ui/icon-button";
 import { Section } from "~/components/ui/section";
-import type { FormField } from "~/lib/api/generated";
+import { Text } from "~/components/ui/text";
+import type { FormField, RowField } from "~/lib/api/generated";
+import { joinDetails } from "~/lib/format/text";
 import { describeViolation } from "~/lib/format/violations";
-import type { Evaluation } from "~/lib/forms/evaluation";
-import { splitIntoPages } from "~/lib/forms/pages";
+import { isRowList, type Answers, type Evaluation } from "~/lib/forms/evaluation";
+import { isQuestion, splitIntoPages } from "~/lib/forms/pages";
 
 import { AnswerValue } from "./answer-value";
 
@@ -23,34 +26,56 @@ interface AnswerListProps {
 /** The visible answers of a form, page by page. */
 export function AnswerList({ fields, evaluation, onEdit }: AnswerListProps): ReactElement {
   const { t } = useTranslation();
+  const visiblePaths = new Set(evaluation.visiblePaths);
 
-  function renderAnswer(field: FormField): ReactElement {
-    const violation = evaluation.violations[field.key];
+  function renderAnswer(field: RowField, path: string, value: unknown): ReactElement {
+    const violation = evaluation.violations[path];
     const editButton = onEdit && (
       <IconButton
         variant="plain"
         icon="pencil-outline"
         label={t("answers.edit", { label: field.label })}
-        onPress={() => onEdit(field.key)}
+        onPress={() => onEdit(path)}
       />
     );
     return (
-      <DetailRow key={field.key} label={field.label} trailing={editButton}>
+      <DetailRow key={path} label={field.label} trailing={editButton}>
         {violation ? (
           <FieldError message={describeViolation(field, violation)} />
         ) : (
-          <AnswerValue field={field} value={evaluation.answers[field.key]} />
+          <AnswerValue field={field} path={path} value={value} />
         )}
       </DetailRow>
     );
   }
 
+  function renderRow(group: FormField, row: Answers, index: number): ReactElement {
+    const prefix = `${group.key}.${index}.`;
+    return (
+      <View key={prefix}>
+        <Text variant="captionStrong" color="primary" className="bg-primary-tint px-3.5 py-2">
+          {joinDetails(group.label, t("answers.row", { number: index + 1 }))}
+        </Text>
+        {group.fields
+          ?.filter((field) => isQuestion(field) && visiblePaths.has(prefix + field.key))
+          .map((field) => renderAnswer(field, prefix + field.key, row[field.key]))}
+      </View>
+    );
+  }
+
+  function renderField(field: FormField): ReactElement | ReactElement[] {
+    const value = evaluation.answers[field.key];
+    return field.type === "group" && isRowList(value) && value.length > 0
+      ? value.map((row, index) => renderRow(field, row, index))
+      : renderAnswer(field, field.key, value);
+  }
+
   return (
     <>
       {splitIntoPages(fields, evaluation.visiblePaths).map((page, index) => {
-        const questions = page.fields.filter((field) => field.type !== "instruction");
+        const questions = page.fields.filter(isQuestion);
         if (questions.length === 0) return null;
-        const rows = <RowGroup>{questions.map(renderAnswer)}</RowGroup>;
+        const rows = <RowGroup>{questions.flatMap(renderField)}</RowGroup>;
         return (
           <Fragment key={index}>
             {page.title ? <Section title={page.title}>{rows}</Section> : rows}

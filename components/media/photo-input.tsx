@@ -1,7 +1,7 @@
 import { useCameraPermissions } from "expo-camera";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Keyboard, Pressable } from "react-native";
 
 import { FieldFrame, type FieldProps } from "~/components/ui/field-frame";
 import { Icon } from "~/components/ui/icon";
@@ -10,6 +10,7 @@ import { MAX_PHOTO_COUNT } from "~/lib/forms/value-rules";
 import { useImportFile } from "~/services/media";
 
 import { CameraModal } from "./camera-modal";
+import { getCaptureClasses } from "./capture-button";
 import { PermissionPrompt } from "./permission-prompt";
 import { PhotoStrip } from "./photo-strip";
 
@@ -27,28 +28,39 @@ export function PhotoInput({ ids, onChange, onAddFile, ...field }: PhotoInputPro
   const [cameraState, setCameraState] = useState<"closed" | "open" | "denied">("closed");
 
   async function openCamera(): Promise<void> {
+    Keyboard.dismiss();
     const { granted } = await requestPermission();
     setCameraState(granted ? "open" : "denied");
   }
 
-  async function addPhoto(uri: string): Promise<void> {
+  async function storePhoto(uri: string): Promise<string> {
     const file = await importFile("photo", uri);
     onAddFile(file);
-    onChange([...ids, file.id]);
+    return file.id;
+  }
+
+  async function addPhoto(uri: string): Promise<void> {
+    onChange([...ids, await storePhoto(uri)]);
+  }
+
+  async function replacePhoto(replacedId: string, uri: string): Promise<void> {
+    const newId = await storePhoto(uri);
+    onChange(ids.map((id) => (id === replacedId ? newId : id)));
+  }
+
+  function removePhoto(removedId: string): void {
+    onChange(ids.filter((id) => id !== removedId));
   }
 
   return (
     <FieldFrame {...field}>
-      <PhotoStrip
-        ids={ids}
-        onRemove={(removedId) => onChange(ids.filter((id) => id !== removedId))}
-      >
+      <PhotoStrip ids={ids} onRemove={removePhoto} onReplace={replacePhoto}>
         {ids.length < MAX_PHOTO_COUNT && (
           <Pressable
             role="button"
             aria-label={t("media.addPhoto", { label: field.label })}
             onPress={openCamera}
-            className={`h-[76px] w-[76px] items-center justify-center rounded-xl border-dashed active:opacity-70 ${field.error ? "border-2 border-danger" : "border border-input"}`}
+            className={`h-[76px] w-[76px] items-center justify-center ${getCaptureClasses(Boolean(field.error))}`}
           >
             <Icon name="camera-plus-outline" size={26} />
           </Pressable>
@@ -56,7 +68,12 @@ export function PhotoInput({ ids, onChange, onAddFile, ...field }: PhotoInputPro
       </PhotoStrip>
       {cameraState === "denied" && <PermissionPrompt message={t("media.cameraDenied")} />}
       {cameraState === "open" && (
-        <CameraModal onCapture={addPhoto} onClose={() => setCameraState("closed")} />
+        <CameraModal
+          ids={ids}
+          onCapture={addPhoto}
+          onRemove={removePhoto}
+          onClose={() => setCameraState("closed")}
+        />
       )}
     </FieldFrame>
   );

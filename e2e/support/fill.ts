@@ -11,6 +11,7 @@ export async function openForm(page: Page, title: string) {
 export async function takePhoto(page: Page, label: string) {
   await pressButton(page, `Add a photo: ${label}`);
   await pressButton(page, "Take photo");
+  await pressButton(page, "Done");
   await page.getByRole("button", { name: "Photo 1", exact: true }).waitFor();
 }
 

@@ -1,23 +1,52 @@
 import type { CameraView } from "expo-camera";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageResult,
+  type SaveOptions,
+} from "expo-image-manipulator";
 
 const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.75;
+const INLINE_JPEG_QUALITY = 0.9;
 const FIRST_FRAME_POLL_MS = 100;
 const MAX_CAPTURE_ATTEMPTS = 50;
 
-/** Returns the URI of a temporary JPEG that is upright, bounded in size and without EXIF data. */
-export async function preparePhoto(sourceUri: string): Promise<string> {
+/** Decoding applies the EXIF orientation, and encoding writes no EXIF data. */
+async function encodeImage(sourceUri: string, options: SaveOptions): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(sourceUri);
   let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > MAX_EDGE_PIXELS) {
     const longEdge = image.width > image.height ? "width" : "height";
     image = await context.resize({ [longEdge]: MAX_EDGE_PIXELS }).renderAsync();
   }
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync(options);
   image.release();
   context.release();
-  return uri;
+  return result;
+}
+
+/** Returns the URI of a temporary JPEG that is upright, bounded in size and without EXIF data. */
+export async function preparePhoto(sourceUri: string): Promise<string> {
+  return (await encodeImage(sourceUri, { format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+}
+
+/** Returns the URI of a temporary PNG. `sourceUri` may be a data URI. */
+export async function prepareSignature(sourceUri: string): Promise<string> {
+  return (await encodeImage(sourceUri, { format: SaveFormat.PNG })).uri;
+}
+
+export interface InlinePhoto {
+  dataUri: string;
+  width: number;
+  height: number;
+}
+
+/** A browser rasterises an SVG's image only when the image is a data URI. */
+export async function loadInlinePhoto(sourceUri: string): Promise<InlinePhoto> {
+  const options = { format: SaveFormat.JPEG, compress: INLINE_JPEG_QUALITY, base64: true };
+  const { base64, width, height } = await encodeImage(sourceUri, options);
+  return { dataUri: `data:image/jpeg;base64,${base64}`, width, height };
 }
 
 /** In a browser, `onCameraReady` fires before the first frame, so an early capture is retried. */

@@ -21,6 +21,28 @@ export function findPageIndex(pages: FormPage[], path: string): number {
   return pages.findIndex((page) => page.fields.some((field) => field.key === key));
 }
 
+export function isQuestion({ type }: FormField): boolean {
+  return type !== "page" && type !== "instruction";
+}
+
 export function countQuestions(fields: FormField[]): number {
-  return fields.filter(({ type }) => type !== "page" && type !== "instruction").length;
+  return fields.filter(isQuestion).length;
+}
+
+export interface FieldBlock {
+  field: FormField;
+  followUps: FormField[];
+}
+
+/** Attaches to each choice that can be flagged the fields directly after it that depend on it. */
+export function splitIntoBlocks(fields: FormField[]): FieldBlock[] {
+  const blocks: FieldBlock[] = [];
+  for (const field of fields) {
+    const block = blocks.at(-1);
+    const parents = block?.field.flaggedOptions?.length ? [block.field, ...block.followUps] : [];
+    const isFollowUp = parents.some(({ key }) => key === field.visibleWhen?.fieldKey);
+    if (isFollowUp) block?.followUps.push(field);
+    else blocks.push({ field, followUps: [] });
+  }
+  return blocks;
 }

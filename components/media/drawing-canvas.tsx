@@ -1,0 +1,135 @@
+import { useRef, useState, type PropsWithChildren, type ReactElement, type Ref } from "react";
+import { PixelRatio, Platform, View, type GestureResponderEvent } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Drawing {
+  /** SVG path data, one string per stroke. */
+  strokes: string[];
+  canRedo: boolean;
+  addStroke: (stroke: string) => void;
+  undoStroke: () => void;
+  redoStroke: () => void;
+  clearStrokes: () => void;
+}
+
+export function useDrawing(): Drawing {
+  // Strokes from index `count` on were undone, and are kept for redo.
+  const [{ history, count }, setState] = useState({ history: [] as string[], count: 0 });
+  return {
+    strokes: history.slice(0, count),
+    canRedo: count < history.length,
+    addStroke: (stroke) =>
+      setState((state) => ({
+        history: [...state.history.slice(0, state.count), stroke],
+        count: state.count + 1,
+      })),
+    undoStroke: () => setState({ history, count: Math.max(count - 1, 0) }),
+    redoStroke: () => setState({ history, count: Math.min(count + 1, history.length) }),
+    clearStrokes: () => setState({ history: [], count: 0 }),
+  };
+}
+
+/** Resolves to a PNG data URI of `size` pixels. */
+export function rasteriseSvg(svg: Svg | null, size: Size): Promise<string> {
+  // iOS takes the size in points; Android and browsers take it in pixels.
+  const scale = Platform.OS === "ios" ? PixelRatio.get() : 1;
+  const options = {
+    width: Math.floor(size.width / scale),
+    height: Math.floor(size.height / scale),
+  };
+  return new Promise((resolve, reject) => {
+    if (!svg) return reject(new Error("svg is not mounted"));
+    svg.toDataURL((base64) => {
+      if (base64) resolve(`data:image/png;base64,${base64}`);
+      else reject(new Error("toDataURL returned no data"));
+    }, options);
+  });
+}
+
+interface DrawingCanvasProps {
+  label: string;
+  drawing: Drawing;
+  /** The coordinate space of the strokes and of `children`, which are drawn below them. */
+  size: Size;
+  color: string;
+  strokeWidth: number;
+  svgRef: Ref<Svg>;
+}
+
+/** The largest area of `size`'s aspect ratio that fits its parent, drawn on with one finger. */
+export function DrawingCanvas({
+  label,
+  drawing,
+  size,
+  color,
+  strokeWidth,
+  svgRef,
+  children,
+}: PropsWithChildren<DrawingCanvasProps>): ReactElement {
+  const [bounds, setBounds] = useState(size);
+  const [visibleStroke, setVisibleStroke] = useState("");
+  // Touch events can arrive faster than renders.
+  const activeStroke = useRef("");
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+
+  function extendStroke({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+    const point = `${Math.round(locationX / scale)} ${Math.round(locationY / scale)}`;
+    // The first, zero-length segment makes a tap a dot.
+    activeStroke.current = `${activeStroke.current || `M${point}`}L${point}`;
+    setVisibleStroke(activeStroke.current);
+  }
+
+  function finishStroke(): void {
+    if (activeStroke.current) drawing.addStroke(activeStroke.current);
+    activeStroke.current = "";
+    setVisibleStroke("");
+  }
+
+  return (
+    <View
+      className="absolute inset-0 items-center justify-center overflow-hidden"
+      onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        className="web:cursor-crosshair web:touch-none web:select-none"
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={extendStroke}
+        onResponderMove={extendStroke}
+        onResponderRelease={finishStroke}
+        onResponderTerminate={finishStroke}
+      >
+        {/* Never the touch target, so that locations are relative to the parent. */}
+        <View pointerEvents="none">
+          <Svg
+            ref={svgRef}
+            width={size.width * scale}
+            height={size.height * scale}
+            viewBox={`0 0 ${size.width} ${size.height}`}
+          >
+            {children}
+            {[...drawing.strokes, visibleStroke].filter(Boolean).map((stroke, index) => (
+              <Path
+                key={index}
+                d={stroke}
+                fill="none"
+                stroke={color}
+                strokeWidth={strokeWidth}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            ))}
+          </Svg>
+        </View>
+      </View>
+    </View>
+  );
+}
