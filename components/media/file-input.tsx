@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FieldFrame } from "~/components/ui/field-frame";
 import { Notice } from "~/components/ui/notice";
 import { DOCUMENT_MIME_TYPES, pickFile } from "~/lib/device/file-picker";
-import { checkFile, MAX_DOCUMENT_MEGABYTES } from "~/lib/forms/media-limits";
+import { checkFile, MAX_DOCUMENT_MEGABYTES, type FileRefusal } from "~/lib/forms/media-limits";
 
 import { AttachmentCard, type AttachmentProps } from "./attachment-card";
 import { CaptureButton } from "./capture-button";
@@ -31,7 +31,7 @@ export function FileInput(props: MediaInputProps): ReactElement {
   const { t } = useTranslation();
   const { id, label, error, onChange } = props;
   const storeFile = useFileReplacement("document", props);
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useState<FileRefusal | "fileFailed" | null>(null);
 
   async function attachFile(): Promise<void> {
     const asset = await pickFile(LIMITS.mimeTypes);

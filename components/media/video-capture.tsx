@@ -28,7 +28,9 @@ export function VideoCapture({ onCapture, ...button }: VideoCaptureProps): React
         title={t("media.recordVideo")}
         onPress={openRecorder}
       />
-      {state.endsWith("Denied") && <PermissionPrompt message={t(`media.${state}`)} />}
+      {(state === "cameraDenied" || state === "microphoneDenied") && (
+        <PermissionPrompt message={t(`media.${state}`)} />
+      )}
       {state === "open" && (
         <VideoRecorder onCapture={onCapture} onClose={() => setState("closed")} />
       )}

@@ -3,7 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "~/components/ui/notice";
 import { pickFile } from "~/lib/device/file-picker";
-import { checkFile, MAX_VIDEO_SECONDS, VIDEO_LIMITS } from "~/lib/forms/media-limits";
+import {
+  checkFile,
+  MAX_VIDEO_SECONDS,
+  VIDEO_LIMITS,
+  type FileRefusal,
+} from "~/lib/forms/media-limits";
 
 import { CaptureButton } from "./capture-button";
 import type { VideoCaptureProps } from "./media-props";
@@ -22,7 +27,7 @@ function readDurationSeconds(uri: string): Promise<number> {
 /** expo-camera records no video in a browser. A phone's file input offers its camera. */
 export function VideoCapture({ onCapture, ...button }: VideoCaptureProps): ReactElement {
   const { t } = useTranslation();
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useState<FileRefusal | "videoTooLong" | "videoFailed" | null>(null);
 
   async function chooseVideo(): Promise<void> {
     const asset = await pickFile(VIDEO_LIMITS.mimeTypes);

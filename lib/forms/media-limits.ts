@@ -2,6 +2,8 @@
 export const MEBIBYTE = 1024 * 1024;
 export const MAX_VIDEO_SECONDS = 60;
 
+export type FileRefusal = "fileWrongType" | "fileTooLarge";
+
 export interface FileLimits {
   mimeTypes: string[];
   megabytes: number;
@@ -12,13 +14,13 @@ export const VIDEO_LIMITS: FileLimits = {
   megabytes: 100,
 };
 
-export const MAX_DOCUMENT_MEGABYTES = 25;
+export const MAX_DOCUMENT_MEGABYTES = 50;
 
 /** An unknown type or size passes; the server reads both from the content. */
 export function checkFile(
   { mimeType, size = 0 }: { mimeType?: string; size?: number },
   { mimeTypes, megabytes }: FileLimits,
-): "fileWrongType" | "fileTooLarge" | null {
+): FileRefusal | null {
   if (mimeType && !mimeTypes.includes(mimeType)) return "fileWrongType";
   return size > megabytes * MEBIBYTE ? "fileTooLarge" : null;
 }
