@@ -1,29 +1,32 @@
-import { memo, useEffect, useRef, type ComponentType, type ReactElement } from "react";
+import { memo, type ComponentType, type ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 
+import { RecordLinkAnswer } from "~/components/record-links/record-link-answer";
 import type { FieldType, FormField } from "~/lib/api/generated";
 import { describeViolation } from "~/lib/format/violations";
-import type { ViolationCode } from "~/lib/forms/value-rules";
 
-import {
-  CheckboxAnswer,
-  DateAnswer,
-  NumberAnswer,
-  PhotoAnswer,
-  TextAnswer,
-} from "./fields/basic-inputs";
+import { CheckboxAnswer, Instruction, NumberAnswer, TextAnswer } from "./fields/basic-inputs";
 import { ChoiceAnswer } from "./fields/choice-answer";
+import { DateAnswer } from "./fields/date-answer";
+import { GpsAnswer } from "./fields/gps-answer";
 import type { InputProps } from "./fields/input-props";
+import { FileAnswer, PhotoAnswer, SignatureAnswer, VideoAnswer } from "./fields/media-answers";
 import { useFillEnvironment } from "./fill-context";
+import { ScrollTarget } from "./scroll-target";
 
 const INPUTS = {
+  instruction: Instruction,
   text: TextAnswer,
   number: NumberAnswer,
   date: DateAnswer,
   choice: ChoiceAnswer,
   checkbox: CheckboxAnswer,
   photo: PhotoAnswer,
+  video: VideoAnswer,
+  gps: GpsAnswer,
+  signature: SignatureAnswer,
+  recordLink: RecordLinkAnswer,
+  file: FileAnswer,
 } as Partial<Record<FieldType, ComponentType<InputProps<unknown>>>>;
 
 interface FieldViewProps {
@@ -37,15 +40,16 @@ export const FieldView = memo(function FieldView({
   path,
   isScrollTarget,
 }: FieldViewProps): ReactElement {
-  const { form, scrollToView } = useFillEnvironment();
-  const view = useRef<View>(null);
+  const { form } = useFillEnvironment();
   const { field: controller, fieldState } = useController({ control: form.control, name: path });
-  const violation = fieldState.error?.type as ViolationCode | undefined;
+  const violation = fieldState.error?.type;
   const Input = INPUTS[field.type];
 
-  useEffect(() => {
-    if (isScrollTarget && view.current) scrollToView(view.current);
-  }, [isScrollTarget, scrollToView]);
+  function changeValue(value: unknown): void {
+    // Before the first Submit nothing revalidates, so an error from the server would stay.
+    if (violation && !form.formState.isSubmitted) form.clearErrors(path);
+    controller.onChange(value);
+  }
 
   const frame = {
     label: field.label,
@@ -54,14 +58,10 @@ export const FieldView = memo(function FieldView({
     error: violation && describeViolation(field, violation),
   };
   return (
-    <View ref={view} collapsable={false}>
+    <ScrollTarget isActive={isScrollTarget}>
       {Input && (
-        <Input
-          {...{ field, path, frame }}
-          value={controller.value}
-          onChange={controller.onChange}
-        />
+        <Input {...{ field, path, frame }} value={controller.value} onChange={changeValue} />
       )}
-    </View>
+    </ScrollTarget>
   );
 });

@@ -1,24 +1,36 @@
 import { router } from "expo-router";
-import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
+import { DraftActionsProvider } from "~/components/actions/draft-actions";
 import { navigateBack } from "~/components/shell/navigation";
 import { Screen } from "~/components/shell/screen";
 import { Button } from "~/components/ui/button";
 import { IconButton } from "~/components/ui/icon-button";
 import { Notice } from "~/components/ui/notice";
 import { showToast } from "~/components/ui/toast";
+import { describeErrorCode } from "~/lib/format/errors";
 import { findPageIndex } from "~/lib/forms/pages";
 import { evaluateValues } from "~/lib/forms/values";
+import { mapRefusedAnswers } from "~/lib/sync/drafts";
 import type { SubmissionItem } from "~/lib/sync/items";
 import { useOutboxServices } from "~/providers/outbox";
 
 import { AnswerReview } from "./answer-review";
+import { DiscardDraftButton } from "./discard-draft-button";
 import { FillContext, useAnswerForm, type FillEnvironment } from "./fill-context";
 import { FormPageView, useVisiblePages } from "./form-page-view";
+import { LeaveGuard } from "./leave-guard";
 import { useDraftEditor } from "./use-draft-editor";
+
+interface Step {
+  /** A page index. The step after the last page is the review. */
+  index: number;
+  /** Set while one answer is corrected, after which the user returns to the review. */
+  targetPath?: string;
+}
 
 export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
   const { t } = useTranslation();
@@ -26,8 +38,15 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
   const form = useAnswerForm(draft.fields, draft.values);
   const { editor, hasSaveFailed } = useDraftEditor(draft, form);
   const pages = useVisiblePages(form, draft.fields);
-  // The step after the last page is the review.
-  const [step, setStep] = useState({ index: draft.pageIndex, targetPath: null as string | null });
+  const [refusedAnswers] = useState(() => mapRefusedAnswers(draft));
+  const locateField = (path: string): Step => ({
+    index: Math.max(findPageIndex(pages, path), 0),
+    targetPath: path,
+  });
+  const [step, setStep] = useState<Step>(() => {
+    const [refusedPath] = Object.keys(refusedAnswers);
+    return refusedPath ? locateField(refusedPath) : { index: draft.pageIndex };
+  });
   const isReviewing = step.index >= pages.length;
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
@@ -44,15 +63,19 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     [editor, form],
   );
 
-  function showStep(index: number, targetPath: string | null = null): void {
+  useEffect(() => {
+    for (const [path, type] of Object.entries(refusedAnswers)) form.setError(path, { type });
+  }, [form, refusedAnswers]);
+
+  function showStep(nextStep: Step): void {
     Keyboard.dismiss();
     scrollView.current?.scrollTo({ y: 0, animated: false });
-    setStep({ index, targetPath });
-    editor.setPageIndex(index);
+    setStep(nextStep);
+    editor.setPageIndex(nextStep.index);
   }
 
   function showField(path: string): void {
-    showStep(Math.max(findPageIndex(pages, path), 0), path);
+    showStep(locateField(path));
   }
 
   function showFirstError(): void {
@@ -74,10 +97,12 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
   }
 
   async function closeForm(): Promise<void> {
-    if (await editor.flushChanges()) navigateBack("/forms");
+    await editor.flushChanges();
+    navigateBack("/forms");
   }
 
-  const goBack = (): void => showStep(Math.min(step.index, pages.length) - 1);
+  const goBack = (): void => showStep({ index: Math.min(step.index, pages.length) - 1 });
+  const nextIndex = step.targetPath ? pages.length : step.index + 1;
   const footer = isReviewing ? (
     <Button
       icon="send-outline"
@@ -90,8 +115,8 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     <>
       {step.index > 0 && <Button variant="outline" label={t("common.back")} onPress={goBack} />}
       <Button
-        label={t(step.index < pages.length - 1 ? "fill.next" : "fill.review")}
-        onPress={() => showStep(step.index + 1)}
+        label={t(nextIndex < pages.length ? "fill.next" : "fill.review")}
+        onPress={() => showStep({ index: nextIndex })}
         className="flex-1"
       />
     </>
@@ -101,7 +126,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     <Screen
       title={isReviewing ? t("fill.reviewTitle") : draft.title}
       leading={
-        isReviewing ? (
+        isReviewing && pages.length > 0 ? (
           <IconButton icon="chevron-left" label={t("common.back")} onPress={goBack} />
         ) : (
           <IconButton icon="close" label={t("common.close")} onPress={closeForm} />
@@ -118,16 +143,29 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
       }
       scrollRef={scrollView}
     >
+      <LeaveGuard
+        {...{ editor, hasSaveFailed }}
+        onHardwareBack={step.index > 0 ? goBack : undefined}
+      />
       <FillContext value={environment}>
-        <View ref={content} collapsable={false} className="gap-3">
-          <Notice title={t("submissions.rejectedTitle")} message={draft.rejectReason} />
-          {isReviewing ? (
-            <AnswerReview fields={draft.fields} values={form.getValues()} onEdit={showField} />
-          ) : (
-            <FormPageView pages={pages} pageIndex={step.index} targetPath={step.targetPath} />
-          )}
-        </View>
+        <DraftActionsProvider editor={editor}>
+          <View ref={content} collapsable={false} className="gap-3">
+            <Notice title={t("fill.rejectedTitle")} message={draft.rejectReason} />
+            <Notice
+              title={t("fill.refusedTitle")}
+              message={draft.failure && describeErrorCode(draft.failure.code)}
+            />
+            {isReviewing ? (
+              <AnswerReview fields={draft.fields} values={form.getValues()} onEdit={showField} />
+            ) : (
+              <FormPageView pages={pages} pageIndex={step.index} targetPath={step.targetPath} />
+            )}
+          </View>
+        </DraftActionsProvider>
       </FillContext>
+      {(step.index === 0 || isReviewing) && (
+        <DiscardDraftButton id={draft.id} onDiscarded={() => navigateBack("/forms")} />
+      )}
     </Screen>
   );
 }

@@ -9,20 +9,28 @@ import type { FormField } from "~/lib/api/generated";
 import { splitIntoPages, type FormPage } from "~/lib/forms/pages";
 import { evaluateValues } from "~/lib/forms/values";
 
-import { FieldView } from "./field-view";
+import { FieldList, type FormLayout } from "./field-list";
 import type { AnswerForm } from "./fill-context";
+import { GroupView } from "./group-view";
 
-/** Renders again only when an answer shows or hides a field. */
-export function useVisiblePages(form: AnswerForm, fields: FormField[]): FormPage[] {
-  const visiblePaths = useWatch({
+export interface VisiblePage extends FormPage {
+  layout: FormLayout;
+}
+
+/** Renders again only when an answer shows, hides or flags a field. */
+export function useVisiblePages(form: AnswerForm, fields: FormField[]): VisiblePage[] {
+  const layout = useWatch({
     control: form.control,
-    compute: (values) => evaluateValues(fields, values).visiblePaths,
+    compute(values) {
+      const { visiblePaths, flaggedPaths } = evaluateValues(fields, values);
+      return { visiblePaths, flaggedPaths };
+    },
   });
-  return splitIntoPages(fields, visiblePaths);
+  return splitIntoPages(fields, layout.visiblePaths).map((page) => ({ ...page, layout }));
 }
 
 interface FormPageViewProps {
-  pages: FormPage[];
+  pages: VisiblePage[];
   pageIndex: number;
   targetPath?: string | null;
 }
@@ -47,14 +55,13 @@ export function FormPageView({ pages, pageIndex, targetPath }: FormPageViewProps
           <ProgressBar fraction={(pageIndex + 1) / pages.length} label={position} />
         </View>
       )}
-      {page?.fields.map((field) => (
-        <FieldView
-          key={field.key}
-          field={field}
-          path={field.key}
-          isScrollTarget={targetPath?.split(".")[0] === field.key}
+      {page && (
+        <FieldList
+          fields={page.fields}
+          layout={{ ...page.layout, targetPath }}
+          GroupView={GroupView}
         />
-      ))}
+      )}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
+import { showToast } from "~/components/ui/toast";
+import { i18n } from "~/lib/i18n";
 import { DraftEditor } from "~/lib/sync/draft-editor";
 import type { SubmissionItem } from "~/lib/sync/items";
 import { useOutboxServices } from "~/providers/outbox";
@@ -17,15 +19,23 @@ export function useDraftEditor(
   const [editor] = useState(() => new DraftEditor(draft, outbox, setIsSaved));
 
   useEffect(() => {
+    let previousJson = JSON.stringify(form.getValues());
     const unsubscribe = form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => editor.updateDraft({ values }),
+      callback({ values }) {
+        // A repeating group also reports its values when it mounts, which is not a change.
+        const json = JSON.stringify(values);
+        if (json !== previousJson) editor.updateDraft({ values });
+        previousJson = json;
+      },
     });
     const appState = AppState.addEventListener("change", () => void editor.flushChanges());
     return () => {
       unsubscribe();
       appState.remove();
-      void editor.flushChanges();
+      void editor.flushChanges().then((isFlushed) => {
+        if (!isFlushed) showToast(i18n.t("fill.saveFailed"), "danger");
+      });
     };
   }, [editor, form]);
 

@@ -6,13 +6,18 @@ import { formatNumberInput, getDecimalSeparator, parseNumber } from "./numbers";
 
 export type FormValues = Record<string, unknown>;
 
+function getBlankValue({ type }: FormField): unknown {
+  if (type === "group") return [];
+  return type === "checkbox" ? false : null;
+}
+
 function mapValues(
   fields: FormField[],
   source: Answers,
   convertNumber: (value: unknown) => unknown,
 ): Answers {
   const entries = fields.map((field) => {
-    const value = source[field.key] ?? (field.type === "checkbox" ? false : null);
+    const value = source[field.key] ?? getBlankValue(field);
     if (field.type === "number") return [field.key, convertNumber(value)];
     if (field.type !== "group" || !isRowList(value)) return [field.key, value];
     return [field.key, value.map((row) => mapValues(field.fields ?? [], row, convertNumber))];

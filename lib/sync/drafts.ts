@@ -1,4 +1,5 @@
-import type { PublishedForm, SubmissionDetail } from "~/lib/api/generated";
+import type { FormField, PublishedForm, SubmissionDetail } from "~/lib/api/generated";
+import { isQuestion } from "~/lib/forms/pages";
 import { convertAnswersToValues, evaluateValues } from "~/lib/forms/values";
 
 import { INITIAL_DELIVERY, ITEM_FORMAT_VERSION, type SubmissionItem } from "./items";
@@ -32,6 +33,71 @@ export function createDraft(
     answers: {},
     submittedAt: null,
   };
+}
+
+function findEquipmentField({ fields }: SubmissionItem): FormField | undefined {
+  return fields.find((field) => field.type === "recordLink" && field.linkEntity === "equipment");
+}
+
+function getEquipmentId(draft: SubmissionItem): unknown {
+  const field = findEquipmentField(draft);
+  return field && draft.values[field.key];
+}
+
+/** Answers the form's first equipment link, if it has one. */
+export function prefillEquipment(
+  draft: SubmissionItem,
+  equipmentId: string | undefined,
+): SubmissionItem {
+  const field = findEquipmentField(draft);
+  if (!field || !equipmentId) return draft;
+  return { ...draft, values: { ...draft.values, [field.key]: equipmentId } };
+}
+
+/** First-revision drafts with the form, the site and any prefilled equipment of `blank`. */
+export function findResumableDrafts(
+  items: SubmissionItem[],
+  blank: SubmissionItem,
+): SubmissionItem[] {
+  const equipmentId = getEquipmentId(blank);
+  return items.filter(
+    (item) =>
+      item.status === "draft" &&
+      item.revision === 1 &&
+      item.templateId === blank.templateId &&
+      item.siteId === blank.siteId &&
+      (!equipmentId || getEquipmentId(item) === equipmentId),
+  );
+}
+
+/** Counts visible questions. An unticked checkbox is no sign of progress. */
+export function computeProgress({ fields, values }: SubmissionItem): {
+  answered: number;
+  total: number;
+} {
+  const { answers, visiblePaths } = evaluateValues(fields, values);
+  const questions = fields.filter((field) => isQuestion(field) && visiblePaths.includes(field.key));
+  const answered = questions.filter(({ key }) => (answers[key] ?? false) !== false);
+  return { answered: answered.length, total: questions.length };
+}
+
+/** The server's error codes by answer path. It names an answer by its path or by an id in it. */
+export function mapRefusedAnswers({
+  fields,
+  values,
+  failure,
+}: SubmissionItem): Record<string, string> {
+  if (!failure) return {};
+  const { entries, visiblePaths } = evaluateValues(fields, values);
+  const valuesByPath = new Map(entries.map(({ path, value }) => [path, [value].flat()]));
+  const codes = Object.entries(failure.fields);
+  return Object.fromEntries(
+    visiblePaths.flatMap((path) =>
+      codes
+        .filter(([name]) => name === path || valuesByPath.get(path)?.includes(name))
+        .map(([, code]) => [path, code]),
+    ),
+  );
 }
 
 /** The next revision of a rejected submission. Its media stay on the server. */

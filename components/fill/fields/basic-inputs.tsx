@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
-import { PhotoInput } from "~/components/media/photo-input";
-import { DateField } from "~/components/ui/date-field";
+import { Notice } from "~/components/ui/notice";
 import { TextField } from "~/components/ui/text-field";
 import { CheckboxField } from "~/components/ui/toggles";
 
-import { useFillEnvironment } from "../fill-context";
 import type { InputProps } from "./input-props";
 
 export function TextAnswer({ field, frame, value, onChange }: InputProps<string>): ReactElement {
@@ -30,15 +28,10 @@ export function NumberAnswer({ field, frame, value, onChange }: InputProps<strin
   );
 }
 
-export function DateAnswer({ frame, value, onChange }: InputProps<string>): ReactElement {
-  return <DateField {...frame} value={value} onChange={onChange} />;
-}
-
 export function CheckboxAnswer({ frame, value, onChange }: InputProps<boolean>): ReactElement {
   return <CheckboxField {...frame} value={value ?? false} onChange={onChange} />;
 }
 
-export function PhotoAnswer({ frame, value, onChange }: InputProps<string[]>): ReactElement {
-  const { addFile } = useFillEnvironment();
-  return <PhotoInput {...frame} ids={value ?? []} onChange={onChange} onAddFile={addFile} />;
+export function Instruction({ field: { label, helpText } }: InputProps<unknown>): ReactElement {
+  return <Notice tone="primary" title={helpText ? label : undefined} message={helpText || label} />;
 }

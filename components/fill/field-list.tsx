@@ -1,0 +1,79 @@
+import type { ComponentType, ReactElement } from "react";
+import { View } from "react-native";
+
+import { FlaggedAnswerActions } from "~/components/actions/draft-actions";
+import type { FormField } from "~/lib/api/generated";
+import { splitIntoBlocks } from "~/lib/forms/pages";
+
+import { FieldView } from "./field-view";
+
+/** The state of the whole form that decides its layout. */
+export interface FormLayout {
+  visiblePaths: string[];
+  flaggedPaths: string[];
+  /** The field to scroll to. */
+  targetPath?: string | null;
+}
+
+export interface GroupViewProps {
+  field: FormField;
+  layout: FormLayout;
+}
+
+interface FieldListProps {
+  fields: FormField[];
+  layout: FormLayout;
+  /** `group.index.` for the fields of a row. */
+  prefix?: string;
+  /** Absent inside a row, because groups do not nest. */
+  GroupView?: ComponentType<GroupViewProps>;
+}
+
+/** The visible fields. What a flagged answer reveals is indented below it, with its actions. */
+export function FieldList({
+  fields,
+  layout,
+  prefix = "",
+  GroupView,
+}: FieldListProps): ReactElement {
+  const visiblePaths = new Set(layout.visiblePaths);
+  const blocks = splitIntoBlocks(fields.filter(({ key }) => visiblePaths.has(prefix + key)));
+
+  function renderField(field: FormField): ReactElement {
+    const path = prefix + field.key;
+    return field.type === "group" && GroupView ? (
+      <GroupView key={field.key} field={field} layout={layout} />
+    ) : (
+      <FieldView
+        key={field.key}
+        field={field}
+        path={path}
+        isScrollTarget={layout.targetPath === path}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-5">
+      {blocks.map(({ field, followUps }) => {
+        const path = prefix + field.key;
+        const isFlagged = layout.flaggedPaths.includes(path);
+        return (
+          <View key={field.key}>
+            {renderField(field)}
+            {(isFlagged || followUps.length > 0) && (
+              <View
+                className={
+                  isFlagged ? "mt-3 gap-3 border-l-[3px] border-danger-border pl-3" : "mt-5 gap-5"
+                }
+              >
+                {followUps.map(renderField)}
+                {isFlagged && <FlaggedAnswerActions field={field} path={path} />}
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
