@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "~/components/ui/badge";
+import { RowGroup } from "~/components/ui/card";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
+import { Notice } from "~/components/ui/notice";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
+import type { ImportChange, ImportPreview } from "~/lib/api/generated";
+import { formatDate } from "~/lib/format/dates";
+import { joinDetails } from "~/lib/format/text";
+
+const DATE_FIELDS = ["hiredOn", "completedOn", "expiresOn"];
+
+function describeValues({ label, values }: ImportChange): string {
+  const entries = Object.entries(values).filter(([, value]) => value !== label);
+  return joinDetails(
+    ...entries.map(([field, value]) => (DATE_FIELDS.includes(field) ? formatDate(value) : value)),
+  );
+}
+
+function RemainderNote({ count }: { count: number }): ReactElement | null {
+  const { t } = useTranslation();
+  if (count <= 0) return null;
+  return (
+    <Text variant="caption" color="muted">
+      {t("imports.more", { count })}
+    </Text>
+  );
+}
+
+export function ImportProblems({ preview }: { preview: ImportPreview }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("imports.problemCount", { count: preview.problemCount })}>
+      <Notice message={t("imports.fixProblems")} />
+      <RowGroup variant="danger">
+        {preview.problems.map(({ row, field, code, value, otherRow }, index) => (
+          <ListRow
+            key={index}
+            title={joinDetails(t("imports.row", { row }), field && t(`imports.fields.${field}`))}
+            subtitle={t(`imports.problems.${code}`, { value, otherRow })}
+            leading={<IconTile icon="alert-circle-outline" tone="danger" />}
+          />
+        ))}
+      </RowGroup>
+      <RemainderNote count={preview.problemCount - preview.problems.length} />
+    </Section>
+  );
+}
+
+export function ImportChanges({ preview }: { preview: ImportPreview }): ReactElement {
+  const { t } = useTranslation();
+  const { addedCount, updatedCount, unchangedCount, changes } = preview;
+  return (
+    <Section title={t("imports.preview")}>
+      <View className="flex-row flex-wrap gap-2">
+        <Badge tone="success" label={t("imports.toAdd", { count: addedCount })} />
+        <Badge tone="primary" label={t("imports.toUpdate", { count: updatedCount })} />
+        <Badge label={t("imports.unchanged", { count: unchangedCount })} />
+      </View>
+      {changes.length === 0 ? (
+        <Notice tone="success" message={t("imports.nothingNew")} />
+      ) : (
+        <RowGroup>
+          {changes.map((change) => (
+            <ListRow
+              key={change.row}
+              title={change.label}
+              subtitle={describeValues(change)}
+              trailing={
+                <Badge
+                  tone={change.isNew ? "success" : "primary"}
+                  label={t(change.isNew ? "imports.new" : "imports.update")}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      <RemainderNote count={addedCount + updatedCount - changes.length} />
+    </Section>
+  );
+}

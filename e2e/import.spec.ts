@@ -1,0 +1,40 @@
+import { listEmployees } from "~/lib/api/generated";
+
+import { expect, findText, pressButton, test } from "./support/fixtures";
+
+async function chooseFile(page, content) {
+  await page.goto("/import?kind=employees");
+  const chooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Choose a file");
+  await (
+    await chooser
+  ).setFiles({ name: "crew.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
+}
+
+test("an admin matches a column, answers the date question and imports", async ({
+  admin,
+  siteId: _siteId,
+  openApp,
+}) => {
+  const page = await openApp(admin, "wide");
+  await chooseFile(page, "Who;Site;Hired\nInés Muñoz;riverside tower;03/04/2020\n");
+  await pressButton(page, "Name: Choose");
+  await page.getByRole("radio", { name: "Who" }).click();
+  await pressButton(page, "Date order: Choose");
+  await page.getByRole("radio", { name: "Day first" }).click();
+
+  await pressButton(page, "Import 1 row");
+
+  await expect(findText(page, "Imported: 1 added, 0 updated")).toBeVisible();
+  const { data } = await listEmployees({ client: admin.client });
+  expect(data.items).toMatchObject([{ name: "Inés Muñoz", hiredOn: "2020-04-03" }]);
+});
+
+test("a problem is shown by row and blocks the import", async ({ admin, openApp }) => {
+  const page = await openApp(admin);
+
+  await chooseFile(page, "Name,Site\nBo Lind,Harbor\n");
+
+  await expect(findText(page, "Row 2 · Site")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Import", exact: true })).toBeDisabled();
+});

@@ -1,0 +1,225 @@
+import asyncio
+from datetime import date
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+from openpyxl import Workbook
+
+from tests.support.factories import create_employee, create_equipment, get_json, list_ids, read_json
+
+pytestmark = pytest.mark.usefixtures("site", "other_site")
+
+HEADER = "Name,Job title,Site,Badge tag,Hired on\n"
+ROSTER = HEADER + (
+    'Inés Muñoz,"Rigger, lead",North Yard,000981,2018-05-23\nJürgen Weiß,Welder,Harbour,2E7,2022-10-03\n'
+)
+EXPECTED_ROSTER = [
+    ("Inés Muñoz", "Rigger, lead", "000981", "2018-05-23"),
+    ("Jürgen Weiß", "Welder", "2E7", "2022-10-03"),
+]
+SAVED_BY_EXCEL = (
+    "Crew, spring;;;;\r\n;;;;\r\nNAME;job title ;Site;Badge Tag;Hired On\r\n"
+    "Inés Muñoz;Rigger, lead;NORTH YARD ;000981;23.05.2018\r\n;;;;\r\n"
+    "Jürgen Weiß;Welder;harbour;2E7;03.10.2022\r\n"
+)
+TRAINING = "Employee,Course,Completed,Expires\nLee Tran,First aid,03/04/2020,03/04/2023\n"
+
+
+def create_workbook():
+    workbook = Workbook()
+    workbook.active.append(["Read me first"])
+    sheet = workbook.create_sheet()
+    sheet.append(HEADER.strip().split(","))
+    sheet.append(["Inés Muñoz", "Rigger, lead", "North Yard", 981, date(2018, 5, 23)])
+    sheet.append(["Jürgen Weiß", "Welder", "Harbour", "2E7", date(2022, 10, 3)])
+    sheet["D2"].number_format = "000000"
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def create_zip(content):
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("xl/sharedStrings.xml", content)
+    return output.getvalue()
+
+
+async def post_file(admin, path, content, **params):
+    return await admin.post(f"/imports/{path}", content=content, params=params)
+
+
+async def preview_file(admin, kind, content, **params):
+    return read_json(await post_file(admin, f"{kind}/preview", content, **params))
+
+
+def list_problems(preview):
+    return [(problem["row"], problem["code"]) for problem in preview["problems"]]
+
+
+async def list_roster(admin):
+    items = (await get_json(admin, "/roster"))["items"]
+    return [(item["name"], item["jobTitle"], item["badgeTag"], item["hiredOn"]) for item in items]
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        ROSTER.encode(),
+        ROSTER.encode("utf-8-sig"),
+        SAVED_BY_EXCEL.encode("cp1252"),
+        SAVED_BY_EXCEL.replace(";", "\t").encode("utf-16"),
+        create_workbook(),
+    ],
+    ids=["clean", "byte order mark", "saved by Excel", "Unicode text", "workbook"],
+)
+async def test_file_reads_like_the_clean_one(admin, content):
+    await post_file(admin, "employees", content)
+
+    assert await list_roster(admin) == EXPECTED_ROSTER
+
+
+async def test_preview_writes_nothing(admin):
+    preview = await preview_file(admin, "employees", ROSTER)
+
+    assert (preview["addedCount"], await list_roster(admin)) == (2, [])
+
+
+async def test_importing_a_file_twice_at_once_adds_it_once(admin):
+    content = ROSTER + "Bo Lind,,Harbour,,\nBo Lind,,North Yard,,\n"
+
+    responses = await asyncio.gather(*(post_file(admin, "employees", content) for _ in range(2)))
+
+    assert sorted(response.json()["unchangedCount"] for response in responses) == [0, 4]
+
+
+async def test_tag_identifies_the_employee_to_update(admin, site):
+    await create_employee(admin, site, name="Lee Tran", badgeTag="04:a2")
+
+    await post_file(admin, "employees", HEADER + "Lee Tran-Ward,,Harbour,04A2,\n")
+
+    assert await list_roster(admin) == [("Lee Tran-Ward", "Forklift operator", "04A2", None)]
+
+
+async def test_same_name_with_another_tag_is_another_person(admin, site):
+    await create_employee(admin, site, name="Lee Tran", badgeTag="1")
+
+    preview = await preview_file(admin, "employees", HEADER + "Lee Tran,,North Yard,2,\n")
+
+    assert (preview["addedCount"], preview["updatedCount"]) == (1, 0)
+
+
+async def test_imported_tag_is_reserved(admin, site):
+    await post_file(admin, "employees", ROSTER)
+
+    response = await admin.post(
+        "/equipment", json={"name": "Lift", "siteId": site["id"], "tagId": "2e7"}
+    )
+
+    assert response.status_code == 409
+
+
+@pytest.mark.parametrize(
+    ("row", "expected_code"),
+    [
+        (",Welder,Harbour,,", "required"),
+        ("Bo,Welder,Harbor,,", "unknownSite"),
+        ("Bo,Welder,Harbour,000-981,", "repeated"),
+        ("Bo,Welder,Harbour,FL-07,", "tagTaken"),
+        ("Bo,Welder,Harbour,1.23457E+11,", "roundedId"),
+        ("Bo,Welder,Harbour,,2021-02-29", "invalidDate"),
+        ("Bo,#REF!,Harbour,,", "invalidText"),
+        ("Bo,Welder, senior,Harbour,7,2020-01-01", "extraCells"),
+    ],
+)
+async def test_problem_is_listed_by_row(admin, site, row, expected_code):
+    await create_equipment(admin, site, tagId="FL-07")
+
+    assert list_problems(await preview_file(admin, "employees", ROSTER + row)) == [
+        (4, expected_code)
+    ]
+
+
+async def test_one_problem_stops_the_whole_import(admin):
+    content = "Name,Serial,Tag,Site\nLift,0077,A1,Harbour\nPump,,,Harbor\n"
+
+    response = await post_file(admin, "equipment", content)
+
+    assert (response.status_code, await list_ids(admin, "/equipment")) == (422, [])
+
+
+async def test_serial_identifies_the_equipment_to_update(admin, site):
+    await create_equipment(admin, site, serial="0077")
+
+    await post_file(admin, "equipment", "Name,Serial,Tag,Site\n=1+1,0077,A1,Harbour\n")
+
+    items = (await get_json(admin, "/equipment"))["items"]
+    assert [(item["name"], item["tagId"]) for item in items] == [("=1+1", "A1")]
+
+
+async def test_chosen_columns_replace_unknown_headers(admin):
+    preview = await preview_file(
+        admin, "employees", "Wo,Wer\nHarbour,Bo\n", columns=["name:1", "site:0"]
+    )
+
+    assert preview["changes"][0]["values"] == {"name": "Bo", "site": "Harbour"}
+
+
+async def test_ambiguous_dates_ask_for_the_order(admin):
+    preview = await preview_file(admin, "training", TRAINING)
+
+    assert (preview["ambiguousDate"], preview["canApply"]) == ("03/04/2020", False)
+
+
+@pytest.mark.parametrize(
+    ("order", "expected"), [("dayFirst", "2020-04-03"), ("monthFirst", "2020-03-04")]
+)
+async def test_date_order_decides_the_date(admin, site, order, expected):
+    await create_employee(admin, site)
+
+    preview = await preview_file(admin, "training", TRAINING, dateOrder=order)
+
+    assert preview["changes"][0]["values"]["completedOn"] == expected
+
+
+async def test_training_imported_twice_is_unchanged(admin, site):
+    await create_employee(admin, site)
+    await post_file(admin, "training", TRAINING, dateOrder="dayFirst")
+
+    preview = await preview_file(admin, "training", TRAINING.upper(), dateOrder="dayFirst")
+
+    assert (preview["addedCount"], preview["unchangedCount"]) == (0, 1)
+
+
+async def test_training_for_a_shared_name_is_ambiguous(admin, site, other_site):
+    await create_employee(admin, site)
+    await create_employee(admin, other_site)
+
+    preview = await preview_file(admin, "training", TRAINING, dateOrder="dayFirst")
+
+    assert list_problems(preview) == [(2, "ambiguous")]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_code"),
+    [
+        (HEADER, "import_empty"),
+        (HEADER + '"Bo,Welder,Harbour\nAl,Welder,Harbour\n', "import_quotes"),
+        (HEADER + "Bo,,Harbour,,\n" * 20_001, "import_too_many_rows"),
+        (create_zip(bytes(60 * 1024 * 1024)), "import_too_large"),
+        (create_zip(b"not a workbook"), "import_unreadable"),
+        (b"\xd0\xcf\x11\xe0 an old workbook", "import_unreadable"),
+    ],
+    ids=["empty", "open quote", "20,001 rows", "zip bomb", "other zip", "xls"],
+)
+async def test_unusable_file_gets_its_cause(admin, content, expected_code):
+    assert (await post_file(admin, "employees/preview", content)).json()["code"] == expected_code
+
+
+async def test_file_over_10_mebibytes_returns_413(admin):
+    assert (await post_file(admin, "employees", bytes(10 * 1024 * 1024 + 1))).status_code == 413
+
+
+async def test_supervisor_cannot_import(supervisor):
+    assert (await post_file(supervisor, "employees", ROSTER)).status_code == 403
