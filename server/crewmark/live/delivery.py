@@ -9,13 +9,16 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from crewmark.actions.visibility import select_visible_actions
 from crewmark.core.database import fetch_rows
 from crewmark.core.live_events import Change, TargetType
 from crewmark.core.principal import Principal, Role
+from crewmark.documents.visibility import select_visible_documents
 from crewmark.equipment.visibility import select_visible_equipment
 from crewmark.forms.queries import select_visible_forms
 from crewmark.live.connections import Connection, reload_principals
 from crewmark.live.schemas import ChangeEvent
+from crewmark.news.visibility import select_visible_news
 from crewmark.organisations.visibility import select_visible_companies, select_visible_sites
 from crewmark.roster.visibility import select_visible_employees
 from crewmark.submissions.visibility import select_visible_submissions
@@ -24,10 +27,13 @@ NO_USER_ID = UUID(int=0)
 
 # A change of any other type is delivered without its record's id.
 VISIBILITY_QUERIES: dict[TargetType, Callable[[Principal], SelectOfScalar[Any]]] = {
+    TargetType.ACTION: select_visible_actions,
     TargetType.COMPANY: select_visible_companies,
+    TargetType.DOCUMENT: select_visible_documents,
     TargetType.EMPLOYEE: select_visible_employees,
     TargetType.EQUIPMENT: select_visible_equipment,
     TargetType.FORM: select_visible_forms,
+    TargetType.NEWS: select_visible_news,
     TargetType.SITE: select_visible_sites,
     TargetType.SUBMISSION: select_visible_submissions,
 }

@@ -12,7 +12,8 @@ pytestmark = pytest.mark.usefixtures("site", "other_site")
 
 HEADER = "Name,Job title,Site,Badge tag,Hired on\n"
 ROSTER = HEADER + (
-    'Inés Muñoz,"Rigger, lead",North Yard,000981,2018-05-23\nJürgen Weiß,Welder,Harbour,2E7,2022-10-03\n'
+    'Inés Muñoz,"Rigger, lead",North Yard,000981,2018-05-23\n'
+    "Jürgen Weiß,Welder,Harbour,2E7,2022-10-03\n"
 )
 EXPECTED_ROSTER = [
     ("Inés Muñoz", "Rigger, lead", "000981", "2018-05-23"),
