@@ -1,12 +1,113 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-interface FileViewerModalProps {
+import { EmptyState } from "~/components/ui/empty-state";
+import { IconButton } from "~/components/ui/icon-button";
+import { ProgressBar } from "~/components/ui/progress-bar";
+import { QueryState } from "~/components/ui/query-state";
+import { Text } from "~/components/ui/text";
+import { useOpenedFile } from "~/services/document-files";
+
+import { ImageContent } from "./file-viewer-image";
+import { PdfContent } from "./file-viewer-pdf";
+
+interface FileViewerProps {
   mediaId: string;
   title: string;
-  onClose: () => void;
+  /** Called once the content is on screen. */
+  onLoad?: () => void;
 }
 
-/** Shows a PDF or an image of kind `document` full screen, from this device or the server. */
-export function FileViewerModal(_props: FileViewerModalProps): ReactElement | null {
-  return null; // SCAFFOLD
+function FileContent({
+  mediaId,
+  title,
+  onLoad,
+  onRetry,
+}: FileViewerProps & { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { file, error, downloadedFraction = 0 } = useOpenedFile(mediaId);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (error) {
+    const query = { data: undefined, error, refetch: async () => onRetry() };
+    return <QueryState query={query}>{() => null}</QueryState>;
+  }
+  if (!file) {
+    return (
+      <View className="w-56 flex-1 justify-center gap-3 self-center">
+        <ProgressBar fraction={downloadedFraction} label={t("fileViewer.opening")} />
+        <Text variant="caption" color="muted" className="text-center">
+          {t("fileViewer.opening")}
+        </Text>
+      </View>
+    );
+  }
+  if (hasFailed || !file.mime) {
+    return (
+      <EmptyState
+        icon="file-alert-outline"
+        title={t("fileViewer.unreadableTitle")}
+        message={t("fileViewer.unreadableMessage")}
+        action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
+      />
+    );
+  }
+  const Content = file.mime === "application/pdf" ? PdfContent : ImageContent;
+  return (
+    <Content
+      uri={file.uri}
+      title={title}
+      onLoad={() => onLoad?.()}
+      onError={() => setHasFailed(true)}
+    />
+  );
+}
+
+/** Fills its parent with a PDF or an image of kind `document`, from this device or the server. */
+export function FileViewer(props: FileViewerProps): ReactElement {
+  const [attempt, setAttempt] = useState(0);
+  return (
+    <View className="flex-1 bg-canvas">
+      <FileContent
+        key={`${props.mediaId}:${attempt}`}
+        {...props}
+        onRetry={() => setAttempt(attempt + 1)}
+      />
+    </View>
+  );
+}
+
+/** Shows a `FileViewer` full screen. */
+export function FileViewerModal({
+  mediaId,
+  title,
+  onClose,
+}: Omit<FileViewerProps, "onLoad"> & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <View className="flex-1 bg-background" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <View className="flex-row items-center gap-3 border-b border-border px-4 py-2">
+            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </View>
+          <FileViewer mediaId={mediaId} title={title} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
 }

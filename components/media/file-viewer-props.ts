@@ -1,0 +1,6 @@
+export interface FileContentProps {
+  uri: string;
+  title: string;
+  onLoad: () => void;
+  onError: () => void;
+}
