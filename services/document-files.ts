@@ -23,8 +23,8 @@ export function useMediaDownload(): <Result>(
   const userId = useCurrentUser().id;
   return useCallback(
     async ({ mediaId, signal, onProgress }, download) => {
-      // This request also reports a 401 or 404, which a native download does not expose.
-      const { bytes } = (await getMediaInfo({ path: { id: mediaId }, signal })).data;
+      // This request reports a 401 or 404, which a native download does not expose.
+      await getMediaInfo({ path: { id: mediaId }, signal });
       const token = await session.getToken(userId);
       const controller = new AbortController();
       const abortDownload = (): void => controller.abort();
@@ -34,12 +34,11 @@ export function useMediaDownload(): <Result>(
         return await download({
           url: `${apiUrl}/media/${mediaId}`,
           headers: { Authorization: `Bearer ${token}` },
-          byteCount: bytes,
           signal: controller.signal,
-          onProgress(receivedBytes) {
+          onProgress(fraction) {
             clearTimeout(idleTimer);
             idleTimer = setTimeout(abortDownload, IDLE_TIMEOUT_MS);
-            onProgress?.(receivedBytes / bytes);
+            onProgress?.(fraction);
           },
         });
       } finally {

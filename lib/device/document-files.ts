@@ -1,10 +1,9 @@
+/** A download that is not a PDF or an image, such as a captive portal's page, is discarded. */
 export interface RemoteFile {
   url: string;
   headers: Record<string, string>;
-  /** A download of any other size, such as a captive portal's page, is discarded. */
-  byteCount: number;
   signal: AbortSignal;
-  onProgress: (receivedBytes: number) => void;
+  onProgress: (fraction: number) => void;
 }
 
 export interface OpenedFile {

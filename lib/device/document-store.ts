@@ -42,9 +42,9 @@ async function downloadTemporaryFile(userId: string, remote: RemoteFile): Promis
     await File.downloadFileAsync(remote.url, file, {
       headers: remote.headers,
       signal: remote.signal,
-      onProgress: ({ bytesWritten }) => remote.onProgress(bytesWritten),
+      onProgress: ({ bytesWritten, totalBytes }) => remote.onProgress(bytesWritten / totalBytes),
     });
-    if (file.size !== remote.byteCount) throw new Error(`size=${file.size} is not byteCount`);
+    if (!openFile(file).mime) throw new Error("the content is not a PDF or an image");
     return file;
   } catch (cause) {
     deleteIfPresent(file);

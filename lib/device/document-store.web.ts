@@ -14,28 +14,32 @@ type CopyKey = [userId: string, mediaId: string];
 
 const store = createStore("crewmark-documents", "files");
 
+async function readMime(blob: Blob): Promise<OpenedFile["mime"]> {
+  return detectDocumentMime(new Uint8Array(await blob.slice(0, HEADER_BYTE_COUNT).arrayBuffer()));
+}
+
 /** A blob URL has the app's origin, so its type comes from the content and is never HTML. */
 async function openBlob(blob: Blob): Promise<OpenedFile> {
-  const header = await blob.slice(0, HEADER_BYTE_COUNT).arrayBuffer();
-  const mime = detectDocumentMime(new Uint8Array(header));
+  const mime = await readMime(blob);
   const uri = URL.createObjectURL(new Blob([blob], { type: mime ?? "application/octet-stream" }));
   return { uri, mime, close: () => URL.revokeObjectURL(uri) };
 }
 
-async function downloadBlob({ url, byteCount, onProgress, ...init }: RemoteFile): Promise<Blob> {
-  let receivedBytes = 0;
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, controller) {
-      receivedBytes += chunk.length;
-      onProgress(receivedBytes);
-      controller.enqueue(chunk);
-    },
-  });
+async function downloadBlob({ url, onProgress, ...init }: RemoteFile): Promise<Blob> {
   try {
     const response = await fetch(url, init);
+    const totalBytes = Number(response.headers.get("Content-Length") ?? Infinity);
+    let receivedBytes = 0;
+    const counter = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, controller) {
+        receivedBytes += chunk.length;
+        onProgress(receivedBytes / totalBytes);
+        controller.enqueue(chunk);
+      },
+    });
     const blob = await new Response(response.body?.pipeThrough(counter)).blob();
-    if (response.ok && blob.size === byteCount) return blob;
-    throw new Error(`status=${response.status}, size=${blob.size}, byteCount=${byteCount}`);
+    if (response.ok && (await readMime(blob))) return blob;
+    throw new Error(`the response with status=${response.status} is not a PDF or an image`);
   } catch (cause) {
     throw new UnexpectedResponseError(`the download of url=${url} failed`, { cause });
   }

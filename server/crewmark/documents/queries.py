@@ -42,7 +42,6 @@ def select_document_outputs(principal: Principal) -> Select[*tuple[Any, ...]]:
             col(DocumentVersion.change_note),
             col(DocumentVersion.media_id),
             col(Media.mime),
-            col(Media.byte_count),
             col(Acknowledgement.at).is_not(None).label("acknowledged"),
             col(Acknowledgement.at).label("acknowledged_at"),
             is_requested.label("ack_requested"),

@@ -55,7 +55,6 @@ class DocumentOutput(ApiModel):
     change_note: str
     media_id: UUID
     mime: str
-    byte_count: int = Field(serialization_alias="bytes")
     acknowledged: bool = Field(description="Whether the caller acknowledged this version.")
     acknowledged_at: datetime | None
     ack_requested: bool = Field(description="Whether the caller is asked to acknowledge it.")
