@@ -1,5 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager, useQueryClient } from "@tanstack/react-query";
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+  type QueryClient,
+} from "@tanstack/react-query";
 import {
   createContext,
   useEffect,
@@ -10,9 +14,8 @@ import {
 
 import { invalidateTags } from "~/lib/api/query-cache";
 import { useRequiredContext } from "~/lib/hooks/use-required-context";
-import { Outbox } from "~/lib/sync/outbox";
-import { createTransport } from "~/lib/sync/transport";
-import { UploadQueue } from "~/lib/sync/upload-queue";
+import { activateQueue, createOutboxServices, type OutboxServices } from "~/lib/sync/account-queue";
+import type { OutboxItem } from "~/lib/sync/items";
 
 import { useCurrentUser } from "./account";
 import { useDeviceServices } from "./device";
@@ -20,41 +23,44 @@ import { useDeviceServices } from "./device";
 const SUBMISSION_TAGS = ["submissions", "schedules", "equipment", "actions"];
 const RETRY_POLL_INTERVAL_MS = 2000;
 
-interface OutboxServices {
-  outbox: Outbox;
-  queue: UploadQueue;
-}
-
 const OutboxContext = createContext<OutboxServices | null>(null);
 
 export function useOutboxServices(): OutboxServices {
   return useRequiredContext(OutboxContext);
 }
 
-/** Loads the user's unsent work and sends it on start, reconnect, foreground and a timer. */
+/** Items that are delivered during a refetch share the next one. */
+function createRefetcher(queryClient: QueryClient): (item: OutboxItem) => void {
+  const pendingTags = new Set<string>();
+  let lastRefetch = Promise.resolve();
+  return (item) => {
+    for (const tag of item.type === "request" ? item.tags : SUBMISSION_TAGS) pendingTags.add(tag);
+    lastRefetch = lastRefetch.then(async () => {
+      const tags = [...pendingTags];
+      pendingTags.clear();
+      if (tags.length > 0) await invalidateTags(queryClient, tags);
+    });
+  };
+}
+
+/** Sends the user's unsent work on start, reconnect, foreground and a timer, until sign-out. */
 export function OutboxProvider({ children }: PropsWithChildren): ReactElement {
-  const { fileStore, session } = useDeviceServices();
+  const device = useDeviceServices();
   const userId = useCurrentUser().id;
   const queryClient = useQueryClient();
-  const [services] = useState(() => {
-    const outbox = new Outbox(AsyncStorage, fileStore, userId);
-    const queue = new UploadQueue({
-      outbox,
-      transport: createTransport(fileStore, () => session.getToken(userId)),
-      getNow: Date.now,
-      onDelivered: (item) =>
-        void invalidateTags(queryClient, item.type === "request" ? item.tags : SUBMISSION_TAGS),
-    });
-    return { outbox, queue };
-  });
+  const [services] = useState(() =>
+    createOutboxServices(device, userId, createRefetcher(queryClient)),
+  );
 
   useEffect(() => {
-    const { outbox, queue } = services;
+    const { queue } = services;
+    const deactivateQueue = activateQueue(queue);
     const sendWhen = (isReady: boolean): void => void (isReady && queue.sendQueuedItems());
-    void outbox.loadItems().then(() => queue.sendQueuedItems());
+    void queue.sendQueuedItems();
     const timer = setInterval(() => void queue.sendDueItems(), RETRY_POLL_INTERVAL_MS);
     const subscriptions = [onlineManager.subscribe(sendWhen), focusManager.subscribe(sendWhen)];
     return () => {
+      deactivateQueue();
       clearInterval(timer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     };

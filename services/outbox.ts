@@ -1,9 +1,13 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
+import { isConnectionFailure } from "~/lib/api/errors";
 import type { OutboxItem, SubmissionItem } from "~/lib/sync/items";
 import { createRequestItem } from "~/lib/sync/requests";
+import { prepareResend } from "~/lib/sync/resend";
+import type { UploadState } from "~/lib/sync/upload-queue";
 import { useOutboxServices } from "~/providers/outbox";
 
 /** Drafts and unsent items, newest first. */
@@ -36,13 +40,41 @@ export function useUnsentCount(): number {
   );
 }
 
+export function useUploadState(): UploadState {
+  return useStore(useOutboxServices().queue.store);
+}
+
+export function useResendItem() {
+  const { outbox, queue } = useOutboxServices();
+  return useMutation({
+    async mutationFn(item: OutboxItem) {
+      const resent = prepareResend(item, randomUUID);
+      await outbox.enqueueItem(resent);
+      if (resent.id !== item.id) await outbox.removeItem(item.id);
+      void queue.sendQueuedItems();
+    },
+  });
+}
+
+export function useDiscardItem() {
+  const { outbox } = useOutboxServices();
+  return useMutation({ mutationFn: (id: string) => outbox.removeItem(id) });
+}
+
 export function useSyncNow() {
   const { queue } = useOutboxServices();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
       await queue.sendAllItems();
-      await queryClient.invalidateQueries(undefined, { throwOnError: true });
+      await queryClient.invalidateQueries();
+      // A stale query for a record that is gone is no failure of the sync.
+      const errors = queryClient
+        .getQueryCache()
+        .findAll({ type: "active" })
+        .map(({ state }) => state.error);
+      const connectionError = errors.find(isConnectionFailure);
+      if (connectionError) throw connectionError;
     },
   });
 }

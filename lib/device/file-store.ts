@@ -34,6 +34,20 @@ export const fileStore: FileStore = {
     const { exists, uri, name } = resolveFile(file);
     return exists ? { uri, name, type: "application/octet-stream" } : null;
   },
+  async getByteCount(file) {
+    const stored = resolveFile(file);
+    return stored.exists ? stored.size : null;
+  },
+  async readPart(file, offset, length) {
+    // `File.slice` would read the whole file.
+    const handle = resolveFile(file).open();
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length).slice().buffer;
+    } finally {
+      handle.close();
+    }
+  },
   async deleteFile(file) {
     const stored = resolveFile(file);
     if (stored.exists) stored.delete();

@@ -18,6 +18,14 @@ export const fileStore: FileStore = {
   async getUploadSource({ id }) {
     return (await get<Blob>(id, store)) ?? null;
   },
+  async getByteCount({ id }) {
+    return (await get<Blob>(id, store))?.size ?? null;
+  },
+  async readPart({ id }, offset, length) {
+    const blob = await get<Blob>(id, store);
+    if (!blob) throw new Error(`no stored file has id=${id}`);
+    return blob.slice(offset, offset + length).arrayBuffer();
+  },
   async deleteFile({ id }) {
     await del(id, store);
     URL.revokeObjectURL(objectUrls.get(id) ?? "");

@@ -29,5 +29,8 @@ export interface FileStore {
   /** Resolves to null when the file is not on this device. */
   getUri(file: LocalFile): Promise<string | null>;
   getUploadSource(file: LocalFile): Promise<UploadSource | null>;
+  getByteCount(file: LocalFile): Promise<number | null>;
+  /** Reads at most `length` bytes at `offset`, without loading the rest of the file. */
+  readPart(file: LocalFile, offset: number, length: number): Promise<ArrayBuffer>;
   deleteFile(file: LocalFile): Promise<void>;
 }

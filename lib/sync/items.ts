@@ -1,7 +1,7 @@
 /** The stored format of unsent work. A change to it needs a new version and a migration. */
 import { z } from "zod";
 
-import type { FormField } from "~/lib/api/generated";
+import type { FormField, SubmittedAction } from "~/lib/api/generated";
 
 export const ITEM_FORMAT_VERSION = 1;
 
@@ -24,8 +24,23 @@ const baseItemSchema = z.object({
   failureCount: z.number(),
   /** Epoch milliseconds. */
   retryAt: z.number(),
-  failure: z.object({ code: z.string(), fields: z.record(z.string(), z.string()) }).nullable(),
+  failure: z
+    .object({
+      code: z.string(),
+      fields: z.record(z.string(), z.string()),
+      status: z.number().nullish(),
+    })
+    .nullable(),
 });
+
+const draftActionSchema = z.object({
+  id: z.string(),
+  answerPath: z.string(),
+  description: z.string(),
+  assigneeId: z.string(),
+  dueOn: z.string(),
+  priority: z.enum(["low", "medium", "high"]),
+}) satisfies z.ZodType<SubmittedAction>;
 
 const submissionItemSchema = baseItemSchema.extend({
   type: z.literal("submission"),
@@ -39,6 +54,8 @@ const submissionItemSchema = baseItemSchema.extend({
   pageIndex: z.number(),
   startedAt: z.string(),
   rejectReason: z.string().nullable(),
+  /** Corrective actions raised from flagged answers. They are sent in the same request. */
+  actions: z.array(draftActionSchema).optional(),
   /** Set by Submit. */
   answers: jsonObjectSchema,
   submittedAt: z.string().nullable(),
@@ -58,9 +75,15 @@ export const outboxItemSchema = z.discriminatedUnion("type", [
   requestItemSchema,
 ]);
 
+export type DraftAction = z.infer<typeof draftActionSchema>;
 export type SubmissionItem = z.infer<typeof submissionItemSchema>;
 export type RequestItem = z.infer<typeof requestItemSchema>;
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 
 /** The delivery state of an item that has not been attempted. */
 export const INITIAL_DELIVERY = { failureCount: 0, retryAt: 0, failure: null } as const;
+
+/** The files that the item's record refers to. */
+export function listAttachments(item: OutboxItem): OutboxItem["files"] {
+  return item.files.filter((file) => item.attachmentIds.includes(file.id));
+}

@@ -12,6 +12,8 @@ export interface OutboxState {
   items: Record<string, OutboxItem>;
   /** Stored items that could not be parsed. They are left in storage. */
   unreadableCount: number;
+  /** True while storage cannot be listed. */
+  hasLoadFailed: boolean;
 }
 
 /**
@@ -23,6 +25,7 @@ export class Outbox {
     isLoaded: false,
     items: {},
     unreadableCount: 0,
+    hasLoadFailed: false,
   }));
   private readonly keyPrefix: string;
   private readonly closedDrafts = new Set<string>();
@@ -44,9 +47,12 @@ export class Outbox {
     return Object.values(this.store.getState().items);
   }
 
+  /** Never rejects, and does nothing once it has succeeded. */
   loadItems(): Promise<void> {
     return this.runInOrder(async () => {
-      const allKeys = await this.storage.getAllKeys();
+      if (this.store.getState().isLoaded) return;
+      const allKeys = await this.storage.getAllKeys().catch(() => null);
+      if (!allKeys) return this.store.setState({ hasLoadFailed: true });
       const keys = allKeys.filter((key) => key.startsWith(this.keyPrefix));
       const results = await Promise.allSettled(keys.map((key) => this.readItem(key)));
       const items = results.flatMap((result) =>
@@ -54,6 +60,7 @@ export class Outbox {
       );
       this.store.setState({
         isLoaded: true,
+        hasLoadFailed: false,
         items: Object.fromEntries(items.map((item) => [item.id, item])),
         unreadableCount: keys.length - items.length,
       });
@@ -92,7 +99,12 @@ export class Outbox {
       await this.storage.removeItem(this.keyPrefix + id);
       if (item.type === "submission") this.closedDrafts.add(getDraftIdentity(item));
       this.store.setState({ items });
-      await Promise.allSettled(item.files.map((file) => this.fileStore.deleteFile(file)));
+      // An item that was sent again under a new id shares its files with the original.
+      const usedIds = new Set(
+        Object.values(items).flatMap(({ files }) => files.map((file) => file.id)),
+      );
+      const unusedFiles = item.files.filter((file) => !usedIds.has(file.id));
+      await Promise.allSettled(unusedFiles.map((file) => this.fileStore.deleteFile(file)));
     });
   }
 

@@ -1,66 +1,136 @@
-import { UnexpectedResponseError } from "~/lib/api/errors";
-import { createMedia, createSubmission } from "~/lib/api/generated";
+import { isAxiosError } from "axios";
+
+import { parseFailure, UnexpectedResponseError } from "~/lib/api/errors";
+import { createMedia, createSubmission, startUpload, uploadMediaPart } from "~/lib/api/generated";
 import { client } from "~/lib/api/generated/client.gen";
 import type { FileStore, LocalFile } from "~/lib/device/types";
 
-import type { OutboxItem } from "./items";
+import type { OutboxItem, SubmissionItem } from "./items";
+import { TokenUnavailableError } from "./retry-policy";
+import { runWithStallTimeout, type RequestControls } from "./stall-timeout";
 
-const MEDIA_TIMEOUT_MS = 120_000;
+/** Fixed by the server's storage layout. */
+const PART_BYTES = 1024 * 1024;
+
+export interface FileOptions {
+  signal?: AbortSignal;
+  /** `receivedBytes` is the server's count; `addedBytes` is 0 when it was only read. */
+  onProgress?: (progress: { receivedBytes: number; addedBytes: number }) => void;
+}
 
 /** Each method resolves only when the server has confirmed the id. */
 export interface Transport {
-  sendFile(file: LocalFile): Promise<void>;
-  sendRecord(item: OutboxItem): Promise<void>;
+  /** 0 for a file that is not on this device. */
+  measureFile(file: LocalFile): Promise<number>;
+  sendFile(file: LocalFile, options?: FileOptions): Promise<void>;
+  sendRecord(item: OutboxItem, signal?: AbortSignal): Promise<void>;
 }
 
-function confirmId(receipt: { id?: string }, expectedId: string): void {
-  if (receipt.id !== expectedId) {
-    throw new UnexpectedResponseError(`the response does not confirm id=${expectedId}`);
-  }
-}
-
-/** `auth` must return the token of the items' owner, or reject. */
-export function createTransport(fileStore: FileStore, auth: () => Promise<string>): Transport {
+function buildSubmissionBody(item: SubmissionItem) {
+  const { id, revision, templateId, templateVersion, siteId, answers, actions, startedAt } = item;
   return {
-    async sendFile(file) {
-      const source = await fileStore.getUploadSource(file);
-      // The server then names the field whose file is missing.
-      if (!source) return;
-      const formData = new FormData();
-      formData.append("id", file.id);
-      formData.append("kind", file.kind);
-      formData.append("file", source as Blob);
-      const { data } = await createMedia({
-        auth,
-        body: { ...file, file: source as Blob },
+    ...{ id, revision, templateId, templateVersion, siteId, answers, actions, startedAt },
+    submittedAt: item.submittedAt ?? item.updatedAt,
+    sentAt: new Date().toISOString(),
+  };
+}
+
+/** `getToken` must return the token of the items' owner, or reject. */
+export function createTransport(fileStore: FileStore, getToken: () => Promise<string>): Transport {
+  function auth(): Promise<string> {
+    return getToken().catch((error: unknown) => {
+      throw isAxiosError(error) ? error : new TokenUnavailableError(String(error));
+    });
+  }
+
+  async function requestReceipt<Receipt extends { id?: string }>(
+    expectedId: string,
+    signal: AbortSignal | undefined,
+    sendRequest: (options: RequestControls & { auth: typeof auth }) => Promise<{ data: Receipt }>,
+  ): Promise<Receipt> {
+    const { data } = await runWithStallTimeout(
+      (controls) => sendRequest({ ...controls, auth }),
+      signal,
+    );
+    if (data.id !== expectedId) {
+      throw new UnexpectedResponseError(`the response does not confirm id=${expectedId}`);
+    }
+    return data;
+  }
+
+  async function sendWholeFile(file: LocalFile, signal?: AbortSignal): Promise<void> {
+    const source = (await fileStore.getUploadSource(file)) as Blob;
+    const formData = new FormData();
+    formData.append("id", file.id);
+    formData.append("kind", file.kind);
+    formData.append("file", source);
+    await requestReceipt(file.id, signal, (options) =>
+      createMedia({
+        ...options,
+        body: { ...file, file: source },
         // The generated serialiser would turn React Native's file descriptor into JSON.
         bodySerializer: () => formData,
         headers: { "Content-Type": "multipart/form-data" },
-        timeout: MEDIA_TIMEOUT_MS,
+      }),
+    );
+  }
+
+  async function sendParts(
+    file: LocalFile,
+    byteCount: number,
+    { signal, onProgress }: FileOptions,
+  ): Promise<void> {
+    const { id, kind } = file;
+    let status = await requestReceipt(id, signal, (options) =>
+      startUpload({ ...options, body: { id, kind, bytes: byteCount } }),
+    );
+    onProgress?.({ receivedBytes: status.receivedBytes, addedBytes: 0 });
+    while (!status.uploaded) {
+      const offset = status.receivedBytes;
+      const part = await fileStore.readPart(file, offset, Math.min(PART_BYTES, byteCount - offset));
+      status = await requestReceipt(id, signal, (options) =>
+        // React Native cannot build a Blob from bytes, and axios sends either type unchanged.
+        uploadMediaPart({
+          ...options,
+          path: { id },
+          query: { offset },
+          body: part as unknown as Blob,
+        }),
+      ).catch((error: unknown) => {
+        // Not a refusal: the server has deleted an expired upload, and the next attempt restarts it.
+        const isExpired = [404, 409].includes(parseFailure(error).status ?? 0);
+        throw isExpired ? new Error(`the upload with id=${id} ended at offset=${offset}`) : error;
       });
-      confirmId(data, file.id);
+      const addedBytes = status.receivedBytes - offset;
+      if (!(addedBytes > 0))
+        throw new Error(`the upload with id=${id} is stuck at offset=${offset}`);
+      onProgress?.({ receivedBytes: status.receivedBytes, addedBytes });
+    }
+  }
+
+  return {
+    measureFile: async (file) => (await fileStore.getByteCount(file)) ?? 0,
+
+    async sendFile(file, options = {}) {
+      const byteCount = await fileStore.getByteCount(file);
+      // The server then names the field whose file is missing.
+      if (byteCount === null) return;
+      if (byteCount > PART_BYTES) return sendParts(file, byteCount, options);
+      await sendWholeFile(file, options.signal);
+      options.onProgress?.({ receivedBytes: byteCount, addedBytes: byteCount });
     },
 
-    async sendRecord(item) {
-      if (item.type === "request") {
-        const { data } = await client.post<{ id?: string }, unknown, true>({
-          auth,
-          security: [{ scheme: "bearer", type: "http" }],
-          url: item.url,
-          body: item.body,
-        });
-        return confirmId(data as { id?: string }, item.id);
-      }
-      const { id, revision, templateId, templateVersion, siteId, answers, startedAt } = item;
-      const { data } = await createSubmission({
-        auth,
-        body: {
-          ...{ id, revision, templateId, templateVersion, siteId, answers, startedAt },
-          submittedAt: item.submittedAt ?? item.updatedAt,
-          sentAt: new Date().toISOString(),
-        },
-      });
-      confirmId(data, id);
+    async sendRecord(item, signal) {
+      await requestReceipt<{ id?: string }>(item.id, signal, (options) =>
+        item.type === "submission"
+          ? createSubmission({ ...options, body: buildSubmissionBody(item) })
+          : client.post<{ 200: { id?: string } }, unknown, true>({
+              ...options,
+              security: [{ scheme: "bearer", type: "http" }],
+              url: item.url,
+              body: item.body,
+            }),
+      );
     },
   };
 }

@@ -23,6 +23,10 @@ export function createFakeDevice() {
       importFile: async ({ id }, uri) => void files.set(id, uri),
       getUri: async ({ id }) => files.get(id) ?? null,
       getUploadSource: async ({ id }) => (files.has(id) ? { uri: files.get(id) } : null),
+      // A file's content is its URI, unless a test stores a Buffer in `files`.
+      getByteCount: async ({ id }) => files.get(id)?.length ?? null,
+      readPart: async ({ id }, offset, length) =>
+        new Uint8Array(files.get(id).subarray(offset, offset + length)).buffer,
       deleteFile: async ({ id }) => void files.delete(id),
     },
   };
