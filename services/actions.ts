@@ -66,6 +66,13 @@ export const useAssigneesQuery = () =>
     enabled: useHasRole(STAFF_ROLES),
   });
 
+/** Returns a lookup of names, which gives "" for someone whom the user cannot assign. */
+export function useAssigneeNames(): (userId: string) => string {
+  const currentUser = useCurrentUser();
+  const colleagues = useAssigneesQuery().data ?? [currentUser];
+  return (userId) => colleagues.find(({ id }) => id === userId)?.name ?? "";
+}
+
 export const useUpdateAction = () => useApiMutation(updateActionMutation(), TAGS);
 
 function toPhotoFiles(photoIds: string[] = []): LocalFile[] {

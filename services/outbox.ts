@@ -40,6 +40,10 @@ export function useUnsentCount(): number {
   );
 }
 
+export function useUnsentItems(): OutboxItem[] {
+  return useOutboxItems().filter((item) => item.status !== "draft");
+}
+
 export function useUploadState(): UploadState {
   return useStore(useOutboxServices().queue.store);
 }

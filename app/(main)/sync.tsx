@@ -1,58 +1,39 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import { Screen } from "~/components/shell/screen";
-import { StatusBadge, StatusTile } from "~/components/submissions/status";
+import { OfflineContents } from "~/components/sync/offline-contents";
+import { StoppedItem } from "~/components/sync/stopped-item";
 import { SyncNowButton } from "~/components/sync/sync-now-button";
 import { SyncSummary } from "~/components/sync/sync-summary";
-import { RowGroup } from "~/components/ui/card";
-import { ListRow } from "~/components/ui/list-row";
+import { WaitingItems } from "~/components/sync/waiting-items";
+import { Notice } from "~/components/ui/notice";
 import { Section } from "~/components/ui/section";
-import { formatDateTime } from "~/lib/format/dates";
-import { describeErrorCode } from "~/lib/format/errors";
-import { useOutboxItems } from "~/services/outbox";
+import { useOutboxServices } from "~/providers/outbox";
+import { useUnsentItems } from "~/services/outbox";
 
 export default function SyncRoute(): ReactElement {
   const { t } = useTranslation();
-  const items = useOutboxItems();
+  const { unreadableCount, hasLoadFailed } = useStore(useOutboxServices().outbox.store);
+  const items = useUnsentItems().reverse();
   const waiting = items.filter(({ status }) => status === "queued");
-  const stopped = items.filter(({ status }) => status === "failed" || status === "refused");
+  const stopped = items.filter(({ status }) => status !== "queued");
   return (
     <Screen title={t("modules.sync")} footer={<SyncNowButton className="flex-1" />}>
-      <SyncSummary />
-      {waiting.length > 0 && (
-        <Section title={t("sync.waiting")}>
-          <RowGroup>
-            {waiting.map((item) => (
-              <ListRow
-                key={item.id}
-                title={item.title}
-                subtitle={formatDateTime(item.updatedAt)}
-                leading={<StatusTile status={item.status} />}
-                trailing={<StatusBadge status={item.status} />}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+      {hasLoadFailed ? <Notice message={t("sync.loadFailed")} /> : <SyncSummary />}
+      {unreadableCount > 0 && (
+        <Notice tone="warning" message={t("sync.unreadable", { count: unreadableCount })} />
       )}
+      {waiting.length > 0 && <WaitingItems items={waiting} />}
       {stopped.length > 0 && (
         <Section title={t("sync.couldNotSend")}>
-          <RowGroup variant="danger">
-            {stopped.map((item) => (
-              <ListRow
-                key={item.id}
-                title={item.title}
-                subtitle={describeErrorCode(item.failure?.code ?? "unknown")}
-                leading={<StatusTile status={item.status} />}
-                onPress={
-                  item.status === "refused" ? () => router.push(`/fill/${item.id}`) : undefined
-                }
-              />
-            ))}
-          </RowGroup>
+          {stopped.map((item) => (
+            <StoppedItem key={item.id} item={item} />
+          ))}
         </Section>
       )}
+      <OfflineContents />
     </Screen>
   );
 }

@@ -1,8 +1,93 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { RowGroup } from "~/components/ui/card";
+import { ListRow } from "~/components/ui/list-row";
+import { Notice } from "~/components/ui/notice";
+import type { Option } from "~/components/ui/option";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
 import type { SubmissionDetail } from "~/lib/api/generated";
+import { describeError } from "~/lib/format/errors";
+import { evaluateAnswers } from "~/lib/forms/evaluation";
+import { i18n } from "~/lib/i18n";
+import { STAFF_ROLES } from "~/lib/roles";
+import { useHasRole } from "~/providers/account";
+import { useSubmissionActionsQuery } from "~/services/actions";
 
-/** A submission's corrective actions, with a button to raise one. Nothing for a client. */
-export function SubmissionActions(_props: { submission: SubmissionDetail }): ReactElement | null {
-  return null; // SCAFFOLD
+import { describeActionRow, openActionRow, useActionRows } from "./action-rows";
+import { RaiseSheet } from "./raise-sheet";
+
+interface SubmissionActionsProps {
+  submission: SubmissionDetail;
+}
+
+function listFlaggedAnswers({ fields, answers }: SubmissionDetail): Option[] {
+  const { entries, flaggedPaths } = evaluateAnswers(fields, answers);
+  return entries
+    .filter(({ path }) => flaggedPaths.includes(path))
+    .map(({ path, field: { label } }) => {
+      const rowIndex = path.split(".")[1];
+      return {
+        value: path,
+        label: rowIndex
+          ? i18n.t("actions.answerInRow", { label, number: Number(rowIndex) + 1 })
+          : label,
+      };
+    });
+}
+
+function ActionSection({ submission }: SubmissionActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useSubmissionActionsQuery(submission.id);
+  const rows = useActionRows(data ?? [], (unsent) => unsent.submissionId === submission.id);
+  const [isRaising, setIsRaising] = useState(false);
+
+  function renderSheet(): ReactElement {
+    const answerOptions = listFlaggedAnswers(submission);
+    const unaddressed = answerOptions.find(
+      ({ value }) => !data?.some(({ answerPath }) => answerPath === value),
+    );
+    return (
+      <RaiseSheet
+        submissionId={submission.id}
+        answerOptions={answerOptions}
+        initialValues={{ siteId: submission.siteId, answerPath: unaddressed?.value ?? "" }}
+        onClose={() => setIsRaising(false)}
+      />
+    );
+  }
+
+  return (
+    <Section
+      title={t("modules.actions")}
+      action={{ label: t("actions.add"), icon: "plus", onPress: () => setIsRaising(true) }}
+    >
+      {rows.length > 0 && (
+        <RowGroup>
+          {rows.map((row) => (
+            <ListRow key={row.id} {...describeActionRow(row)} onPress={() => openActionRow(row)} />
+          ))}
+        </RowGroup>
+      )}
+      {data && rows.length === 0 && (
+        <Text variant="caption" color="muted">
+          {t("actions.noneForSubmission")}
+        </Text>
+      )}
+      {!data && error && (
+        <Notice
+          tone="neutral"
+          message={describeError(error)}
+          action={{ label: t("common.retry"), onPress: () => void refetch() }}
+        />
+      )}
+      {isRaising && renderSheet()}
+    </Section>
+  );
+}
+
+/** A submission's corrective actions, with a button to raise one. Staff only. */
+export function SubmissionActions(props: SubmissionActionsProps): ReactElement | null {
+  return useHasRole(STAFF_ROLES) ? <ActionSection {...props} /> : null;
 }

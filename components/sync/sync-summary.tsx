@@ -1,24 +1,54 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Badge } from "~/components/ui/badge";
 import { Card } from "~/components/ui/card";
+import { ProgressBar } from "~/components/ui/progress-bar";
 import { Text } from "~/components/ui/text";
+import { formatDateTime } from "~/lib/format/dates";
 import { useIsOnline } from "~/lib/hooks/use-is-online";
-import { useUnsentCount } from "~/services/outbox";
+import { useUnsentItems, useUploadState } from "~/services/outbox";
+import { useSitesQuery } from "~/services/sites";
+
+import { computeFraction, describeUnsentCount } from "./item-details";
 
 export function SyncSummary(): ReactElement {
   const { t } = useTranslation();
-  const count = useUnsentCount();
+  const items = useUnsentItems();
+  const isOnline = useIsOnline();
+  const { activeItems, deliveredCount } = useUploadState();
+  const { dataUpdatedAt } = useSitesQuery();
+  const queued = items.filter(({ status }) => status === "queued");
+  const isSending = isOnline && queued.some(({ id }) => id in activeItems);
+  const total = deliveredCount + queued.length;
+  const completed = queued.reduce(
+    (sum, { id }) => sum + computeFraction(activeItems[id]),
+    deliveredCount,
+  );
+
+  function describeStatus(): string {
+    if (isSending) return t("sync.sending", { number: deliveredCount + 1, total });
+    return items.length > 0 ? describeUnsentCount(items) : t("sync.allSent");
+  }
+
   return (
-    <Card className="flex-row items-center">
-      <Text variant="heading" className="flex-1">
-        {count > 0 ? t("sync.waitingCount", { count }) : t("sync.allSent")}
-      </Text>
-      {useIsOnline() ? (
-        <Badge tone="success" icon="wifi" label={t("sync.online")} />
-      ) : (
-        <Badge icon="wifi-off" label={t("sync.offline")} />
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Text variant="heading" className="flex-1">
+          {describeStatus()}
+        </Text>
+        {isOnline ? (
+          <Badge tone="success" icon="wifi" label={t("sync.online")} />
+        ) : (
+          <Badge icon="wifi-off" label={t("sync.offline")} />
+        )}
+      </View>
+      {isSending && <ProgressBar fraction={completed / total} label={describeStatus()} />}
+      {dataUpdatedAt > 0 && (
+        <Text variant="caption" color="muted">
+          {t("sync.lastUpdated", { time: formatDateTime(new Date(dataUpdatedAt).toISOString()) })}
+        </Text>
       )}
     </Card>
   );

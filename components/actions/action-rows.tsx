@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import type { ComponentProps } from "react";
+
+import type { ListRow } from "~/components/ui/list-row";
+import type { ActionInput, ActionSummary } from "~/lib/api/generated";
+import { formatDay } from "~/lib/format/dates";
+import { joinDetails } from "~/lib/format/text";
+import { i18n } from "~/lib/i18n";
+import { useAssigneeNames, useUnsentActions } from "~/services/actions";
+import { useSiteNames } from "~/services/sites";
+
+import {
+  ActionStateBadge,
+  ActionTile,
+  getActionState,
+  PriorityBadge,
+  type ActionState,
+} from "./badges";
+
+export interface ActionRow extends Pick<
+  ActionSummary,
+  "id" | "description" | "priority" | "dueOn" | "assigneeName" | "siteName" | "closedAt"
+> {
+  state: ActionState;
+  /** True until the server has the action, which has no detail screen before then. */
+  isLocal: boolean;
+}
+
+/** Puts the unsent actions that `isListed` accepts before `summaries`, and marks unsent closures. */
+export function useActionRows(
+  summaries: ActionSummary[],
+  isListed: (unsent: ActionInput) => boolean,
+): ActionRow[] {
+  const { raised, closures } = useUnsentActions();
+  const getAssigneeName = useAssigneeNames();
+  const getSiteName = useSiteNames();
+  const localRows = raised
+    .filter((action) => isListed(action) && !summaries.some(({ id }) => id === action.id))
+    .map((action): ActionRow => ({
+      ...action,
+      priority: action.priority ?? "medium",
+      assigneeName: getAssigneeName(action.assigneeId),
+      siteName: getSiteName(action.siteId),
+      closedAt: null,
+      state: "unsent",
+      isLocal: true,
+    }));
+  const remoteRows = summaries.map((summary): ActionRow => {
+    const isClosing = summary.status === "open" && closures.some(({ id }) => id === summary.id);
+    return { ...summary, state: isClosing ? "unsent" : getActionState(summary), isLocal: false };
+  });
+  return [...localRows, ...remoteRows];
+}
+
+export function describeDueDate(dueOn: string): string {
+  return i18n.t("actions.dueDay", { day: formatDay(dueOn) });
+}
+
+export function describeActionRow(row: ActionRow): ComponentProps<typeof ListRow> {
+  const dateText = row.closedAt ? formatDay(row.closedAt) : describeDueDate(row.dueOn);
+  return {
+    title: row.description,
+    subtitle: joinDetails(row.assigneeName, dateText),
+    leading: <ActionTile state={row.state} />,
+    trailing:
+      row.state === "open" ? (
+        <PriorityBadge priority={row.priority} />
+      ) : (
+        <ActionStateBadge state={row.state} />
+      ),
+  };
+}
+
+export function openActionRow({ id, isLocal }: ActionRow): void {
+  router.push(isLocal ? "/sync" : `/actions/${id}`);
+}

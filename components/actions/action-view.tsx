@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { PhotoStrip } from "~/components/media/photo-strip";
+import { Card, RowGroup } from "~/components/ui/card";
+import { DetailRow } from "~/components/ui/detail-row";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
+import type { ActionDetail } from "~/lib/api/generated";
+import { formatDate, formatDateTime } from "~/lib/format/dates";
+import { joinDetails } from "~/lib/format/text";
+
+import { ActionStateBadge, getActionState, PriorityBadge } from "./badges";
+
+function SourceSection({ action }: { action: ActionDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formTitle, answerLabel, equipmentName } = action;
+  if (!formTitle && !answerLabel && !equipmentName) return null;
+  return (
+    <Section title={t("actions.source")}>
+      <RowGroup>
+        {formTitle || answerLabel ? (
+          <ListRow
+            title={answerLabel ?? formTitle ?? ""}
+            subtitle={(answerLabel && formTitle) ?? undefined}
+            leading={
+              answerLabel ? (
+                <IconTile icon="flag-outline" tone="danger" />
+              ) : (
+                <IconTile icon="clipboard-text-outline" />
+              )
+            }
+            onPress={
+              formTitle ? () => router.push(`/submissions/${action.submissionId}`) : undefined
+            }
+          />
+        ) : null}
+        {equipmentName ? (
+          <ListRow
+            title={equipmentName}
+            leading={<IconTile icon="forklift" />}
+            onPress={() => router.push(`/equipment/${action.equipmentId}`)}
+          />
+        ) : null}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ActionView({ action }: { action: ActionDetail }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card>
+        <View className="flex-row flex-wrap gap-2">
+          <ActionStateBadge state={getActionState(action)} />
+          <PriorityBadge priority={action.priority} />
+        </View>
+        <Text variant="heading" selectable>
+          {action.description}
+        </Text>
+        {action.photoIds.length > 0 && <PhotoStrip ids={action.photoIds} />}
+        <Text variant="caption" color="muted">
+          {joinDetails(
+            t("actions.raisedBy", { name: action.creatorName }),
+            formatDateTime(action.createdAt),
+          )}
+        </Text>
+      </Card>
+      {action.closedAt && (
+        <Section title={t("actions.closingNote")}>
+          <Card>
+            <Text selectable>{action.closingNote}</Text>
+            {action.closingPhotoIds.length > 0 && <PhotoStrip ids={action.closingPhotoIds} />}
+            <Text variant="caption" color="muted">
+              {joinDetails(
+                t("actions.closedBy", { name: action.closerName }),
+                formatDateTime(action.closedAt),
+              )}
+            </Text>
+          </Card>
+        </Section>
+      )}
+      <RowGroup>
+        <DetailRow label={t("actions.assignee")}>{action.assigneeName}</DetailRow>
+        <DetailRow label={t("actions.dueOn")}>{formatDate(action.dueOn)}</DetailRow>
+        <DetailRow label={t("sites.site")}>{action.siteName}</DetailRow>
+      </RowGroup>
+      <SourceSection action={action} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { FormSheet } from "~/components/ui/form-sheet";
+import { FormTextField } from "~/components/ui/form-text-field";
+import type { ActionSummary } from "~/lib/api/generated";
+import { useSubmitForm } from "~/lib/hooks/use-submit-form";
+import { textSchema } from "~/lib/input-schemas";
+import { useCloseAction } from "~/services/actions";
+
+import { PhotosField } from "./photos-field";
+
+const schema = z.object({ note: textSchema, photoIds: z.array(z.string()) });
+
+export function CloseSheet({
+  action,
+  onClose,
+}: {
+  action: ActionSummary;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const closeAction = useCloseAction();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: { note: "", photoIds: [] },
+    onSubmit: (closure) => closeAction(action, closure).then(onClose),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t("actions.close")}
+      description={t("actions.closeHint")}
+      confirmLabel={t("actions.close")}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t("actions.closingNote")}
+        multiline
+      />
+      <Controller
+        control={form.control}
+        name="photoIds"
+        render={({ field }) => <PhotosField ids={field.value} onChange={field.onChange} />}
+      />
+    </FormSheet>
+  );
+}
