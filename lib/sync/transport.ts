@@ -1,7 +1,13 @@
 import { isAxiosError } from "axios";
 
 import { parseFailure, UnexpectedResponseError } from "~/lib/api/errors";
-import { createMedia, createSubmission, startUpload, uploadMediaPart } from "~/lib/api/generated";
+import {
+  createMedia,
+  createSubmission,
+  startUpload,
+  uploadMediaPart,
+  type SubmissionInput,
+} from "~/lib/api/generated";
 import { client } from "~/lib/api/generated/client.gen";
 import type { FileStore, LocalFile } from "~/lib/device/types";
 
@@ -26,7 +32,7 @@ export interface Transport {
   sendRecord(item: OutboxItem, signal?: AbortSignal): Promise<void>;
 }
 
-function buildSubmissionBody(item: SubmissionItem) {
+function buildSubmissionBody(item: SubmissionItem): SubmissionInput {
   const { id, revision, templateId, templateVersion, siteId, answers, actions, startedAt } = item;
   return {
     ...{ id, revision, templateId, templateVersion, siteId, answers, actions, startedAt },
