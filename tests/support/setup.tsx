@@ -1,6 +1,9 @@
 /** Replaces native modules, which Jest cannot load. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { resetCamera } from "./fake-camera";
+import { resetLocation } from "./fake-location";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -17,7 +20,12 @@ jest.mock("@shopify/flash-list", () => ({
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-camera", () => jest.requireActual("./fake-camera"));
 jest.mock("expo-image-manipulator", () => jest.requireActual("./fake-image-manipulator"));
+jest.mock("expo-location", () => jest.requireActual("./fake-location"));
 jest.mock("expo-video", () => ({ useVideoPlayer: () => ({}), VideoView: "VideoView" }));
 jest.mock("react-native-pdf", () => "Pdf");
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  resetCamera();
+  resetLocation();
+  return AsyncStorage.clear();
+});
