@@ -8,10 +8,13 @@ import { advanceTime, openForm, readStoredItems, submitAndGetAnswers } from "../
 import { pressButton } from "../support/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("react-native-svg/src/fabric/NativeSvgViewModule", () => ({
-  __esModule: true,
-  default: { toDataURL: (_tag, _options, callback) => callback("iVBORw0KGgo=") },
-}));
+jest.mock("react-native-svg", () => {
+  const svg = jest.requireActual("react-native-svg");
+  class Svg extends svg.Svg {
+    toDataURL = (callback) => callback("iVBORw0KGgo=");
+  }
+  return { ...svg, __esModule: true, default: Svg, Svg };
+});
 
 const PHOTO = { key: "photos", type: "photo", label: "Gate" };
 const VIDEO = { key: "clip", type: "video", label: "Gate" };

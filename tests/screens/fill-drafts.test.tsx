@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { act, screen, waitFor } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, BackHandler, Platform } from "react-native";
 
 import { createPage, Reply } from "../support/fake-api";
 import {
@@ -113,6 +113,18 @@ describe("autosave", () => {
 
     expect(await screen.findByLabelText("Notes")).toHaveDisplayValue("Half done");
   });
+});
+
+it("takes over the hardware back button on Android only, to turn back a page", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await saveNotes("Half done", TWO_PAGES);
+  addListener.mockClear();
+  await pressButton("Next");
+
+  await act(async () => addListener.mock.lastCall?.[1]());
+
+  const expectedPage = Platform.select({ android: "Page 1 of 2", ios: "Page 2 of 2" });
+  expect(screen.getByText(expectedPage)).toBeOnTheScreen();
 });
 
 describe("a full disk", () => {
