@@ -28,6 +28,7 @@ export const ENVIRONMENT = {
   SMTP_STARTTLS: "false",
   MAIL_FROM: "crewmark@crewmark.example",
   ALLOW_SIGNUP: "true",
+  LOG_LEVEL: "WARNING",
   EXPO_PUBLIC_API_PORT: API_PORT,
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",

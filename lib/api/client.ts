@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { useSessionStore } from "~/lib/store/session";
 
+import { enableConditionalRequests } from "./conditional-requests";
 import { UnexpectedResponseError } from "./errors";
 import { client } from "./generated/client.gen";
 import type { SessionManager } from "./session";
@@ -25,7 +26,9 @@ export function configureApiClient(apiUrl: string, session: SessionManager): voi
     withCredentials: Platform.OS === "web",
     auth: () => session.getToken(useSessionStore.getState().user?.id),
   });
+  client.instance.interceptors.request.clear();
   client.instance.interceptors.response.clear();
+  enableConditionalRequests(client.instance);
   client.instance.interceptors.response.use(rejectForeignResponse, async (error: unknown) => {
     // A late 401 for an earlier token must not end the session that replaced it.
     const currentHeader = `Bearer ${useSessionStore.getState().token}`;

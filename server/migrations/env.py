@@ -4,7 +4,7 @@ from alembic import context
 from sqlalchemy import TypeDecorator, create_engine
 from sqlmodel import SQLModel
 
-import crewmark.api  # noqa: F401 (importing the routes registers every table)
+import crewmark.main  # noqa: F401 (importing the app registers every table)
 from crewmark.core.settings import DatabaseSettings
 
 

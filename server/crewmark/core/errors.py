@@ -1,16 +1,22 @@
 """Domain exceptions and their mapping to the `{code, message, fields?}` response body."""
 
+import logging
 from http import HTTPStatus
 from typing import ClassVar
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from crewmark.core.schemas import ApiModel
 
 MAX_REPORTED_FIELDS = 100
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorBody(ApiModel):
@@ -96,6 +102,18 @@ def register_error_handlers(app: FastAPI) -> None:
             fields={path: detail["type"] for path, detail in details.items()},
         )
         return build_error_response(422, body)
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
+        logger.warning("the database is unavailable or busy", exc_info=error)
+        body = ErrorBody(code="server_error", message="the database is unavailable or busy")
+        return build_error_response(503, body, {"Retry-After": "2"})
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_: Request, _error: ClientDisconnect) -> JSONResponse:
+        body = ErrorBody(code="bad_request", message="the connection closed during the upload")
+        return build_error_response(400, body)
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:

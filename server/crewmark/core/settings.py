@@ -3,7 +3,7 @@
 from base64 import b64decode
 from functools import cache
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import EmailStr, Field, RedisDsn, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -32,6 +32,7 @@ class Settings(DatabaseSettings):
     smtp_starttls: bool = True
     mail_from: EmailStr
     allow_signup: bool = False
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     @field_validator("encryption_keys", mode="before")
     @classmethod

@@ -15,6 +15,12 @@ class HealthOutput(ApiModel):
 
 @router.get("/health")
 async def get_health(db: Database) -> HealthOutput:
-    """200 when the database answers."""
+    """Readiness: 200 when the database answers. The API works without Redis."""
     await db.exec(select(1))
+    return HealthOutput(status="ok")
+
+
+@router.get("/health/live")
+async def get_liveness() -> HealthOutput:
+    """200 while the process runs, whatever the state of the database."""
     return HealthOutput(status="ok")
