@@ -18,6 +18,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(
+        "used_keys",
+        sa.Column("key_id", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("key_id", name=op.f("pk_used_keys")),
+    )
+    op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -1231,4 +1236,5 @@ def downgrade() -> None:
     op.drop_table("device_events")
     op.drop_index(op.f("ix_companies_org_id"), table_name="companies")
     op.drop_table("companies")
+    op.drop_table("used_keys")
     op.drop_table("organisations")
