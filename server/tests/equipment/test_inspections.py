@@ -122,7 +122,7 @@ async def test_colleague_sees_the_result_but_not_the_inspector(admin, employee, 
 
 
 async def test_history_pages_through_every_kind_newest_first(admin, employee, site, form, item):
-    await inspect_item(employee, form, item, submittedAt="2024-03-02T08:00:00Z")
+    inspection = await inspect_item(employee, form, item, submittedAt="2024-03-02T08:00:00Z")
     events = [build_event(at=f"2024-03-0{day}T08:00:00Z") for day in (3, 1)]
     await post_json(admin, "/device-events", events)
     action = {
@@ -132,7 +132,7 @@ async def test_history_pages_through_every_kind_newest_first(admin, employee, si
         "assigneeId": employee.user["id"],
         "dueOn": "2030-01-01",
         "priority": "high",
-        "equipmentId": item["id"],
+        "submissionId": inspection["id"],
     }
     await post_json(admin, "/actions", action)
     path = f"/equipment/{item['id']}/history"

@@ -1,0 +1,146 @@
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { FormSheet } from "~/components/ui/form-sheet";
+import { FormTextField } from "~/components/ui/form-text-field";
+import { SelectField } from "~/components/ui/select-field";
+import { showToast } from "~/components/ui/toast";
+import { SwitchField } from "~/components/ui/toggles";
+import type { EquipmentOutput } from "~/lib/api/generated";
+import { describeFieldCode } from "~/lib/format/errors";
+import { useSubmitForm } from "~/lib/hooks/use-submit-form";
+import { lineSchema, optionalLineSchema, optionalNumberSchema } from "~/lib/input-schemas";
+import { useCreateEquipment, useInspectionForms, useUpdateEquipment } from "~/services/equipment";
+import { useSiteSelection, useSitesQuery } from "~/services/sites";
+
+const MAX_INTERVAL_DAYS = 3650;
+const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false } as const;
+
+const emptyToNull = (text: string): string | null => text || null;
+const schema = z.object({
+  name: lineSchema,
+  serial: optionalLineSchema,
+  tagId: optionalLineSchema.transform(emptyToNull),
+  siteId: z.string().min(1, "equipment_site_required"),
+  inspectionFormId: z.string().transform(emptyToNull),
+  inspectionIntervalDays: optionalNumberSchema.refine(
+    (days) => days === null || (Number.isInteger(days) && days >= 1 && days <= MAX_INTERVAL_DAYS),
+    "invalid_interval",
+  ),
+  active: z.boolean(),
+});
+
+/** Adds an item, or edits, moves and retires `item`. */
+export function EquipmentSheet({
+  item,
+  onClose,
+}: {
+  item?: EquipmentOutput;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { selectedSite } = useSiteSelection();
+  const sites = useSitesQuery().data?.filter((site) => site.active || site.id === item?.siteId);
+  const inspectionForms = useInspectionForms();
+  const createEquipment = useCreateEquipment();
+  const updateEquipment = useUpdateEquipment();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: {
+      name: item?.name ?? "",
+      serial: item?.serial ?? "",
+      tagId: item?.tagId ?? "",
+      siteId: item?.siteId ?? selectedSite?.id ?? "",
+      inspectionFormId: item?.inspectionFormId ?? "",
+      inspectionIntervalDays: String(item?.inspectionIntervalDays ?? ""),
+      active: item?.active ?? true,
+    },
+    async onSubmit(body) {
+      if (item) await updateEquipment.mutateAsync({ path: { id: item.id }, body });
+      else await createEquipment.mutateAsync({ body });
+      showToast(t("equipment.saved"));
+      onClose();
+    },
+  });
+  const { control } = form;
+  const selects = [
+    {
+      name: "siteId",
+      label: t("equipment.site"),
+      isRequired: true,
+      options: sites?.map((site) => ({ value: site.id, label: site.name })) ?? [],
+    },
+    {
+      name: "inspectionFormId",
+      label: t("equipment.inspectionForm"),
+      helpText: t("equipment.inspectionFormHint"),
+      options: [
+        { value: "", label: t("equipment.noForm") },
+        ...inspectionForms.map(({ id, title }) => ({ value: id, label: title })),
+      ],
+    },
+  ] satisfies { name: keyof typeof schema.shape; [prop: string]: unknown }[];
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(item ? "equipment.edit" : "equipment.add")}
+      confirmLabel={t("common.save")}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label={t("common.name")} isRequired />
+      <FormTextField
+        control={control}
+        name="serial"
+        label={t("equipment.serial")}
+        helpText={t("equipment.serialHint")}
+        {...CODE_INPUT_PROPS}
+      />
+      <FormTextField
+        control={control}
+        name="tagId"
+        label={t("equipment.tag")}
+        helpText={t("equipment.tagHint")}
+        {...CODE_INPUT_PROPS}
+      />
+      {selects.map(({ name, ...select }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <SelectField
+              {...select}
+              value={value}
+              onChange={onChange}
+              error={error?.message && describeFieldCode(error.message)}
+            />
+          )}
+        />
+      ))}
+      <FormTextField
+        control={control}
+        name="inspectionIntervalDays"
+        label={t("equipment.interval")}
+        suffix={t("equipment.intervalUnit")}
+        inputMode="numeric"
+      />
+      {item && (
+        <Controller
+          control={control}
+          name="active"
+          render={({ field }) => (
+            <SwitchField
+              label={t("equipment.statuses.retired")}
+              helpText={t("equipment.retiredHint")}
+              value={!field.value}
+              onChange={(isRetired) => field.onChange(!isRetired)}
+            />
+          )}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import { useIsFocused } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { openNewForm } from "~/components/fill/use-start-form";
+import { Screen } from "~/components/shell/screen";
+import { Button } from "~/components/ui/button";
+import { QueryState } from "~/components/ui/query-state";
+import { parseFailure } from "~/lib/api/errors";
+import type { EquipmentOutput } from "~/lib/api/generated";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
+import { useLastSeenQuery } from "~/services/device-events";
+import { useEquipmentQuery } from "~/services/equipment";
+import { isFormForSite, useFormsQuery } from "~/services/forms";
+import { useEquipmentCatalogueQuery } from "~/services/record-links";
+
+import { EquipmentSheet } from "./equipment-sheet";
+import { HistoryList } from "./history-list";
+import { ItemSummary } from "./item-summary";
+import { ServiceSheet } from "./service-sheet";
+
+function LoadedItemScreen({ item }: { item: EquipmentOutput }): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const forms = useFormsQuery().data;
+  const lastSeen = useLastSeenQuery(item.id, { isPolling: useIsFocused() }).data;
+  const [openSheet, setOpenSheet] = useState<"edit" | "service" | null>(null);
+  const form = forms?.find(({ id }) => id === item.inspectionFormId);
+  const canInspect = item.active && form && isFormForSite(form, item.siteId);
+
+  function getInspectionNotice(): string | undefined {
+    if (canInspect || !item.active || !forms) return undefined;
+    return t(item.inspectionFormId ? "equipment.formUnavailable" : "equipment.formMissing");
+  }
+
+  const startButton = canInspect && (
+    <Button
+      icon="clipboard-check-outline"
+      size={isWide ? "compact" : "regular"}
+      label={t("equipment.startInspection")}
+      onPress={() => openNewForm({ formId: form.id, siteId: item.siteId, equipmentId: item.id })}
+      className={isWide ? "" : "flex-1"}
+    />
+  );
+  const summary = (
+    <ItemSummary
+      item={item}
+      lastEvent={lastSeen?.event}
+      inspectionNotice={getInspectionNotice()}
+      onEdit={() => setOpenSheet("edit")}
+      onChangeService={() => setOpenSheet("service")}
+    />
+  );
+  const history = { itemId: item.id, lastEventId: lastSeen && (lastSeen.event?.id ?? null) };
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <Screen
+      title={t("modules.equipment")}
+      layout="list"
+      {...(isWide ? { actions: startButton } : { footer: startButton })}
+    >
+      {isWide ? (
+        <View className="flex-1 flex-row gap-8">
+          <ScrollView className="flex-[2]" contentContainerClassName="gap-3 pb-8">
+            {summary}
+          </ScrollView>
+          <View className="flex-[3] gap-3">
+            <HistoryList {...history} />
+          </View>
+        </View>
+      ) : (
+        <HistoryList {...history} summary={summary} />
+      )}
+      {openSheet === "edit" && <EquipmentSheet item={item} onClose={closeSheet} />}
+      {openSheet === "service" && <ServiceSheet item={item} onClose={closeSheet} />}
+    </Screen>
+  );
+}
+
+/** Shows the newer of the item's own response and its catalogue entry, so that it opens offline. */
+export function ItemScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useEquipmentQuery(id);
+  const catalogue = useEquipmentCatalogueQuery({ enabled: false });
+  const listed = catalogue.data?.findRecord(id);
+  const item = catalogue.dataUpdatedAt > query.dataUpdatedAt ? (listed ?? query.data) : query.data;
+  if (item && parseFailure(query.error).status !== 404) return <LoadedItemScreen item={item} />;
+  return (
+    <Screen title={t("modules.equipment")}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

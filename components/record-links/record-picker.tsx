@@ -1,0 +1,117 @@
+import { useDeferredValue, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+
+import { Avatar } from "~/components/ui/avatar";
+import { Button } from "~/components/ui/button";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
+import { QueryState } from "~/components/ui/query-state";
+import { SearchField } from "~/components/ui/search-field";
+import { Sheet } from "~/components/ui/sheet";
+import { Text } from "~/components/ui/text";
+import type { LinkEntity } from "~/lib/api/generated";
+import { joinDetails } from "~/lib/format/text";
+import {
+  getRecordName,
+  isEquipment,
+  type Catalogue,
+  type LinkableRecord,
+} from "~/lib/record-links/catalogue";
+import { computeWarnings } from "~/lib/record-links/warnings";
+import { useCatalogueQuery } from "~/services/record-links";
+import { useSiteNames } from "~/services/sites";
+
+import { useOrganisationDate } from "./use-organisation-date";
+import { WarningBadge } from "./warnings";
+
+interface RecordPickerProps {
+  title: string;
+  entity: LinkEntity;
+  requiredCourses?: string[] | null;
+  selectedId: string | null;
+  onSelect: (record: LinkableRecord | null) => void;
+  onClose: () => void;
+}
+
+/** A sheet that searches the stored catalogue of `entity`, and so works offline. */
+export function RecordPicker({
+  title,
+  entity,
+  requiredCourses,
+  selectedId,
+  onSelect,
+  onClose,
+}: RecordPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useCatalogueQuery(entity);
+  const today = useOrganisationDate();
+  const getSiteName = useSiteNames();
+  const [search, setSearch] = useState("");
+  const deferredSearch = useDeferredValue(search);
+
+  function selectRecord(record: LinkableRecord | null): void {
+    onSelect(record);
+    onClose();
+  }
+
+  function describeRecord(record: LinkableRecord): string {
+    if ("kind" in record) return t(`roles.${record.kind}`);
+    const detail = isEquipment(record) ? record.tagId : record.jobTitle;
+    return joinDetails(detail, getSiteName(record.siteId));
+  }
+
+  function renderPicture({ id, name }: LinkableRecord): ReactElement {
+    if (id === selectedId) return <IconTile icon="check" tone="success" />;
+    if (entity === "employee") return <Avatar name={name} />;
+    return <IconTile icon={entity === "equipment" ? "forklift" : "domain"} />;
+  }
+
+  function renderList(catalogue: Catalogue): ReactElement {
+    const { courseKeys } = catalogue;
+    const matches = catalogue.searchRecords(deferredSearch);
+    return (
+      <FlatList
+        data={matches.filter((record) => !isEquipment(record) || record.active)}
+        keyExtractor={(record) => record.id}
+        className="-mx-3.5"
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        renderItem={({ item }) => {
+          const [warning] = computeWarnings(item, { today, requiredCourses, courseKeys });
+          return (
+            <ListRow
+              title={getRecordName(item)}
+              subtitle={describeRecord(item)}
+              leading={renderPicture(item)}
+              trailing={warning && <WarningBadge isShort warning={warning} />}
+              onPress={() => selectRecord(item)}
+            />
+          );
+        }}
+        ListEmptyComponent={
+          <Text color="muted" className="px-6 py-10 text-center">
+            {t(search ? "states.noResults" : `recordLinks.empty.${entity}`)}
+          </Text>
+        }
+      />
+    );
+  }
+
+  const clearButton = selectedId && (
+    <Button
+      variant="outline"
+      label={t("common.clear")}
+      onPress={() => selectRecord(null)}
+      className="flex-1"
+    />
+  );
+  return (
+    <Sheet title={title} onClose={onClose} isScrollable={false} footer={clearButton}>
+      <SearchField label={t(`recordLinks.search.${entity}`)} value={search} onChange={setSearch} />
+      <View className="h-[460px] shrink gap-2">
+        <QueryState query={query}>{renderList}</QueryState>
+      </View>
+    </Sheet>
+  );
+}
