@@ -1,5 +1,49 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
-export function CompanyDocuments(_props: { companyId: string }): ReactElement | null {
-  return null; // SCAFFOLD
+import { Card, RowGroup } from "~/components/ui/card";
+import { ListRow } from "~/components/ui/list-row";
+import { QueryState } from "~/components/ui/query-state";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
+import type { DocumentOutput } from "~/lib/api/generated";
+import { useDocumentsQuery } from "~/services/documents";
+
+import { describeVersion, DocumentIcon } from "./document-row";
+
+export function CompanyDocuments({ companyId }: { companyId: string }): ReactElement {
+  const { t } = useTranslation();
+
+  function renderDocuments(library: DocumentOutput[]): ReactElement {
+    const documents = library.filter(
+      ({ archived, audienceCompanyIds }) => !archived && audienceCompanyIds.includes(companyId),
+    );
+    if (documents.length === 0) {
+      return (
+        <Card variant="muted">
+          <Text color="muted">{t("documents.emptyCompany")}</Text>
+        </Card>
+      );
+    }
+    return (
+      <RowGroup>
+        {documents.map((document) => (
+          <ListRow
+            key={document.id}
+            title={document.title}
+            subtitle={describeVersion(document)}
+            leading={<DocumentIcon document={document} />}
+            onPress={() => router.push(`/documents/${document.id}`)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Section title={t("modules.documents")}>
+      <QueryState query={useDocumentsQuery()}>{renderDocuments}</QueryState>
+    </Section>
+  );
 }

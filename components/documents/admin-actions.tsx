@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RowGroup } from "~/components/ui/card";
+import { ConfirmSheet } from "~/components/ui/confirm-sheet";
+import { Icon } from "~/components/ui/icon";
+import { ListRow } from "~/components/ui/list-row";
+import { Notice } from "~/components/ui/notice";
+import type { DocumentOutput } from "~/lib/api/generated";
+import { describeError } from "~/lib/format/errors";
+import { useArchiveDocument, useRestoreDocument } from "~/services/documents";
+
+import { EditDocumentSheet, NewVersionSheet } from "./document-sheets";
+
+interface AdminActionsProps {
+  document: DocumentOutput;
+  onOpenHistory: () => void;
+}
+
+export function AdminActions({ document, onOpenHistory }: AdminActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const archive = useArchiveDocument();
+  const restore = useRestoreDocument();
+  const [openSheet, setOpenSheet] = useState<"version" | "edit" | "archive" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const path = { id: document.id };
+  return (
+    <>
+      <RowGroup>
+        {!document.archived && (
+          <ListRow
+            title={t("documents.newVersion")}
+            leading={<Icon name="file-upload-outline" />}
+            onPress={() => setOpenSheet("version")}
+          />
+        )}
+        <ListRow
+          title={t("documents.edit")}
+          subtitle={t("documents.editHint")}
+          leading={<Icon name="pencil-outline" />}
+          onPress={() => setOpenSheet("edit")}
+        />
+        <ListRow
+          title={t("documents.history")}
+          leading={<Icon name="history" />}
+          onPress={onOpenHistory}
+        />
+        <ListRow
+          title={t(document.archived ? "documents.restore" : "documents.archive")}
+          leading={<Icon name={document.archived ? "restore" : "archive-outline"} />}
+          onPress={() => (document.archived ? restore.mutate({ path }) : setOpenSheet("archive"))}
+        />
+      </RowGroup>
+      <Notice message={restore.error && describeError(restore.error)} />
+      {openSheet === "version" && <NewVersionSheet document={document} onClose={closeSheet} />}
+      {openSheet === "edit" && <EditDocumentSheet document={document} onClose={closeSheet} />}
+      {openSheet === "archive" && (
+        <ConfirmSheet
+          isDestructive
+          title={t("documents.archiveTitle")}
+          description={t("documents.archiveMessage")}
+          confirmLabel={t("documents.archive")}
+          isLoading={archive.isPending}
+          onConfirm={() => archive.mutate({ path }, { onSuccess: closeSheet })}
+          onClose={closeSheet}
+        >
+          <Notice message={archive.error && describeError(archive.error)} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

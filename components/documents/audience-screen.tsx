@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "~/components/shell/screen";
+import { Avatar } from "~/components/ui/avatar";
+import { Button } from "~/components/ui/button";
+import { Card } from "~/components/ui/card";
+import { RecordList } from "~/components/ui/record-list";
+import { SearchField } from "~/components/ui/search-field";
+import { SegmentedControl } from "~/components/ui/segmented-control";
+import { Text } from "~/components/ui/text";
+import { showErrorToast, showToast } from "~/components/ui/toast";
+import type { AudienceMember, DocumentReminderReceipt } from "~/lib/api/generated";
+import { formatDateTime } from "~/lib/format/dates";
+import { joinDetails } from "~/lib/format/text";
+import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
+import {
+  useAcknowledgementProgressQuery,
+  useDocumentAudienceQuery,
+  useDocumentQuery,
+  useSendDocumentReminders,
+} from "~/services/documents";
+import { useSiteNames } from "~/services/sites";
+
+import { ProgressSummary } from "./progress-summary";
+
+const TABS = ["outstanding", "acknowledged"] as const;
+
+export function AudienceScreen({ documentId }: { documentId: string }): ReactElement {
+  const { t } = useTranslation();
+  const getSiteName = useSiteNames();
+  const document = useDocumentQuery(documentId).data;
+  const progress = useAcknowledgementProgressQuery(documentId).data;
+  const reminders = useSendDocumentReminders();
+  const [tab, setTab] = useState<(typeof TABS)[number]>("outstanding");
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim());
+  const acknowledged = tab === "acknowledged";
+  const query = useDocumentAudienceQuery(documentId, { acknowledged, search });
+  const emptyKey = acknowledged ? "none" : "complete";
+
+  const describeSites = ({ siteIds }: AudienceMember): string =>
+    siteIds.map(getSiteName).filter(Boolean).join(", ");
+  const describeAnswer = ({ acknowledgedAt }: AudienceMember): string =>
+    acknowledgedAt ? formatDateTime(acknowledgedAt) : t("documents.audience.outstanding");
+
+  function showReceipt({ remindedCount: count }: DocumentReminderReceipt): void {
+    if (count > 0) showToast(t("documents.audience.reminded", { count }));
+    else showToast(t("documents.audience.alreadyReminded"), "neutral");
+  }
+
+  const footer = progress && progress.acknowledgedCount < progress.audienceCount && (
+    <Button
+      icon="bell-ring-outline"
+      label={t("documents.audience.remind")}
+      isLoading={reminders.isPending}
+      onPress={() =>
+        reminders.mutate(
+          { path: { id: documentId } },
+          { onSuccess: showReceipt, onError: showErrorToast },
+        )
+      }
+      className="grow lg:ml-auto lg:grow-0"
+    />
+  );
+  return (
+    <Screen title={t("documents.audience.title")} layout="list" footer={footer}>
+      {document && (
+        <Card>
+          <Text variant="label" numberOfLines={2}>
+            {t("documents.versionTitle", { title: document.title, version: document.version })}
+          </Text>
+          <ProgressSummary documentId={documentId} />
+        </Card>
+      )}
+      <SegmentedControl
+        options={TABS.map((value) => ({ value, label: t(`documents.audience.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <SearchField
+        label={t("documents.audience.search")}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <RecordList
+        query={query}
+        isFiltered={search !== ""}
+        describeRow={(member) => ({
+          title: member.userName,
+          subtitle: joinDetails(
+            t(`roles.${member.role}`),
+            member.acknowledgedAt ? describeAnswer(member) : describeSites(member),
+          ),
+          leading: <Avatar name={member.userName} />,
+        })}
+        columns={[
+          { title: t("common.name"), render: (member) => member.userName },
+          { title: t("documents.audience.role"), render: (member) => t(`roles.${member.role}`) },
+          { title: t("modules.sites"), render: describeSites },
+          { title: t("documents.audience.acknowledged"), render: describeAnswer },
+        ]}
+        empty={{
+          icon: acknowledged ? "file-sign" : "check-all",
+          title: t(`documents.audience.${emptyKey}Title`),
+          message: t(`documents.audience.${emptyKey}Message`),
+        }}
+      />
+    </Screen>
+  );
+}

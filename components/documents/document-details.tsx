@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Card, RowGroup } from "~/components/ui/card";
+import { DetailRow } from "~/components/ui/detail-row";
+import { Icon } from "~/components/ui/icon";
+import { Notice } from "~/components/ui/notice";
+import { Text } from "~/components/ui/text";
+import { SwitchField } from "~/components/ui/toggles";
+import type { DocumentOutput } from "~/lib/api/generated";
+import { MANAGER_ROLES } from "~/lib/roles";
+import { useHasRole } from "~/providers/account";
+import { useKeepOffline, useSavedDocuments } from "~/services/offline-documents";
+
+import { AdminActions } from "./admin-actions";
+import { describeVersion } from "./document-row";
+import { formatFolderPath } from "./folders";
+import { ProgressSummary } from "./progress-summary";
+
+function OfflineSetting({ document }: { document: DocumentOutput }): ReactElement {
+  const { t } = useTranslation();
+  const { isKept, toggleKept } = useKeepOffline(document.id);
+  const isSaved = useSavedDocuments()(document);
+  if (document.ackRequested) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="download-circle-outline"
+        message={t(isSaved ? "documents.keptRequired" : "documents.keptPending")}
+      />
+    );
+  }
+  const keptHint = isSaved ? "documents.savedOffline" : "documents.keptPending";
+  return (
+    <Card className="py-2">
+      <SwitchField
+        label={t("documents.keepOffline")}
+        helpText={t(isKept ? keptHint : "documents.keepOfflineHint")}
+        value={isKept}
+        onChange={toggleKept}
+      />
+    </Card>
+  );
+}
+
+interface DocumentDetailsProps {
+  document: DocumentOutput;
+  /** Called before another screen opens, to close a sheet that holds the details. */
+  onNavigate?: () => void;
+}
+
+export function DocumentDetails({ document, onNavigate }: DocumentDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useHasRole(["admin"]);
+  const isManager = useHasRole(MANAGER_ROLES);
+  const { id, folder, changeNote, requiresAck, released, archived } = document;
+
+  function openScreen(name: "audience" | "versions"): void {
+    onNavigate?.();
+    router.push(`/documents/${id}/${name}`);
+  }
+
+  return (
+    <View className="gap-3">
+      <RowGroup>
+        <DetailRow label={t("documents.effective")}>{describeVersion(document)}</DetailRow>
+        {changeNote !== "" && (
+          <DetailRow label={t("documents.whatChanged")}>{changeNote}</DetailRow>
+        )}
+        {folder !== "" && (
+          <DetailRow label={t("documents.folder")}>{formatFolderPath(folder)}</DetailRow>
+        )}
+      </RowGroup>
+      {isManager && requiresAck && released && !archived && (
+        <Pressable
+          role="button"
+          onPress={() => openScreen("audience")}
+          className="active:opacity-70"
+        >
+          <Card>
+            <View className="flex-row items-center justify-between">
+              <Text variant="label">{t("documents.audience.title")}</Text>
+              <Icon name="chevron-right" color="input" />
+            </View>
+            <ProgressSummary documentId={id} />
+          </Card>
+        </Pressable>
+      )}
+      {isAdmin && <AdminActions document={document} onOpenHistory={() => openScreen("versions")} />}
+      {!archived && <OfflineSetting document={document} />}
+    </View>
+  );
+}

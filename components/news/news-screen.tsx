@@ -1,0 +1,122 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Screen } from "~/components/shell/screen";
+import { Button } from "~/components/ui/button";
+import { Chip } from "~/components/ui/chip";
+import { EmptyState, type EmptyStateProps } from "~/components/ui/empty-state";
+import { QueryState } from "~/components/ui/query-state";
+import { flattenPages, type ListQuery } from "~/components/ui/record-list";
+import type { NewsOutput } from "~/lib/api/generated";
+import { MANAGER_ROLES } from "~/lib/roles";
+import { useCurrentUser, useHasRole } from "~/providers/account";
+import {
+  recordPostsRead,
+  useNewsFeedQuery,
+  useUnreadLookup,
+  useUnreadNewsQuery,
+} from "~/services/news";
+
+import { PostCard } from "./post-card";
+import { PostSheet } from "./post-sheet";
+
+// Lets the last card scroll clear of the compose button.
+const CONTENT_STYLE = { paddingBottom: 112 };
+
+interface PostListProps {
+  query: ListQuery<NewsOutput>;
+  empty: EmptyStateProps;
+}
+
+function PostList({ query, empty }: PostListProps): ReactElement {
+  const isUnread = useUnreadLookup();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshPosts(): void {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <QueryState query={query}>
+      {(data) => (
+        <FlashList
+          data={flattenPages(data)}
+          keyExtractor={(post) => post.id}
+          renderItem={({ item: post }) => (
+            <Pressable
+              role="button"
+              onPress={() => router.push(`/news/${post.id}`)}
+              className="pb-3 active:opacity-70"
+            >
+              <PostCard post={post} isUnread={isUnread(post)} />
+            </Pressable>
+          )}
+          ListEmptyComponent={<EmptyState {...empty} />}
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+          onRefresh={refreshPosts}
+          refreshing={isRefreshing}
+          contentContainerStyle={CONTENT_STYLE}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function NewsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const userId = useCurrentUser().id;
+  const feedQuery = useNewsFeedQuery();
+  const unreadQuery = useUnreadNewsQuery();
+  const [isUnreadOnly, setIsUnreadOnly] = useState(false);
+  const [isComposing, setIsComposing] = useState(false);
+  const unreadIds = unreadQuery.data?.map((post) => post.id) ?? [];
+  const compose = useHasRole(MANAGER_ROLES)
+    ? {
+        label: t("news.compose"),
+        icon: "pencil-outline" as const,
+        onPress: () => setIsComposing(true),
+      }
+    : undefined;
+  const empty: EmptyStateProps = isUnreadOnly
+    ? { icon: "check-all", title: t("news.caughtUpTitle"), message: t("news.caughtUpMessage") }
+    : {
+        icon: "newspaper-variant-outline",
+        title: t("news.emptyTitle"),
+        message: t("news.emptyMessage"),
+        action: compose,
+      };
+  return (
+    <Screen title={t("modules.news")} layout="list" primaryAction={compose}>
+      <View className="flex-1 gap-3 lg:max-w-[756px]">
+        <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
+          <Chip
+            label={t("news.all")}
+            isSelected={!isUnreadOnly}
+            onPress={() => setIsUnreadOnly(false)}
+          />
+          <Chip
+            label={t("news.unread")}
+            isSelected={isUnreadOnly}
+            onPress={() => setIsUnreadOnly(true)}
+          />
+          {unreadIds.length > 0 && (
+            <Button
+              variant="link"
+              size="compact"
+              label={t("news.markAllRead")}
+              onPress={() => recordPostsRead(userId, unreadIds)}
+              className="ml-auto"
+            />
+          )}
+        </View>
+        <PostList query={isUnreadOnly ? unreadQuery : feedQuery} empty={empty} />
+      </View>
+      {isComposing && <PostSheet onClose={() => setIsComposing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { FormSheet } from "~/components/ui/form-sheet";
+import { FormTextField } from "~/components/ui/form-text-field";
+import { SelectField } from "~/components/ui/select-field";
+import { showToast } from "~/components/ui/toast";
+import { SwitchField } from "~/components/ui/toggles";
+import type { NewsOutput } from "~/lib/api/generated";
+import { describeFieldCode } from "~/lib/format/errors";
+import { useSubmitForm } from "~/lib/hooks/use-submit-form";
+import { lineSchema, textSchema } from "~/lib/input-schemas";
+import { useHasRole } from "~/providers/account";
+import { useCreateNewsPost, useUpdateNewsPost } from "~/services/news";
+import { useSiteSelection } from "~/services/sites";
+
+/** The value of `siteId` that stands for the whole company. */
+const COMPANY = "company";
+
+const schema = z.object({
+  title: lineSchema,
+  body: textSchema,
+  siteId: lineSchema,
+  push: z.boolean(),
+});
+
+interface PostSheetProps {
+  post?: NewsOutput;
+  onClose: () => void;
+}
+
+/** Composes a post, or edits the text of `post`. */
+export function PostSheet({ post, onClose }: PostSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useHasRole(["admin"]);
+  const { sites, selectedSite } = useSiteSelection();
+  const createPost = useCreateNewsPost();
+  const updatePost = useUpdateNewsPost();
+  const scopeOptions = [
+    ...(isAdmin ? [{ value: COMPANY, label: t("news.company") }] : []),
+    ...sites.map((site) => ({ value: site.id, label: site.name })),
+  ];
+  const form = useSubmitForm({
+    schema,
+    defaultValues: {
+      title: post?.title ?? "",
+      body: post?.body ?? "",
+      siteId: post || isAdmin ? COMPANY : (selectedSite?.id ?? ""),
+      push: false,
+    },
+    async onSubmit({ siteId, push, ...content }) {
+      if (post) await updatePost.mutateAsync({ path: { id: post.id }, body: content });
+      else {
+        const scope = siteId === COMPANY ? "company" : "site";
+        const body = { ...content, push, scope, siteId: scope === "site" ? siteId : null } as const;
+        await createPost.mutateAsync({ body });
+      }
+      showToast(t(post ? "news.saved" : "news.posted"));
+      onClose();
+    },
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      form={form}
+      title={t(post ? "news.editTitle" : "news.compose")}
+      confirmLabel={t(post ? "common.save" : "news.publish")}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t("news.title")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("body")}
+      />
+      <FormTextField control={control} name="body" label={t("news.body")} multiline />
+      {!post && (
+        <>
+          <Controller
+            control={control}
+            name="siteId"
+            render={({ field: { value, onChange }, fieldState: { error } }) => (
+              <SelectField
+                label={t("news.scope")}
+                options={scopeOptions}
+                error={error?.message && describeFieldCode(error.message)}
+                {...{ value, onChange }}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="push"
+            render={({ field: { value, onChange } }) => (
+              <SwitchField
+                label={t("news.push")}
+                helpText={t("news.pushHint")}
+                {...{ value, onChange }}
+              />
+            )}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}

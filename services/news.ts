@@ -1,0 +1,84 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { listNews, markNewsRead, type NewsOutput } from "~/lib/api/generated";
+import {
+  createNewsPostMutation,
+  getNewsPostOptions,
+  listNewsOptions,
+  listNewsQueryKey,
+  removeNewsPostMutation,
+  updateNewsPostMutation,
+} from "~/lib/api/generated/@tanstack/react-query.gen";
+import { invalidateTags } from "~/lib/api/query-cache";
+import { useIsOnline } from "~/lib/hooks/use-is-online";
+import { STAFF_ROLES } from "~/lib/roles";
+import { updateReadingIds, useReadingIds } from "~/lib/store/reading";
+import { useCurrentUser, useHasRole } from "~/providers/account";
+
+import { useApiMutation } from "./mutation";
+import { usePagedQuery } from "./paged-query";
+
+const TAGS = ["news"];
+const MAX_UNREAD_COUNT = 99;
+const MAX_RECEIPT_BATCH_SIZE = 1000;
+
+export const useCreateNewsPost = () => useApiMutation(createNewsPostMutation(), TAGS);
+export const useUpdateNewsPost = () => useApiMutation(updateNewsPostMutation(), TAGS);
+export const useRemoveNewsPost = () => useApiMutation(removeNewsPostMutation(), TAGS);
+
+export function useNewsFeedQuery() {
+  const enabled = useHasRole(STAFF_ROLES);
+  return usePagedQuery(listNewsQueryKey(), (cursor) => listNews({ query: { cursor } }), {
+    enabled,
+  });
+}
+
+/** Returns a lookup that also counts the posts read on this device since the last fetch. */
+export function useUnreadLookup(): (post: NewsOutput) => boolean {
+  const readIds = useReadingIds("unsentReadPostIds", useCurrentUser().id);
+  return (post) => post.unread && !readIds.includes(post.id);
+}
+
+export function useUnreadNewsQuery() {
+  const isUnread = useUnreadLookup();
+  const { data, error, refetch } = useQuery({
+    ...listNewsOptions({ query: { unreadOnly: true, limit: MAX_UNREAD_COUNT } }),
+    enabled: useHasRole(STAFF_ROLES),
+  });
+  return { data: data?.items.filter(isUnread), hasMore: Boolean(data?.nextCursor), error, refetch };
+}
+
+/** Falls back on the lists' copy of the post, so that it opens at once and offline. */
+export function useNewsPostQuery(id: string) {
+  const query = useQuery({ ...getNewsPostOptions({ path: { id } }), meta: { isTransient: true } });
+  const feedPosts = useNewsFeedQuery().data?.pages.flatMap((page) => page.items) ?? [];
+  const listedPosts = [...feedPosts, ...(useUnreadNewsQuery().data ?? [])];
+  const data = query.data ?? listedPosts.find((post) => post.id === id);
+  return { data, error: query.error, refetch: query.refetch };
+}
+
+/** Receipts bypass the upload queue: reading a post offline is not unsent work. */
+export function recordPostsRead(userId: string, postIds: string[]): void {
+  updateReadingIds("unsentReadPostIds", userId, (ids) => [...new Set([...ids, ...postIds])]);
+}
+
+/** Sends recorded read receipts whenever there is a connection. Mount it once. */
+export function useReadReceiptSync(): void {
+  const userId = useCurrentUser().id;
+  const queryClient = useQueryClient();
+  const unsentIds = useReadingIds("unsentReadPostIds", userId);
+  const isOnline = useIsOnline();
+  const { mutate: sendReceipts } = useMutation({
+    async mutationFn(postIds: string[]) {
+      await markNewsRead({ body: { postIds } });
+      await invalidateTags(queryClient, TAGS);
+      updateReadingIds("unsentReadPostIds", userId, (ids) =>
+        ids.filter((id) => !postIds.includes(id)),
+      );
+    },
+  });
+  useEffect(() => {
+    if (isOnline && unsentIds.length > 0) sendReceipts(unsentIds.slice(0, MAX_RECEIPT_BATCH_SIZE));
+  }, [isOnline, sendReceipts, unsentIds]);
+}

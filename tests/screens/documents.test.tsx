@@ -1,0 +1,165 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { SessionManager } from "~/lib/api/session";
+
+import { createPage } from "../support/fake-api";
+import { copies } from "../support/fake-document-store";
+import {
+  createSignedInPhone,
+  enterText,
+  launchApp,
+  pressButton,
+  setOnline,
+} from "../support/render-app";
+
+jest.mock("~/lib/device/document-store", () =>
+  jest.requireActual("../support/fake-document-store"),
+);
+
+const PROCEDURE = {
+  id: "procedure",
+  title: "Working at height",
+  folder: "Safety/Access",
+  version: 1,
+  effectiveOn: "2024-03-01",
+  changeNote: "",
+  mediaId: "procedure-1",
+  mime: "application/pdf",
+  requiresAck: true,
+  ackRequested: true,
+  acknowledged: false,
+  acknowledgedAt: null,
+  released: true,
+  archived: false,
+  audienceSiteIds: [],
+  audienceCompanyIds: [],
+};
+const SECOND_VERSION = { ...PROCEDURE, version: 2, mediaId: "procedure-2" };
+const CONTACTS = {
+  ...PROCEDURE,
+  id: "contacts",
+  title: "Emergency contacts",
+  folder: "",
+  mediaId: "contacts-1",
+  requiresAck: false,
+  ackRequested: false,
+};
+
+async function launchWithDocuments(url, documents = [CONTACTS, PROCEDURE]) {
+  const phone = await createSignedInPhone();
+  await setOnline(phone.api, true);
+  phone.api
+    .setRoute("GET /documents", createPage(documents))
+    .setRoute("POST /acks", ({ body }) => ({ id: body.id }));
+  for (const { mediaId } of [PROCEDURE, SECOND_VERSION, CONTACTS]) {
+    phone.api.setRoute(`GET /media/${mediaId}/info`, { id: mediaId });
+  }
+  launchApp(phone.device, url);
+  return phone;
+}
+
+function waitForCopies(mediaIds) {
+  return waitFor(() => expect([...copies].map((key) => key.split("/")[1])).toEqual(mediaIds));
+}
+
+async function emitPdfEvent(name) {
+  const pdf = await waitFor(() => screen.UNSAFE_getByType("Pdf"));
+  await act(async () => fireEvent(pdf, name));
+}
+
+async function acknowledgeOffline() {
+  const phone = await launchWithDocuments("/");
+  await waitForCopies(["procedure-1"]);
+  await setOnline(phone.api, false);
+  await pressButton(/1 document to acknowledge/);
+  await emitPdfEvent("loadComplete");
+  await pressButton("Acknowledge");
+  await screen.findByText(/^Your acknowledgement is saved on this device/);
+  return phone;
+}
+
+beforeEach(() => copies.clear());
+
+it("opens nested folders and returns by the breadcrumbs", async () => {
+  await launchWithDocuments("/documents");
+  await pressButton(/^Safety/);
+  await pressButton(/^Access/);
+  expect(await screen.findByText("Version 1 · 1 Mar 2024")).toBeOnTheScreen();
+
+  await pressButton("All documents");
+
+  expect(await screen.findByText("Emergency contacts")).toBeOnTheScreen();
+});
+
+it("searches every folder", async () => {
+  await launchWithDocuments("/documents");
+  await screen.findByText("Emergency contacts");
+
+  await enterText("Search documents", "height");
+
+  expect(await screen.findByText("Safety › Access")).toBeOnTheScreen();
+  expect(screen.queryByText("Emergency contacts")).toBeNull();
+});
+
+it("offers an employee no way to add to an empty library", async () => {
+  await launchWithDocuments("/documents", []);
+
+  expect(await screen.findByText("No documents yet")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Add document" })).toBeNull();
+});
+
+it("shows not found for a document outside the library", async () => {
+  await launchWithDocuments("/documents/unknown");
+
+  expect(await screen.findByText("Not found")).toBeOnTheScreen();
+});
+
+it("keeps Acknowledge disabled when the file does not open", async () => {
+  await launchWithDocuments("/documents/procedure");
+
+  await emitPdfEvent("error");
+
+  expect(screen.getByText("This file won't open")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Acknowledge" })).toBeDisabled();
+});
+
+it("sends an offline acknowledgement for the version that was read, and asks again", async () => {
+  const { api } = await acknowledgeOffline();
+  api.setRoute("GET /documents", createPage([SECOND_VERSION]));
+
+  await setOnline(api, true);
+
+  expect(await screen.findByText("I have read and understood version 2.")).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(api.findRequests("POST /acks")).toMatchObject([{ body: { documentVersion: 1 } }]),
+  );
+});
+
+it("replaces the offline copy when a new version arrives", async () => {
+  const { api } = await launchWithDocuments("/");
+  await waitForCopies(["procedure-1"]);
+  await setOnline(api, false);
+  api.setRoute("GET /documents", createPage([SECOND_VERSION]));
+
+  await setOnline(api, true);
+
+  await waitForCopies(["procedure-2"]);
+});
+
+it("keeps a document offline once the user marks it", async () => {
+  await launchWithDocuments("/documents/contacts", [CONTACTS]);
+  await pressButton("Details");
+
+  await pressButton("Keep offline", "switch");
+
+  await waitForCopies(["contacts-1"]);
+});
+
+it("deletes offline copies when the session ends", async () => {
+  const { device } = await launchWithDocuments("/", [PROCEDURE]);
+  await waitForCopies(["procedure-1"]);
+
+  await act(() => new SessionManager(device).endSession({ hasExpired: false }));
+
+  await waitForCopies([]);
+});
