@@ -3,9 +3,9 @@ import { useEffect } from "react";
 
 import type { LinkEntity } from "~/lib/api/generated";
 import {
-  getCompanyCatalogueOptions,
-  getEmployeeCatalogueOptions,
-  getEquipmentCatalogueOptions,
+  listCompanyOptionsOptions,
+  listEmployeeOptionsOptions,
+  listEquipmentItemOptionsOptions,
   listSubmissionLinksOptions,
 } from "~/lib/api/generated/@tanstack/react-query.gen";
 import { getCatalogue, type Catalogue, type LinkableRecord } from "~/lib/record-links/catalogue";
@@ -16,9 +16,9 @@ import { useFormsQuery } from "./forms";
 // A catalogue can be megabytes, so turning a form's page must not fetch it again.
 const FIELD_STALE_TIME_MS = 60_000;
 const RESPONSE_OPTIONS = {
-  employee: getEmployeeCatalogueOptions,
-  equipment: getEquipmentCatalogueOptions,
-  company: getCompanyCatalogueOptions,
+  employee: listEmployeeOptionsOptions,
+  equipment: listEquipmentItemOptionsOptions,
+  company: listCompanyOptionsOptions,
 };
 
 type CatalogueOptions = UseQueryOptions<{ items: LinkableRecord[] }, Error, Catalogue>;
@@ -41,7 +41,7 @@ export function useCatalogues(entities: LinkEntity[]): (Catalogue | undefined)[]
 
 /** Every item at the user's sites, so that search, scanning and inspections work offline. */
 export const useEquipmentCatalogueQuery = ({ enabled = true } = {}) =>
-  useQuery({ ...getEquipmentCatalogueOptions(), select: getCatalogue, enabled });
+  useQuery({ ...listEquipmentItemOptionsOptions(), select: getCatalogue, enabled });
 
 /** Keeps the catalogues that the user's forms link to on the device. */
 export function useCataloguePrefetch(): void {

@@ -20,17 +20,17 @@ router = APIRouter()
 
 
 @router.get("/record-links/employees", tags=["record_links"])
-async def get_employee_catalogue(db: Database, principal: CurrentUser) -> EmployeeOptions:
+async def list_employee_options(db: Database, principal: CurrentUser) -> EmployeeOptions:
     return await options.list_employee_options(db, principal)
 
 
 @router.get("/record-links/equipment", tags=["record_links"])
-async def get_equipment_catalogue(db: Database, principal: CurrentUser) -> EquipmentOptions:
+async def list_equipment_item_options(db: Database, principal: CurrentUser) -> EquipmentOptions:
     return await options.list_equipment_options(db, principal)
 
 
 @router.get("/record-links/companies", tags=["record_links"])
-async def get_company_catalogue(db: Database, principal: CurrentUser) -> CompanyOptions:
+async def list_company_options(db: Database, principal: CurrentUser) -> CompanyOptions:
     return await options.list_company_options(db, principal)
 
 
