@@ -1,0 +1,179 @@
+"""Reads a report's rows. The table, the chart and the export all read through here."""
+
+import asyncio
+from collections.abc import AsyncGenerator, Iterable, Sequence
+from contextlib import aclosing
+from dataclasses import dataclass
+from itertools import compress
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, literal, select, text, tuple_
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from crewmark.core.database import AnyRow, fetch_rows
+from crewmark.core.errors import InvalidInputError
+from crewmark.core.principal import Principal
+from crewmark.record_links.names import fetch_record_names
+from crewmark.reports.columns import AnswerColumn, AnySelect, Column, Source, flatten_cell
+from crewmark.reports.date_ranges import Period
+from crewmark.reports.filters import Filter
+from crewmark.reports.schemas import ColumnType
+from crewmark.submissions.models import Submission, SubmissionRevision
+
+# Converting a batch blocks the event loop, for about 10 ms at 30 answers a row.
+BATCH_ROW_COUNT = 400
+MAX_SCANNED_ROW_COUNT = 500_000
+# No column key starts with an underscore.
+ANSWERS, VERSION = "_answers", "_version"
+
+Batch = dict[str, Sequence[Any]]
+"""Equally long lists of cells by column key. Converting by column is faster than by row."""
+
+
+@dataclass(frozen=True, kw_only=True)
+class Report:
+    """A validated query."""
+
+    principal: Principal
+    source: Source
+    period: Period
+    columns: list[Column]
+    statement: AnySelect
+    """The source's rows within the period and the filters that SQL can apply."""
+    scan_filters: list[Filter]
+
+
+async def begin_snapshot(db: AsyncSession) -> None:
+    """End `db`'s transaction and begin one in which counts and rows see the same data."""
+    await db.commit()
+    connection = await db.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    # Compiling these statements takes longer than it saves.
+    await connection.execute(text("SET LOCAL jit = off"))
+
+
+def count_batch_rows(batch: Batch) -> int:
+    return len(next(iter(batch.values())))
+
+
+async def count_candidates(db: AsyncSession, report: Report, limit: int | None = None) -> int:
+    """Count the rows before `scan_filters`, stopping at `limit`."""
+    rows = report.statement.with_only_columns(literal(1), maintain_column_froms=True).limit(limit)
+    return int((await fetch_rows(db, select(func.count()).select_from(rows.subquery())))[0][0])
+
+
+async def check_scan_size(db: AsyncSession, report: Report) -> None:
+    if await count_candidates(db, report, MAX_SCANNED_ROW_COUNT + 1) > MAX_SCANNED_ROW_COUNT:
+        raise InvalidInputError(
+            "scan_too_large",
+            f"filtering or charting answers would scan more than {MAX_SCANNED_ROW_COUNT} rows; "
+            "narrow dateFrom and dateTo",
+        )
+
+
+class RowReader:
+    """Yields `columns` of the matching rows in order, with the SQL `extras` under their names."""
+
+    def __init__(
+        self,
+        db: AsyncSession,
+        report: Report,
+        columns: Iterable[Column],
+        extras: dict[str, Any] | None = None,
+    ) -> None:
+        self.db = db
+        self.report = report
+        self.zone = ZoneInfo(report.principal.timezone)
+        self.names: dict[UUID, str] = {}
+        self.predicates = [(item.column, item.build_predicate()) for item in report.scan_filters]
+        self.filter_columns = dict.fromkeys(item.column for item in report.scan_filters)
+        self.columns = [item for item in dict.fromkeys(columns) if item not in self.filter_columns]
+        self.expressions = dict(extras or {})
+        for column in (*self.filter_columns, *self.columns):
+            if isinstance(column, AnswerColumn):
+                self.expressions[ANSWERS] = col(SubmissionRevision.answers)
+                self.expressions[VERSION] = col(Submission.template_version)
+            else:
+                self.expressions[column.key] = column.expression
+
+    def build_statement(self, cursor: str | None) -> AnySelect:
+        keyset = self.report.source.keyset
+        selected = [item.label(f"c{index}") for index, item in enumerate(self.expressions.values())]
+        statement = self.report.statement.with_only_columns(*selected, maintain_column_froms=True)
+        if cursor:
+            position, boundary = tuple_(*keyset.columns), keyset.decode_cursor(cursor)
+            is_after = position < boundary if keyset.descending else position > boundary
+            statement = statement.where(is_after)
+        return statement.order_by(
+            *(column.desc() if keyset.descending else column for column in keyset.columns)
+        )
+
+    async def iterate_batches(
+        self, *, cursor: str | None = None, limit: int | None = None
+    ) -> AsyncGenerator[Batch]:
+        """`limit` applies before `scan_filters`. No batch is empty."""
+        connection = await self.db.connection()
+        async with connection.stream(self.build_statement(cursor).limit(limit)) as result:
+            async for rows in result.partitions(BATCH_ROW_COUNT):
+                batch = await self.convert_rows(rows)
+                if count_batch_rows(batch):
+                    yield batch
+                # A fetch that finds its data ready does not yield to other requests.
+                await asyncio.sleep(0)
+
+    async def convert_rows(self, rows: Sequence[AnyRow]) -> Batch:
+        batch: Batch = dict(zip(self.expressions, zip(*rows, strict=True), strict=True))
+        for column in self.filter_columns:
+            batch[column.key] = await self.read_cells(column, batch)
+        for column, is_match in self.predicates:
+            matches = [is_match(cell) for cell in batch[column.key]]
+            batch = {key: list(compress(cells, matches)) for key, cells in batch.items()}
+        for column in self.columns:
+            batch[column.key] = await self.read_cells(column, batch)
+        return batch
+
+    async def read_cells(self, column: Column, batch: Batch) -> Sequence[Any]:
+        if isinstance(column, AnswerColumn):
+            return await self.read_answers(column, batch)
+        cells = batch[column.key]
+        if column.type is ColumnType.DATE_TIME:
+            return [cell and cell.astimezone(self.zone).isoformat("T", "seconds") for cell in cells]
+        if column.type is ColumnType.DATE:
+            return [cell and cell.isoformat() for cell in cells]
+        return cells
+
+    async def read_answers(self, column: AnswerColumn, batch: Batch) -> list[Any]:
+        key, readers = column.field_key, column.readers
+        if not readers:
+            return [answers.get(key) for answers in batch[ANSWERS]]
+        cells = [
+            readers[version](answers) if version in readers else None
+            for version, answers in zip(batch[VERSION], batch[ANSWERS], strict=True)
+        ]
+        if not column.link_entities:
+            return cells
+        ids = {value for value in flatten_cell(cells) if isinstance(value, UUID)}
+        if new_ids := ids - self.names.keys():
+            self.names |= await fetch_record_names(self.db, self.report.principal.org_id, new_ids)
+        return [self.replace_ids(cell) for cell in cells]
+
+    def replace_ids(self, cell: Any) -> Any:
+        if isinstance(cell, list):
+            return [self.replace_ids(item) for item in cell]
+        return self.names.get(cell) if isinstance(cell, UUID) else cell
+
+
+async def count_rows(db: AsyncSession, report: Report, limit: int | None = None) -> int:
+    """Count the matching rows. With `limit`, counting may stop once it is reached."""
+    if not report.scan_filters:
+        return await count_candidates(db, report, limit)
+    await check_scan_size(db, report)
+    row_count = 0
+    async with aclosing(RowReader(db, report, []).iterate_batches()) as batches:
+        async for batch in batches:
+            row_count += count_batch_rows(batch)
+            if limit and row_count >= limit:
+                break
+    return row_count
