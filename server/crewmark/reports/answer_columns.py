@@ -95,11 +95,7 @@ def build_answer_column(key: str, history: list[VersionedField]) -> AnswerColumn
         group_key=group_key,
         field_key=fields[0].key,
         readers={item.version: item.read_cell for item in history} if needs_readers else {},
-        link_entities=frozenset(
-            field.link_entity
-            for field in fields
-            if field.type is FieldType.RECORD_LINK and field.link_entity
-        ),
+        has_links=any(field.type is FieldType.RECORD_LINK for field in fields),
     )
 
 

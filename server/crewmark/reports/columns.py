@@ -13,7 +13,6 @@ from sqlmodel import col
 from crewmark.core.errors import InvalidInputError
 from crewmark.core.pagination import Keyset
 from crewmark.core.principal import Principal
-from crewmark.forms.definition import LinkEntity
 from crewmark.forms.evaluation import Answers
 from crewmark.organisations.models import Site
 from crewmark.reports.schemas import ColumnType
@@ -59,7 +58,7 @@ class AnswerColumn(Column):
     field_key: str
     readers: dict[int, AnswerReader] = field(default_factory=dict)
     """By form version. Empty when every version stores the cell value under `field_key`."""
-    link_entities: frozenset[LinkEntity] = frozenset()
+    has_links: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -25,6 +25,7 @@ from crewmark.reports.schemas import (
 from crewmark.reports.schemas import FilterOperator as Operator
 from crewmark.reports.service import prepare_report
 from crewmark.roster.compliance import ComplianceStatus
+from crewmark.schedules.schemas import OccurrenceStatus
 
 MAX_FAILED_ITEM_COUNT = 5
 BY_DAY = ChartSettings(group_by="submittedAt")
@@ -104,14 +105,16 @@ class OverviewBuilder:
     async def build_overview(self) -> ReportOverview:
         submissions = self.build_query(Entity.SUBMISSIONS).model_copy(update={"chart": BY_DAY})
         daily_counts = await self.aggregate_query(submissions, BY_DAY.group_by)
-        is_decided = match_options("status", "onTime", "late", "missed")
+        is_decided = ReportFilter(
+            column="status", operator=Operator.NOT_IN, value=[OccurrenceStatus.DUE]
+        )
         is_open = match_options("status", ActionStatus.OPEN)
         is_compliant = match_options("compliance", ComplianceStatus.OK, ComplianceStatus.EXPIRING)
         queries = {
             "submissions": submissions,
             "scheduled": self.build_query(Entity.SCHEDULED_FORMS, is_decided),
             "scheduled_on_time": self.build_query(
-                Entity.SCHEDULED_FORMS, match_options("status", "onTime")
+                Entity.SCHEDULED_FORMS, match_options("status", OccurrenceStatus.DONE)
             ),
             "open_actions": self.build_query(Entity.ACTIONS, is_open, is_dated=False),
             "employees": self.build_query(Entity.EMPLOYEES, IS_ACTIVE, is_dated=False),

@@ -152,7 +152,7 @@ class RowReader:
             readers[version](answers) if version in readers else None
             for version, answers in zip(batch[VERSION], batch[ANSWERS], strict=True)
         ]
-        if not column.link_entities:
+        if not column.has_links:
             return cells
         ids = {value for value in flatten_cell(cells) if isinstance(value, UUID)}
         if new_ids := ids - self.names.keys():

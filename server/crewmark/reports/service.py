@@ -43,9 +43,7 @@ def build_report(principal: Principal, source: Source, query: ReportQuery) -> Re
 
 
 async def prepare_report(db: AsyncSession, reader: Reader, query: ReportQuery) -> Report:
-    period = resolve_period(query, reader.principal.timezone)
-    source = await load_source(db, reader, query.source, period)
-    return build_report(reader.principal, source, query)
+    return build_report(reader.principal, await load_source(db, reader, query.source), query)
 
 
 async def fetch_report_page(
@@ -67,7 +65,7 @@ async def fetch_report_page(
                 break
     rows = [
         ReportRow(
-            target_type=record[TARGET_TYPE],
+            target_type=record[TARGET_ID] and record[TARGET_TYPE],
             target_id=record[TARGET_ID],
             values={column.key: record[column.key] for column in report.columns},
         )

@@ -4,9 +4,10 @@ from sqlalchemy import ColumnElement, and_, case, func, literal, select, union
 from sqlmodel import col
 
 from crewmark.accounts.models import User
+from crewmark.api_keys.dependencies import Reader
 from crewmark.core.live_events import TargetType
 from crewmark.core.pagination import Keyset
-from crewmark.core.principal import Principal, Role
+from crewmark.core.principal import Role
 from crewmark.core.schemas import Line, Ordinal
 from crewmark.documents.models import Acknowledgement, Document
 from crewmark.documents.visibility import (
@@ -26,8 +27,9 @@ def match_site_members(site_id: UUID) -> ColumnElement[bool]:
     return literal(site_id) == func.any(USER_SITE_IDS)
 
 
-def build_acknowledgements_source(principal: Principal) -> Source:
+def build_acknowledgements_source(reader: Reader) -> Source:
     """Every acknowledgement given, of any version, and those that a current version awaits."""
+    principal = reader.principal
     awaited = select_acknowledgement_statuses(principal).with_only_columns(
         col(Document.id), col(Document.version), col(User.id)
     )

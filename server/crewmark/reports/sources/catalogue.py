@@ -7,14 +7,12 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.api_keys.dependencies import Reader
-from crewmark.core.clock import get_today
 from crewmark.core.database import fetch_rows
 from crewmark.core.errors import ForbiddenError, InvalidInputError
-from crewmark.core.principal import MANAGER_ROLES, Principal, Role
+from crewmark.core.principal import MANAGER_ROLES, Role
 from crewmark.forms.models import FormTemplate
 from crewmark.forms.value_rules import is_uuid
 from crewmark.reports.columns import Source
-from crewmark.reports.date_ranges import Period
 from crewmark.reports.filters import OPERATORS
 from crewmark.reports.schemas import Entity, ReportColumn, ReportSource, ReportSourceDetail
 from crewmark.reports.sources.acknowledgements import build_acknowledgements_source
@@ -25,16 +23,19 @@ from crewmark.reports.sources.people import (
     build_employees_source,
     build_training_source,
 )
-from crewmark.reports.sources.schedules import load_scheduled_forms_source
+from crewmark.reports.sources.schedules import build_scheduled_forms_source
 from crewmark.reports.sources.submissions import build_submissions_source, load_form_source
 from crewmark.reports.visibility import select_reportable_forms
 
-SOURCE_BUILDERS: dict[Entity, Callable[[Principal], Source]] = {
+SOURCE_BUILDERS: dict[Entity, Callable[[Reader], Source]] = {
+    Entity.SUBMISSIONS: build_submissions_source,
     Entity.EMPLOYEES: build_employees_source,
     Entity.TRAINING: build_training_source,
     Entity.EQUIPMENT: build_equipment_source,
     Entity.COMPANIES: build_companies_source,
+    Entity.ACTIONS: build_actions_source,
     Entity.ACKNOWLEDGEMENTS: build_acknowledgements_source,
+    Entity.SCHEDULED_FORMS: build_scheduled_forms_source,
     Entity.DEVICE_EVENTS: build_device_events_source,
 }
 
@@ -43,8 +44,7 @@ def list_entities(role: Role) -> list[Entity]:
     return list(Entity) if role in MANAGER_ROLES else [Entity.SUBMISSIONS]
 
 
-async def load_source(db: AsyncSession, reader: Reader, source_id: str, period: Period) -> Source:
-    """`period` bounds the sources whose rows are computed rather than stored."""
+async def load_source(db: AsyncSession, reader: Reader, source_id: str) -> Source:
     if is_uuid(source_id):
         return await load_form_source(db, reader, UUID(source_id))
     if source_id not in list(Entity):
@@ -54,15 +54,7 @@ async def load_source(db: AsyncSession, reader: Reader, source_id: str, period: 
     entity, principal = Entity(source_id), reader.principal
     if entity not in list_entities(principal.role):
         raise ForbiddenError("forbidden", f"role={principal.role} cannot read source={entity}")
-    match entity:
-        case Entity.SUBMISSIONS:
-            return build_submissions_source(reader)
-        case Entity.ACTIONS:
-            return build_actions_source(reader)
-        case Entity.SCHEDULED_FORMS:
-            return await load_scheduled_forms_source(db, reader, period)
-        case _:
-            return SOURCE_BUILDERS[entity](principal)
+    return SOURCE_BUILDERS[entity](reader)
 
 
 async def list_sources(db: AsyncSession, reader: Reader) -> list[ReportSource]:
@@ -76,8 +68,7 @@ async def list_sources(db: AsyncSession, reader: Reader) -> list[ReportSource]:
 
 
 async def describe_source(db: AsyncSession, reader: Reader, source_id: str) -> ReportSourceDetail:
-    today = get_today(reader.principal.timezone)
-    source = await load_source(db, reader, source_id, Period(today, today))
+    source = await load_source(db, reader, source_id)
     columns = [
         ReportColumn(
             key=column.key,
