@@ -1,7 +1,8 @@
 import csv
 import io
+from uuid import uuid4
 
-from tests.support.factories import post_json, submit_form
+from tests.support.factories import create_media, post_json, submit_form
 
 PASS_FAIL = {"type": "choice", "options": ["Pass", "Fail"], "flaggedOptions": ["Fail"]}
 CHECK_FIELDS = [
@@ -39,3 +40,23 @@ async def export_csv(client, source, **query):
 
 def build_filter(column, operator, value=None):
     return {"column": column, "operator": operator, "value": value}
+
+
+async def create_action(manager, site, **overrides):
+    body = {
+        "id": str(uuid4()),
+        "siteId": site["id"],
+        "description": "Fix the gate",
+        "assigneeId": manager.user["id"],
+        "dueOn": "2030-01-01",
+        "priority": "high",
+    }
+    return await post_json(manager, "/actions", body | overrides)
+
+
+async def create_acknowledged_document(admin, member, site):
+    media = await create_media(admin, kind="document")
+    body = {"title": "Lifting policy", "mediaId": media["id"], "requiresAck": True}
+    document = await post_json(admin, "/documents", body | {"audienceSiteIds": [site["id"]]})
+    await post_json(member, "/acks", {"documentId": document["id"], "documentVersion": 1})
+    return document
