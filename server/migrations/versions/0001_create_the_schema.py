@@ -130,6 +130,30 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "saved_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=True),
+        sa.Column("query", sa.LargeBinary(), nullable=False),
+        sa.Column("shared_with_supervisors", sa.Boolean(), nullable=False),
+        sa.Column("shared_client_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["form_templates.id"], name=op.f("fk_saved_reports_form_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_saved_reports_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_reports")),
+    )
+    op.create_index(
+        op.f("ix_saved_reports_org_id_name_id"),
+        "saved_reports",
+        ["org_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
         "schedules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -241,6 +265,51 @@ def upgrade() -> None:
         ["org_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "archives",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("date_from", sa.Date(), nullable=False),
+        sa.Column("date_to", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "building",
+                "ready",
+                "failed",
+                "expired",
+                name="archivestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submission_count", sa.Integer(), nullable=False),
+        sa.Column("rendered_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("storage_key", sa.Uuid(), nullable=True),
+        sa.Column("file_key", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_archives_org_id")),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_archives_requester_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_archives_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_archives")),
+    )
+    op.create_index(
+        op.f("ix_archives_org_id_created_at_id"),
+        "archives",
+        ["org_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_archives_status"), "archives", ["status"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1217,6 +1286,9 @@ def downgrade() -> None:
     op.drop_table("employees")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_archives_status"), table_name="archives")
+    op.drop_index(op.f("ix_archives_org_id_created_at_id"), table_name="archives")
+    op.drop_table("archives")
     op.drop_index(op.f("ix_api_keys_org_id_created_at_id"), table_name="api_keys")
     op.drop_table("api_keys")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
@@ -1226,6 +1298,8 @@ def downgrade() -> None:
     op.drop_table("sites")
     op.drop_index(op.f("ix_schedules_org_id"), table_name="schedules")
     op.drop_table("schedules")
+    op.drop_index(op.f("ix_saved_reports_org_id_name_id"), table_name="saved_reports")
+    op.drop_table("saved_reports")
     op.drop_table("required_courses")
     op.drop_index(op.f("ix_form_templates_org_id"), table_name="form_templates")
     op.drop_table("form_templates")
