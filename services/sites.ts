@@ -17,8 +17,8 @@ function getSitesOptions() {
 }
 
 export const useSitesQuery = () => useQuery(getSitesOptions());
-export const useCreateSite = () => useApiMutation(createSiteMutation(), ["sites"]);
-export const useUpdateSite = () => useApiMutation(updateSiteMutation(), ["sites"]);
+export const useCreateSite = () => useApiMutation(createSiteMutation(), ["sites", "companies"]);
+export const useUpdateSite = () => useApiMutation(updateSiteMutation(), ["sites", "companies"]);
 
 export function useActiveSites(): SiteOutput[] {
   return useSitesQuery().data?.filter((site) => site.active) ?? [];

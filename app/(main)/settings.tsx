@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatTimezone, OrganisationSheet } from "~/components/settings/organisation-sheet";
+import { PasswordSheet } from "~/components/settings/password-sheet";
+import { ProfileSheet } from "~/components/settings/profile-sheet";
 import { Screen } from "~/components/shell/screen";
 import { SignOutSheet } from "~/components/shell/sign-out-sheet";
 import { SiteSelector } from "~/components/sites/site-selector";
@@ -10,8 +13,10 @@ import { Avatar } from "~/components/ui/avatar";
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
+import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
+import { joinDetails } from "~/lib/format/text";
 import { useCurrentUser } from "~/providers/account";
 import { useActiveSites } from "~/services/sites";
 
@@ -19,19 +24,40 @@ export default function SettingsRoute(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const hasSites = useActiveSites().length > 0;
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [sheet, setSheet] = useState<"profile" | "password" | "organisation" | "signOut" | null>(
+    null,
+  );
+  const closeSheet = (): void => setSheet(null);
   return (
     <Screen title={t("modules.settings")}>
       <RowGroup>
-        <ListRow title={user.name} subtitle={user.email} leading={<Avatar name={user.name} />} />
-        <DetailRow label={t("account.organisationName")}>{user.organisationName}</DetailRow>
-        <DetailRow label={t("team.role")}>{t(`roles.${user.role}`)}</DetailRow>
-        {hasSites && (
-          <DetailRow label={t("sites.site")}>
-            <SiteSelector />
-          </DetailRow>
-        )}
+        <ListRow
+          title={user.name}
+          subtitle={joinDetails(t(`roles.${user.role}`), user.email)}
+          leading={<Avatar name={user.name} />}
+          onPress={() => setSheet("profile")}
+        />
+        <ListRow
+          title={t("settings.changePassword")}
+          leading={<IconTile icon="lock-outline" />}
+          onPress={() => setSheet("password")}
+        />
       </RowGroup>
+      <Section title={t("account.organisationName")}>
+        <RowGroup>
+          <ListRow
+            title={user.organisationName}
+            subtitle={t("settings.timezoneNamed", { name: formatTimezone(user.timezone) })}
+            leading={<IconTile icon="domain" />}
+            onPress={user.role === "admin" ? () => setSheet("organisation") : undefined}
+          />
+          {hasSites && (
+            <DetailRow label={t("sites.choose")}>
+              <SiteSelector />
+            </DetailRow>
+          )}
+        </RowGroup>
+      </Section>
       <Section title={t("modules.sync")}>
         <SyncSummary />
         <SyncNowButton />
@@ -40,10 +66,13 @@ export default function SettingsRoute(): ReactElement {
         variant="dangerOutline"
         icon="logout"
         label={t("shell.signOut")}
-        onPress={() => setIsSigningOut(true)}
+        onPress={() => setSheet("signOut")}
         className="mt-3"
       />
-      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+      {sheet === "profile" && <ProfileSheet onClose={closeSheet} />}
+      {sheet === "password" && <PasswordSheet onClose={closeSheet} />}
+      {sheet === "organisation" && <OrganisationSheet onClose={closeSheet} />}
+      {sheet === "signOut" && <SignOutSheet onClose={closeSheet} />}
     </Screen>
   );
 }

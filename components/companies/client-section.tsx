@@ -1,5 +1,26 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
-export function ClientSection(): ReactElement | null {
-  return null; // SCAFFOLD
+import { SharedReports } from "~/components/reports/shared-reports";
+import { SubmissionSection } from "~/components/roster/submission-section";
+import { useSiteSelection } from "~/services/sites";
+
+export function ClientSection(): ReactElement {
+  const { t } = useTranslation();
+  const siteId = useSiteSelection().selectedSite?.id;
+  return (
+    <>
+      <SubmissionSection
+        title={t("companies.awaitingSignoff")}
+        emptyMessage={t("companies.noneAwaiting")}
+        filter={{ awaitingMe: true }}
+      />
+      <SubmissionSection
+        title={t("companies.recentWork")}
+        emptyMessage={t("companies.noRecentWork")}
+        filter={{ siteId }}
+      />
+      <SharedReports />
+    </>
+  );
 }

@@ -1,18 +1,27 @@
 import type { ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { BoundField } from "~/components/ui/bound-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
+import { SelectField } from "~/components/ui/select-field";
 import { showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { SiteOutput } from "~/lib/api/generated";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema } from "~/lib/input-schemas";
+import { useCompaniesQuery } from "~/services/companies";
 import { useCreateSite, useUpdateSite } from "~/services/sites";
 
-const schema = z.object({ name: lineSchema, active: z.boolean() });
+import { coordinatesSchema, formatCoordinates } from "./coordinates";
+
+const schema = z.object({
+  name: lineSchema,
+  coordinates: coordinatesSchema,
+  clientId: z.string().transform((id) => id || null),
+  active: z.boolean(),
+});
 
 /** Adds a site, or edits `site`. */
 export function SiteSheet({
@@ -25,11 +34,20 @@ export function SiteSheet({
   const { t } = useTranslation();
   const createSite = useCreateSite();
   const updateSite = useUpdateSite();
+  const clients = (useCompaniesQuery().data ?? [])
+    .filter(({ id, kind, active }) => kind === "client" && (active || id === site?.clientId))
+    .map(({ id, name }) => ({ value: id, label: name }));
   const form = useSubmitForm({
     schema,
-    defaultValues: { name: site?.name ?? "", active: site?.active ?? true },
-    async onSubmit(body) {
-      if (site) await updateSite.mutateAsync({ path: { id: site.id }, body: { ...site, ...body } });
+    defaultValues: {
+      name: site?.name ?? "",
+      coordinates: site ? formatCoordinates(site) : "",
+      clientId: site?.clientId ?? "",
+      active: site?.active ?? true,
+    },
+    async onSubmit({ coordinates, ...values }) {
+      const body = { ...values, ...coordinates };
+      if (site) await updateSite.mutateAsync({ path: { id: site.id }, body });
       else await createSite.mutateAsync({ body });
       showToast(t("sites.saved"));
       onClose();
@@ -49,17 +67,35 @@ export function SiteSheet({
         autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
+      <FormTextField
+        control={form.control}
+        name="coordinates"
+        label={t("sites.coordinates")}
+        helpText={t("sites.coordinatesHint")}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      {clients.length > 0 && (
+        <BoundField
+          control={form.control}
+          name="clientId"
+          render={(field) => (
+            <SelectField
+              label={t("roles.client")}
+              helpText={t("sites.clientHint")}
+              options={[{ value: "", label: t("sites.noClient") }, ...clients]}
+              {...field}
+            />
+          )}
+        />
+      )}
       {site && (
-        <Controller
+        <BoundField
           control={form.control}
           name="active"
-          render={({ field: { value, onChange } }) => (
-            <SwitchField
-              label={t("sites.active")}
-              helpText={t("sites.activeHint")}
-              value={value}
-              onChange={onChange}
-            />
+          render={(field) => (
+            <SwitchField label={t("sites.active")} helpText={t("sites.activeHint")} {...field} />
           )}
         />
       )}

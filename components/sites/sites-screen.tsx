@@ -5,13 +5,20 @@ import { Screen } from "~/components/shell/screen";
 import { Badge } from "~/components/ui/badge";
 import { IconTile } from "~/components/ui/icon-tile";
 import { RecordList } from "~/components/ui/record-list";
+import { SearchField } from "~/components/ui/search-field";
 import type { SiteOutput } from "~/lib/api/generated";
+import { matchesSearch } from "~/lib/format/text";
+import { useCompanyNames } from "~/services/companies";
 import { useSitesQuery } from "~/services/sites";
 
+import { formatCoordinates } from "./coordinates";
 import { SiteSheet } from "./site-sheet";
 
 export function SitesScreen(): ReactElement {
   const { t } = useTranslation();
+  const query = useSitesQuery();
+  const getCompanyName = useCompanyNames();
+  const [search, setSearch] = useState("");
   const [editor, setEditor] = useState<{ site?: SiteOutput } | null>(null);
   const addSite = { label: t("sites.add"), icon: "plus", onPress: () => setEditor({}) } as const;
   const renderStatus = ({ active }: SiteOutput): ReactElement => (
@@ -22,15 +29,20 @@ export function SitesScreen(): ReactElement {
   );
   return (
     <Screen title={t("modules.sites")} layout="list" primaryAction={addSite}>
+      <SearchField label={t("sites.search")} value={search} onChange={setSearch} />
       <RecordList
-        query={useSitesQuery()}
+        query={{ ...query, data: query.data?.filter(({ name }) => matchesSearch(name, search)) }}
+        isFiltered={search !== ""}
         describeRow={(site) => ({
           title: site.name,
+          subtitle: getCompanyName(site.clientId),
           leading: <IconTile icon="map-marker-outline" />,
           trailing: renderStatus(site),
         })}
         columns={[
-          { title: t("sites.name"), flex: 3, render: (site) => site.name },
+          { title: t("sites.name"), flex: 2, render: (site) => site.name },
+          { title: t("roles.client"), flex: 2, render: (site) => getCompanyName(site.clientId) },
+          { title: t("sites.coordinates"), flex: 2, render: formatCoordinates },
           { title: t("common.status"), render: renderStatus },
         ]}
         onPressItem={(site) => setEditor({ site })}

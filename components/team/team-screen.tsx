@@ -4,25 +4,39 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/shell/screen";
 import { Avatar } from "~/components/ui/avatar";
 import { RecordList } from "~/components/ui/record-list";
+import { SearchField } from "~/components/ui/search-field";
 import { SegmentedControl } from "~/components/ui/segmented-control";
-import type { InviteOutput, UserOutput } from "~/lib/api/generated";
-import { joinDetails } from "~/lib/format/text";
+import { joinDetails, matchesSearch } from "~/lib/format/text";
+import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
+import { useCompanyNames } from "~/services/companies";
 import { useSiteNames } from "~/services/sites";
 import { useInvitesQuery, useUsersQuery } from "~/services/users";
 
 import { InviteSheet } from "./invite-sheet";
-
-type Person = UserOutput | InviteOutput;
+import { PersonBadge, PersonSheet, type Person } from "./person";
 
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation();
   const getSiteName = useSiteNames();
-  const queries = { members: useUsersQuery(), invites: useInvitesQuery() };
+  const getCompanyName = useCompanyNames();
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim());
+  const invites = useInvitesQuery();
+  const matches = invites.data?.filter(({ name, email }) => matchesSearch(name + email, search));
+  const queries = {
+    members: useUsersQuery(search ? { search } : undefined),
+    invites: { ...invites, data: matches },
+  };
   const [tab, setTab] = useState<keyof typeof queries>("members");
   const [isInviting, setIsInviting] = useState(false);
+  const [openPerson, setOpenPerson] = useState<Person | null>(null);
   const invite = { label: t("team.invite"), onPress: () => setIsInviting(true) };
-  const describeSites = (person: Person): string =>
-    person.role === "admin" ? t("sites.all") : person.siteIds.map(getSiteName).join(", ");
+
+  function describeAccess({ role, companyId, siteIds }: Person): string {
+    if (role === "admin") return t("sites.all");
+    return getCompanyName(companyId) || siteIds.map(getSiteName).join(", ");
+  }
+
   return (
     <Screen title={t("modules.team")} layout="list" primaryAction={invite}>
       <SegmentedControl
@@ -33,19 +47,24 @@ export function TeamScreen(): ReactElement {
         value={tab}
         onChange={setTab}
       />
+      <SearchField label={t("team.search")} value={searchText} onChange={setSearchText} />
       <RecordList<Person>
         query={queries[tab]}
+        isFiltered={search !== ""}
         describeRow={(person) => ({
           title: person.name,
-          subtitle: joinDetails(t(`roles.${person.role}`), describeSites(person)),
+          subtitle: joinDetails(t(`roles.${person.role}`), describeAccess(person)),
           leading: <Avatar name={person.name} />,
+          trailing: "active" in person && person.active ? null : <PersonBadge person={person} />,
         })}
         columns={[
           { title: t("common.name"), render: (person) => person.name },
           { title: t("account.email"), flex: 1.5, render: (person) => person.email },
           { title: t("team.role"), render: (person) => t(`roles.${person.role}`) },
-          { title: t("modules.sites"), flex: 1.5, render: describeSites },
+          { title: t("team.access"), flex: 1.5, render: describeAccess },
+          { title: t("common.status"), render: (person) => <PersonBadge person={person} /> },
         ]}
+        onPressItem={setOpenPerson}
         empty={{
           icon: "email-outline",
           title: t("team.noInvitesTitle"),
@@ -54,6 +73,7 @@ export function TeamScreen(): ReactElement {
         }}
       />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+      {openPerson && <PersonSheet person={openPerson} onClose={() => setOpenPerson(null)} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 import segno
@@ -56,7 +57,9 @@ async def create_invite(db: AsyncSession, admin: Principal, body: InviteInput) -
     if employee_id:
         is_replaced = or_(is_replaced, col(Invite.employee_id) == employee_id)
     await db.exec(delete(Invite).where(col(Invite.org_id) == admin.org_id, is_replaced))
-    scope = {"company_id": None} if is_staff else {"site_ids": [], "employee_id": None}
+    scope: dict[str, Any] = (
+        {"company_id": None} if is_staff else {"site_ids": [], "employee_id": None}
+    )
     invite = Invite(org_id=admin.org_id, **body.model_dump() | scope)
     return await issue_code(db, invite)
 

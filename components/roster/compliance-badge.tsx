@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "~/components/ui/badge";
+import type { IconName } from "~/components/ui/icon";
+import type { Tone } from "~/components/ui/tones";
+import type { ComplianceStatus } from "~/lib/api/generated";
+
+export type TrainingStatus = ComplianceStatus | "missing";
+
+export const STATUS_APPEARANCES: Record<TrainingStatus, { tone: Tone; icon: IconName }> = {
+  ok: { tone: "success", icon: "check-circle-outline" },
+  expiring: { tone: "warning", icon: "clock-outline" },
+  expired: { tone: "danger", icon: "close-circle-outline" },
+  missing: { tone: "neutral", icon: "minus-circle-outline" },
+};
+
+export function ComplianceBadge({
+  status,
+  label,
+}: {
+  status: TrainingStatus;
+  label?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Badge {...STATUS_APPEARANCES[status]} label={label ?? t(`training.statuses.${status}`)} />
+  );
+}
