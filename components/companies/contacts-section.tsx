@@ -9,7 +9,6 @@ import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
 import { showToast } from "~/components/ui/toast";
 import type { CompanyOutput } from "~/lib/api/generated";
-import { joinDetails } from "~/lib/format/text";
 import { useHasRole } from "~/providers/account";
 
 import { ContactSheet } from "./contact-sheet";
@@ -35,7 +34,7 @@ export function ContactsSection({ company }: { company: CompanyOutput }): ReactE
             <ListRow
               key={index}
               title={name}
-              subtitle={joinDetails(jobTitle, phone, email)}
+              subtitle={[jobTitle, phone, email].filter(Boolean).join("\n")}
               trailing={
                 <View className="-mr-2 flex-row">
                   {phone ? (

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/shell/screen";
 import { Badge } from "~/components/ui/badge";
 import { QueryState } from "~/components/ui/query-state";
-import { joinDetails } from "~/lib/format/text";
 import { useEmployeeQuery } from "~/services/roster";
 import { useSiteNames } from "~/services/sites";
 import { useCertificationsQuery } from "~/services/training";
@@ -36,7 +35,7 @@ export function EmployeeScreen({ id }: { id: string }): ReactElement {
         {(employee) => (
           <RecordLayout
             name={employee.name}
-            subtitle={joinDetails(employee.jobTitle, getSiteName(employee.siteId))}
+            subtitle={employee.jobTitle || getSiteName(employee.siteId)}
             badge={
               employee.active ? (
                 <ComplianceBadge status={employee.complianceStatus} />

@@ -7,7 +7,6 @@ import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
 import { flattenPages } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
-import { joinDetails } from "~/lib/format/text";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useCurrentUser } from "~/providers/account";
 import { useSiteSelection } from "~/services/sites";
@@ -35,7 +34,7 @@ function CrewSection(): ReactElement | null {
           <ListRow
             key={record.id}
             title={record.holderName}
-            subtitle={joinDetails(record.courseName, describeExpiry(record.expiresOn))}
+            subtitle={`${record.courseName}\n${describeExpiry(record.expiresOn)}`}
             leading={<Avatar name={record.holderName} />}
             onPress={() => openHolder(record)}
           />

@@ -102,7 +102,7 @@ export function RosterScreen(): ReactElement {
           icon: "account-hard-hat-outline",
           title: t("roster.emptyTitle"),
           message: t(isAdmin ? "roster.emptyMessage" : "roster.emptySupervisorMessage"),
-          action: isAdmin ? { ...openMenu, icon: "plus" } : undefined,
+          action: isAdmin ? { ...openMenu, label: t("roster.addPeople"), icon: "plus" } : undefined,
         }}
       />
       {openSheet === "menu" && <RosterMenu onClose={() => setOpenSheet(null)} />}

@@ -6,11 +6,12 @@ import { z } from "zod";
 import { SitesField } from "~/components/sites/sites-field";
 import { BoundField } from "~/components/ui/bound-field";
 import { SelectField } from "~/components/ui/select-field";
+import type { Role } from "~/lib/api/generated";
 import { lineSchema } from "~/lib/input-schemas";
 import { ALL_ROLES, STAFF_ROLES } from "~/lib/roles";
-import type { Role } from "~/lib/api/generated";
 
 const SITE_ROLES: Role[] = ["supervisor", "employee"];
+const ROLE_CHOICES = ["employee", "supervisor", "admin"] as const;
 
 export const accessSchema = z
   .object({ name: lineSchema, role: z.enum(ALL_ROLES), siteIds: z.array(z.string()) })
@@ -24,7 +25,7 @@ export function AccessFields(): ReactElement | null {
   const { t } = useTranslation();
   const { control } = useFormContext<z.infer<typeof accessSchema>>();
   const role = useWatch({ control, name: "role" });
-  const options = STAFF_ROLES.map((value) => ({
+  const options = ROLE_CHOICES.map((value) => ({
     value,
     label: t(`roles.${value}`),
     description: t(`team.roleHints.${value}`),

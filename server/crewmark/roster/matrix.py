@@ -28,10 +28,6 @@ IS_HELD = and_(
     col(TrainingRecord.course_key) == RequiredCourse.course_key,
     match_current_records(),
 )
-IS_MISSING = col(TrainingRecord.id).is_(None)
-SELECT_CELLS = (
-    select(col(Employee.id)).join(RequiredCourse, IS_REQUIRED).outerjoin(TrainingRecord, IS_HELD)
-)
 
 
 async def fetch_matrix_cells(
@@ -39,12 +35,18 @@ async def fetch_matrix_cells(
 ) -> defaultdict[UUID, list[MatrixCell]]:
     """`employee_ids` must already be known to be visible to `principal`."""
     status = build_status_expression(col(TrainingRecord.expires_on), get_today(principal.timezone))
-    statement = SELECT_CELLS.add_columns(
-        col(RequiredCourse.course_key),
-        col(RequiredCourse.course_name),
-        col(TrainingRecord.expires_on),
-        case((IS_MISSING, None), else_=status).label("status"),
-    ).where(col(Employee.id).in_(employee_ids))
+    statement = (
+        select(
+            col(Employee.id),
+            col(RequiredCourse.course_key),
+            col(RequiredCourse.course_name),
+            col(TrainingRecord.expires_on),
+            case((col(TrainingRecord.id).is_(None), None), else_=status).label("status"),
+        )
+        .join_from(Employee, RequiredCourse, IS_REQUIRED)
+        .outerjoin(TrainingRecord, IS_HELD)
+        .where(col(Employee.id).in_(employee_ids))
+    )
     cells = defaultdict(list)
     for row in await fetch_rows(db, statement.order_by(col(RequiredCourse.course_key))):
         cells[row.id].append(MatrixCell.model_validate(row._asdict()))
@@ -60,17 +62,15 @@ async def list_matrix_rows(
     job_title: str,
     gaps_only: bool,
 ) -> Page[MatrixRow]:
-    statement = select_filtered_employees(manager, filters).where(
-        select(col(RequiredCourse.course_key)).where(IS_REQUIRED).exists()
-    )
+    required = select(col(RequiredCourse.course_key)).where(IS_REQUIRED)
+    if gaps_only:
+        expires_on = col(TrainingRecord.expires_on)
+        is_valid = or_(expires_on.is_(None), expires_on >= get_today(manager.timezone))
+        valid = select(col(TrainingRecord.id)).where(IS_HELD, is_valid)
+        required = required.where(~valid.correlate_except(TrainingRecord).exists())
+    statement = select_filtered_employees(manager, filters).where(required.exists())
     if job_title:
         statement = statement.where(build_job_key(Employee.job_title) == build_job_key(job_title))
-    if gaps_only:
-        is_expired = col(TrainingRecord.expires_on) < get_today(manager.timezone)
-        gaps = SELECT_CELLS.where(
-            col(Employee.org_id) == manager.org_id, or_(IS_MISSING, is_expired)
-        )
-        statement = statement.where(col(Employee.id).in_(gaps.correlate(None)))
     page = await fetch_page(db, statement, keyset=BY_NAME, paging=paging, item_type=MatrixRow)
     cells = await fetch_matrix_cells(db, manager, [row.id for row in page.items])
     for row in page.items:

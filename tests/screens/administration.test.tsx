@@ -1,0 +1,78 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { createPage, Reply } from "../support/fake-api";
+import {
+  buildUser,
+  createSignedInPhone,
+  enterText,
+  launchApp,
+  pressButton,
+  SITE,
+} from "../support/render-app";
+
+const ADMIN = buildUser({ role: "admin", name: "Alex Kim", active: true });
+const INVITE = buildUser({ id: "invite", name: "Ana Costa", expiresAt: "2021-01-01T00:00:00Z" });
+
+async function openAsAdmin(url, routes) {
+  const { api, device } = await createSignedInPhone(ADMIN);
+  api.setRoute("GET /users", createPage([ADMIN])).setRoute("GET /invites", createPage([INVITE]));
+  for (const [route, response] of Object.entries(routes)) api.setRoute(route, response);
+  launchApp(device, url);
+  return api;
+}
+
+async function saveCoordinates(text) {
+  const api = await openAsAdmin("/sites", { [`PUT /sites/${SITE.id}`]: SITE });
+  await pressButton(/Riverside Tower.*Active/);
+  await enterText("Coordinates", text);
+  await pressButton("Save");
+  return () => api.findRequests(`PUT /sites/${SITE.id}`);
+}
+
+it("explains why the last admin cannot be deactivated", async () => {
+  await openAsAdmin("/team", {
+    [`PUT /users/${ADMIN.id}`]: new Reply(409, { code: "last_admin" }),
+  });
+  await pressButton(/Alex Kim/);
+  await pressButton("Deactivate");
+
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Deactivate" })[1]));
+
+  expect(await screen.findByText(/This is your only admin/)).toBeOnTheScreen();
+});
+
+it("shows the new code and QR code of a resent invite", async () => {
+  const issued = { ...INVITE, code: "ABCD-EFGH", link: "https://app.example", qrCode: "data:," };
+  await openAsAdmin("/team", { "POST /invites/invite/resend": issued });
+  await pressButton("Invited", "tab");
+  await pressButton(/Ana Costa.*Invite expired/);
+
+  await pressButton("Resend");
+
+  expect(await screen.findByText("ABCD-EFGH")).toBeOnTheScreen();
+  expect(screen.getByLabelText("QR code of the invite link")).toBeOnTheScreen();
+});
+
+it("saves coordinates pasted from a map", async () => {
+  const findRequests = await saveCoordinates("(53.4794, -2.2571)");
+
+  await waitFor(() => expect(findRequests()[0].body).toMatchObject({ lat: 53.4794, lng: -2.2571 }));
+});
+
+it.each(["53,4794", "95.1, 2.2", "Manchester"])("refuses the coordinates %s", async (text) => {
+  await saveCoordinates(text);
+
+  expect(await screen.findByText(/Enter latitude, then longitude/)).toBeOnTheScreen();
+});
+
+it("marks a wrong current password", async () => {
+  const body = { code: "wrong_password", fields: { currentPassword: "wrong_password" } };
+  await openAsAdmin("/settings", { "POST /profile/password": new Reply(422, body) });
+  await pressButton("Change password");
+  await enterText("Current password", "not this one");
+  await enterText("New password", "a new passphrase");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("That isn't your current password")).toBeOnTheScreen();
+});
