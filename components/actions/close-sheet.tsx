@@ -33,7 +33,7 @@ export function CloseSheet({
       form={form}
       title={t("actions.close")}
       description={t("actions.closeHint")}
-      confirmLabel={t("actions.close")}
+      confirmLabel={t("actions.confirmClose")}
       onClose={onClose}
     >
       <FormTextField

@@ -1,0 +1,114 @@
+import { screen, waitFor } from "expo-router/testing-library";
+
+import { createPage } from "../support/fake-api";
+import {
+  buildUser,
+  createSignedInPhone,
+  enterText,
+  launchApp,
+  pressButton,
+  setOnline,
+  SITE,
+} from "../support/render-app";
+
+const DANA = { id: "dana", name: "Dana Reyes", role: "supervisor", siteIds: [SITE.id] };
+const LEE = { id: "lee", name: "Lee Tran", role: "employee", siteIds: ["other-site"] };
+const ACTION = {
+  id: "action",
+  description: "Refit the guard rail",
+  status: "open",
+  priority: "high",
+  dueOn: "2020-01-10",
+  isOverdue: true,
+  siteId: SITE.id,
+  siteName: SITE.name,
+  assigneeId: buildUser().id,
+  assigneeName: "Sam Okafor",
+  creatorName: "Dana Reyes",
+  createdAt: "2020-01-03T09:00:00Z",
+  closedAt: null,
+  photoIds: [],
+  closingPhotoIds: [],
+  canEdit: false,
+};
+
+async function createPhone(actions = [], user = undefined) {
+  const phone = await createSignedInPhone(user);
+  const count = actions.length;
+  phone.api
+    .setRoute("GET /colleagues", createPage([DANA, LEE]))
+    .setRoute("GET /actions", createPage(actions))
+    .setRoute("GET /actions/counts", {
+      openCount: count,
+      overdueCount: count,
+      assignedCount: count,
+      assignedOverdueCount: count,
+    })
+    .setRoute("GET /actions/action", ACTION)
+    .setRoute("POST /actions/action/close", { id: "action" });
+  await setOnline(phone.api, true);
+  return phone;
+}
+
+it("says what to do when there are no actions", async () => {
+  launchApp((await createPhone()).device, "/actions");
+
+  expect(await screen.findByText("Nothing to fix")).toBeOnTheScreen();
+});
+
+it("is not available to a client", async () => {
+  const { api, device } = await createPhone([], buildUser({ role: "client" }));
+
+  launchApp(device, "/actions");
+
+  await screen.findByText("You don't have access");
+  expect(api.findRequests("GET /actions")).toEqual([]);
+});
+
+it("requires a description and an assignee", async () => {
+  launchApp((await createPhone([ACTION])).device, "/actions");
+  await screen.findByText("Refit the guard rail");
+  await pressButton("Add an action");
+
+  await pressButton("Save");
+
+  expect(await screen.findAllByText("Fill this in")).toHaveLength(2);
+});
+
+it("lists an action that is raised offline, for someone on its site", async () => {
+  const { api, device } = await createPhone([ACTION]);
+  launchApp(device, "/actions");
+  await screen.findByText("Refit the guard rail");
+  await setOnline(api, false);
+  await pressButton("Add an action");
+  await enterText("What needs doing", "Clear the walkway");
+  await pressButton(/^Assigned to/);
+  expect(screen.queryByText("Lee Tran")).toBeNull();
+  await pressButton(/Dana Reyes/, "radio");
+
+  await pressButton("Save");
+
+  expect(
+    await screen.findByRole("button", { name: /Clear the walkway.*Not sent/ }),
+  ).toBeOnTheScreen();
+});
+
+it("opens an assigned action from Home offline, and sends its closure later", async () => {
+  const { api, device } = await createPhone([ACTION]);
+  launchApp(device);
+  await waitFor(() => expect(api.findRequests("GET /actions/action")).toHaveLength(1));
+  await setOnline(api, false);
+  await pressButton(/1 action assigned to you/);
+  await pressButton("Close action");
+  await enterText("What was done", "Rail refitted");
+  await pressButton("Mark as done");
+  await screen.findByText("Closed on this device, and waiting to send.");
+
+  await setOnline(api, true);
+
+  await waitFor(() =>
+    expect(api.findRequests("POST /actions/action/close")).toMatchObject([
+      { body: { note: "Rail refitted", photoIds: [] } },
+    ]),
+  );
+});
