@@ -28,7 +28,7 @@ test("a large file resumes from the server's byte count after a reload", async (
   });
   await openForm(page, "Lift plan");
   const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, /Plan/);
+  await pressButton(page, /: Plan$/);
   await (await chooser).setFiles({ name: "plan.pdf", mimeType: "application/pdf", buffer });
   await page.getByRole("button", { name: /^Remove/ }).waitFor();
   await submitForm(page);

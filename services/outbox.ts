@@ -70,8 +70,7 @@ export function useSyncNow() {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
-      await queue.sendAllItems();
-      await queryClient.invalidateQueries();
+      await Promise.all([queue.sendAllItems(), queryClient.invalidateQueries()]);
       // A stale query for a record that is gone is no failure of the sync.
       const errors = queryClient
         .getQueryCache()

@@ -1,3 +1,4 @@
+import { isToday, isTomorrow, isYesterday, parseISO } from "date-fns";
 import { router } from "expo-router";
 import type { ComponentProps } from "react";
 
@@ -53,6 +54,9 @@ export function useActionRows(
 }
 
 export function describeDueDate(dueOn: string): string {
+  if (isToday(parseISO(dueOn))) return i18n.t("actions.dueToday");
+  if (isTomorrow(parseISO(dueOn))) return i18n.t("actions.dueTomorrow");
+  if (isYesterday(parseISO(dueOn))) return i18n.t("actions.dueYesterday");
   return i18n.t("actions.dueDay", { day: formatDay(dueOn) });
 }
 

@@ -17,7 +17,7 @@ import { useAssigneeNames } from "~/services/actions";
 
 import { describeDueDate } from "./action-rows";
 import { ActionSheet, type ActionValues } from "./action-sheet";
-import { ActionTile, PriorityBadge } from "./badges";
+import { PriorityBadge } from "./badges";
 
 const EditorContext = createContext<DraftEditor | null>(null);
 
@@ -77,7 +77,6 @@ function AnswerActions({
                 getAssigneeName(action.assigneeId),
                 describeDueDate(action.dueOn),
               )}
-              leading={<ActionTile state="open" />}
               trailing={<PriorityBadge priority={action.priority} />}
               onPress={() => setEditedId(action.id)}
             />
