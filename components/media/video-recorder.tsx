@@ -72,7 +72,7 @@ export function VideoRecorder({ onCapture, onClose }: VideoRecorderProps): React
         label={t(isRecording ? "media.stopRecording" : "media.startRecording")}
         shape={isRecording ? "stop" : "record"}
         disabled={cameraState !== "ready"}
-        onPress={isRecording ? stopRecording : () => runTask(recordVideo)}
+        onPress={isRecording ? stopRecording : () => void runTask(recordVideo)}
       />
     </>
   );

@@ -7,7 +7,7 @@ export const ImageManipulator = {
       width: 640,
       height: 480,
       release() {},
-      saveAsync: async () => ({ uri }),
+      saveAsync: async () => ({ uri, width: 640, height: 480 }),
     }),
   }),
 };
