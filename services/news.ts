@@ -15,6 +15,7 @@ import { useIsOnline } from "~/lib/hooks/use-is-online";
 import { STAFF_ROLES } from "~/lib/roles";
 import { updateReadingIds, useReadingIds } from "~/lib/store/reading";
 import { useCurrentUser, useHasRole } from "~/providers/account";
+import { useDeviceServices } from "~/providers/device";
 
 import { useApiMutation } from "./mutation";
 import { usePagedQuery } from "./paged-query";
@@ -22,6 +23,7 @@ import { usePagedQuery } from "./paged-query";
 const TAGS = ["news"];
 const MAX_UNREAD_COUNT = 99;
 const MAX_RECEIPT_BATCH_SIZE = 1000;
+const MAX_RECEIPT_RETRY_COUNT = 3;
 
 export const useCreateNewsPost = () => useApiMutation(createNewsPostMutation(), TAGS);
 export const useUpdateNewsPost = () => useApiMutation(updateNewsPostMutation(), TAGS);
@@ -40,12 +42,16 @@ export function useUnreadLookup(): (post: NewsOutput) => boolean {
   return (post) => post.unread && !readIds.includes(post.id);
 }
 
-export function useUnreadNewsQuery() {
-  const isUnread = useUnreadLookup();
-  const { data, error, refetch } = useQuery({
+function useUnreadPageQuery() {
+  return useQuery({
     ...listNewsOptions({ query: { unreadOnly: true, limit: MAX_UNREAD_COUNT } }),
     enabled: useHasRole(STAFF_ROLES),
   });
+}
+
+export function useUnreadNewsQuery() {
+  const isUnread = useUnreadLookup();
+  const { data, error, refetch } = useUnreadPageQuery();
   return { data: data?.items.filter(isUnread), hasMore: Boolean(data?.nextCursor), error, refetch };
 }
 
@@ -53,7 +59,7 @@ export function useUnreadNewsQuery() {
 export function useNewsPostQuery(id: string) {
   const query = useQuery({ ...getNewsPostOptions({ path: { id } }), meta: { isTransient: true } });
   const feedPosts = useNewsFeedQuery().data?.pages.flatMap((page) => page.items) ?? [];
-  const listedPosts = [...feedPosts, ...(useUnreadNewsQuery().data ?? [])];
+  const listedPosts = [...feedPosts, ...(useUnreadPageQuery().data?.items ?? [])];
   const data = query.data ?? listedPosts.find((post) => post.id === id);
   return { data, error: query.error, refetch: query.refetch };
 }
@@ -66,12 +72,15 @@ export function recordPostsRead(userId: string, postIds: string[]): void {
 /** Sends recorded read receipts whenever there is a connection. Mount it once. */
 export function useReadReceiptSync(): void {
   const userId = useCurrentUser().id;
+  const { session } = useDeviceServices();
   const queryClient = useQueryClient();
   const unsentIds = useReadingIds("unsentReadPostIds", userId);
   const isOnline = useIsOnline();
   const { mutate: sendReceipts } = useMutation({
+    retry: MAX_RECEIPT_RETRY_COUNT,
     async mutationFn(postIds: string[]) {
-      await markNewsRead({ body: { postIds } });
+      // A retry after sign-out must not use the next user's token.
+      await markNewsRead({ auth: () => session.getToken(userId), body: { postIds } });
       await invalidateTags(queryClient, TAGS);
       updateReadingIds("unsentReadPostIds", userId, (ids) =>
         ids.filter((id) => !postIds.includes(id)),

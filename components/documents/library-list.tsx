@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Badge } from "~/components/ui/badge";
 import type { EmptyStateProps } from "~/components/ui/empty-state";
+import { Icon } from "~/components/ui/icon";
 import { IconTile } from "~/components/ui/icon-tile";
 import { RecordList, type ListQuery } from "~/components/ui/record-list";
 import { Text } from "~/components/ui/text";
@@ -55,7 +56,16 @@ export function LibraryList({ isOneFolder, ...list }: LibraryListProps): ReactEl
     }
     const count = entry.documents.filter((document) => getStatus(document) === "waiting").length;
     if (count === 0) return null;
-    return <Badge tone="warning" label={t("documents.waitingCount", { count })} />;
+    return <Badge tone="warning" label={t("documents.toReadCount", { count })} />;
+  }
+
+  function renderCompactStatus(entry: LibraryEntry): ReactElement | null {
+    if ("path" in entry || getStatus(entry) !== "acknowledged") return renderStatus(entry);
+    return (
+      <View accessible role="img" aria-label={t("documents.status.acknowledged")}>
+        <Icon name="check-circle-outline" size={24} color="success" />
+      </View>
+    );
   }
 
   function renderNameCell(entry: LibraryEntry): ReactElement {
@@ -91,7 +101,7 @@ export function LibraryList({ isOneFolder, ...list }: LibraryListProps): ReactEl
         title: getName(entry),
         subtitle: describeEntry(entry),
         leading: renderIcon(entry),
-        trailing: renderStatus(entry),
+        trailing: renderCompactStatus(entry),
       })}
       columns={[
         { title: t("common.name"), flex: 4, render: renderNameCell },

@@ -31,6 +31,7 @@ from crewmark.documents.visibility import (
 )
 from crewmark.notifications.models import NotificationType
 from crewmark.notifications.sending import Message, match_recipients, notify_users
+from crewmark.notifications.targets import mark_targets_read
 
 BY_NAME = Keyset(User.name, User.id, value_types=tuple[Line, UUID])
 IS_OUTSTANDING = col(Acknowledgement.at).is_(None)
@@ -64,6 +65,8 @@ async def record_acknowledgement(
     statement = insert(Acknowledgement).values(**key, at=at, received_at=now)
     if await fetch_rows(db, statement.on_conflict_do_nothing().returning(col(Acknowledgement.at))):
         await announce_acknowledgement(db, principal, document)
+    if version.version == document.version:
+        await mark_targets_read(db, principal, [document.id])
     stored = await db.get_one(Acknowledgement, key)
     return AcknowledgementOutput(id=body.id, **stored.model_dump())
 

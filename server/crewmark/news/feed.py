@@ -20,6 +20,7 @@ from crewmark.core.schemas import Timestamp
 from crewmark.news.models import NewsPost, NewsReadReceipt
 from crewmark.news.schemas import NewsOutput
 from crewmark.news.visibility import select_visible_news
+from crewmark.notifications.targets import mark_targets_read
 from crewmark.organisations.models import Site
 
 # Keeps a new starter from facing years of unread posts.
@@ -87,3 +88,4 @@ async def mark_posts_read(db: AsyncSession, principal: Principal, post_ids: list
     )
     if await fetch_rows(db, statement):
         announce_change(db, principal.org_id, TargetType.NEWS, user_ids=[principal.id])
+        await mark_targets_read(db, principal, post_ids)

@@ -145,3 +145,14 @@ async def test_second_reminder_on_one_day_notifies_nobody(admin, employee, docum
     await post_json(admin, f"/documents/{document['id']}/reminders")
 
     assert await post_json(admin, f"/documents/{document['id']}/reminders") == {"remindedCount": 0}
+
+
+@pytest.mark.parametrize(("version", "expected_count"), [(1, 2), (2, 0)])
+async def test_acknowledging_the_current_version_marks_notifications_read(
+    admin, employee, document, version, expected_count
+):
+    await publish_version(admin, document)
+
+    await post_acknowledgement(employee, document, documentVersion=version)
+
+    assert await get_json(employee, "/notifications/unread") == {"count": expected_count}

@@ -165,3 +165,9 @@ async def test_removed_post_leaves_the_feed_and_the_inbox(supervisor, employee, 
 
 async def test_admin_removes_the_post_of_a_supervisor(admin, post):
     assert (await admin.delete(f"/news/{post['id']}")).status_code == 204
+
+
+async def test_reading_a_post_marks_its_notification_read(employee, post):
+    await mark_read(employee, post)
+
+    assert await get_json(employee, "/notifications/unread") == {"count": 0}

@@ -1,0 +1,26 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from crewmark.core.clock import get_now
+from crewmark.core.database import fetch_rows
+from crewmark.core.live_events import TargetType, announce_change
+from crewmark.core.principal import Principal
+from crewmark.notifications.models import Notification
+
+
+async def mark_targets_read(
+    db: AsyncSession, user: Principal, target_ids: Collection[UUID]
+) -> None:
+    """Mark `user`'s notifications read once they have dealt with the records that those name."""
+    statement = (
+        update(Notification)
+        .where(col(Notification.user_id) == user.id, col(Notification.read_at).is_(None))
+        .where(col(Notification.target_id).in_(target_ids))
+        .values(read_at=get_now())
+    )
+    if await fetch_rows(db, statement.returning(col(Notification.id))):
+        announce_change(db, user.org_id, TargetType.NOTIFICATION, user_ids=[user.id])
