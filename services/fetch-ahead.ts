@@ -32,6 +32,7 @@ export function useFetchAhead(): OfflineCounts {
     forms: useFormsQuery().data?.length,
     sites: useSitesQuery().data?.length,
     people: useAssigneesQuery().data?.length,
-    equipment: useEquipmentCatalogueQuery({ enabled: useHasRole(STAFF_ROLES) }).data?.items.length,
+    equipment: useEquipmentCatalogueQuery({ enabled: useHasRole(STAFF_ROLES) }).data?.records
+      .length,
   };
 }
