@@ -17,13 +17,14 @@ export function createProcedurePdf(title: string, version: number, steps: string
     "<< /Type /Pages /Count 1 /Kids [3 0 R] /MediaBox [0 0 420 595] >>",
     `<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources ${PAGE_RESOURCES} >>`,
     `<< /Length ${drawing.length} >>\nstream\n${drawing}\nendstream`,
+    `<< /Title (${title}) >>`,
   ].map((definition, index) => `${index + 1} 0 obj\n${definition}\nendobj\n`);
   const parts = ["%PDF-1.4\n", ...definitions];
   const getOffset = (partIndex: number): number => parts.slice(0, partIndex).join("").length;
   const trailer = [
     `xref\n0 ${parts.length}\n0000000000 65535 f `,
     ...definitions.map((_, index) => `${`${getOffset(index + 1)}`.padStart(10, "0")} 00000 n `),
-    `trailer\n<< /Size ${parts.length} /Root 1 0 R >>`,
+    `trailer\n<< /Size ${parts.length} /Root 1 0 R /Info 5 0 R >>`,
     `startxref\n${getOffset(parts.length)}\n%%EOF\n`,
   ];
   return new TextEncoder().encode(parts.join("") + trailer.join("\n"));

@@ -3,7 +3,6 @@ import { randomUUID } from "expo-crypto";
 
 import { HttpError } from "~/lib/api/errors";
 import {
-  listCompanies,
   listDocumentAudience,
   listDocuments,
   listDocumentVersions,
@@ -15,7 +14,6 @@ import {
   archiveDocumentMutation,
   createDocumentMutation,
   getAcknowledgementProgressOptions,
-  listCompaniesQueryKey,
   listDocumentAudienceQueryKey,
   listDocumentsQueryKey,
   listDocumentVersionsQueryKey,
@@ -65,12 +63,6 @@ export const useDocumentAudienceQuery = (id: string, query: ListDocumentAudience
   usePagedQuery(listDocumentAudienceQueryKey({ path: { id }, query }), (cursor) =>
     listDocumentAudience({ path: { id }, query: { ...query, cursor } }),
   );
-
-export const useAudienceCompaniesQuery = () =>
-  useQuery({
-    queryKey: [...listCompaniesQueryKey(), "audience"],
-    queryFn: () => fetchAllPages(listCompanies),
-  });
 
 export const useAcknowledgementProgressQuery = (id: string) =>
   useQuery(getAcknowledgementProgressOptions({ path: { id } }));

@@ -12,7 +12,8 @@ import { SwitchField } from "~/components/ui/toggles";
 import { describeFieldCode } from "~/lib/format/errors";
 import { matchesSearch } from "~/lib/format/text";
 import { lineSchema, optionalLineSchema } from "~/lib/input-schemas";
-import { useAudienceCompaniesQuery, useDocumentsQuery } from "~/services/documents";
+import { useCompaniesQuery } from "~/services/companies";
+import { useDocumentsQuery } from "~/services/documents";
 
 import { formatFolderPath, listAncestors } from "./folders";
 
@@ -64,7 +65,7 @@ function FolderField(): ReactElement {
 export function SettingsFields(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<SettingsValues>();
-  const companies = useAudienceCompaniesQuery().data ?? [];
+  const companies = useCompaniesQuery().data ?? [];
   return (
     <>
       <FormTextField control={control} name="title" label={t("documents.title")} />
