@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/button";
@@ -8,8 +8,12 @@ import type { SubmissionDetail } from "~/lib/api/generated";
 import { createRevisionDraft } from "~/lib/sync/drafts";
 import { useOutboxServices } from "~/providers/outbox";
 
+interface ReviseButtonProps extends Pick<ComponentProps<typeof Button>, "size" | "className"> {
+  submission: SubmissionDetail;
+}
+
 /** Opens the next revision of a rejected submission, resuming it if it was started earlier. */
-export function ReviseButton({ submission }: { submission: SubmissionDetail }): ReactElement {
+export function ReviseButton({ submission, ...layout }: ReviseButtonProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useOutboxServices();
 
@@ -24,7 +28,7 @@ export function ReviseButton({ submission }: { submission: SubmissionDetail }): 
       icon="pencil-outline"
       label={t("submissions.revise")}
       onPress={() => openRevision().catch(() => showToast(t("fill.saveFailed"), "danger"))}
-      className="flex-1"
+      {...layout}
     />
   );
 }

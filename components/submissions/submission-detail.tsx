@@ -2,63 +2,165 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AnswerList } from "~/components/answers/answer-list";
+import { SubmissionActions } from "~/components/actions/submission-actions";
 import { ScoreCard } from "~/components/answers/score-card";
-import { RowGroup } from "~/components/ui/card";
-import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
+import { Section } from "~/components/ui/section";
 import { SegmentedControl } from "~/components/ui/segmented-control";
 import { Text } from "~/components/ui/text";
 import type { SubmissionDetail } from "~/lib/api/generated";
 import { formatDateTime } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
-import { evaluateAnswers } from "~/lib/forms/evaluation";
+import { useIsOnline } from "~/lib/hooks/use-is-online";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
+import { useCommentsQuery } from "~/services/comments";
 
-import { StatusBadge, StatusTile } from "./status";
+import { findRevisionChanges } from "./answer-findings";
+import { CommentList } from "./comment-list";
+import { LocationCard } from "./location-card";
+import { PdfButton } from "./pdf-button";
+import { StatusBadge } from "./status";
+import { SubmissionAnswers } from "./submission-answers";
+import { RecordDetails, SubmissionHistory } from "./submission-history";
 
-const TABS = ["answers", "history"] as const;
+const TABS = ["answers", "history", "comments"] as const;
 
-export function SubmissionView({ submission }: { submission: SubmissionDetail }): ReactElement {
-  const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("answers");
-  const { fields, answers, userName, siteName, submittedAt } = submission;
+type Tab = (typeof TABS)[number];
+
+interface SubmissionProps {
+  submission: SubmissionDetail;
+}
+
+function Heading({ submission }: SubmissionProps): ReactElement {
+  const { title, status, userName, siteName, submittedAt } = submission;
+  const isWide = useIsWide();
   return (
-    <>
-      <View>
-        <View className="flex-row items-center gap-3">
-          <Text variant="heading" className="flex-1">
-            {submission.title}
-          </Text>
-          <StatusBadge status={submission.status} />
+    <View className="gap-0.5">
+      <View className="flex-row items-center justify-between gap-3 lg:justify-start">
+        <Text role="heading" aria-level={2} variant="heading" className="shrink">
+          {title}
+        </Text>
+        <View>
+          <StatusBadge status={status} />
         </View>
-        <Text variant="caption" color="muted">
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="caption" color="muted" className="flex-1">
           {joinDetails(userName, siteName, formatDateTime(submittedAt))}
         </Text>
+        {!isWide && (
+          <View className="-my-2">
+            <PdfButton submission={submission} variant="link" />
+          </View>
+        )}
       </View>
+    </View>
+  );
+}
+
+function Notices({
+  submission,
+  onShowChanges,
+}: SubmissionProps & { onShowChanges?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { status, canReview, canSignOff } = submission;
+  const changes =
+    status === "submitted" ? findRevisionChanges(submission, submission.revision) : null;
+  return (
+    <>
       <Notice title={t("submissions.rejectedTitle")} message={submission.rejectReason} />
       {submission.clockSkewed && <Notice tone="warning" message={t("submissions.clockSkewed")} />}
-      <SegmentedControl
-        options={TABS.map((name) => ({ value: name, label: t(`submissions.tabs.${name}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      {tab === "answers" ? (
-        <>
-          <ScoreCard score={submission.score} flagCount={submission.flagCount} />
-          <AnswerList fields={fields} evaluation={evaluateAnswers(fields, answers)} />
-        </>
-      ) : (
-        <RowGroup>
-          {submission.history.map((entry) => (
-            <ListRow
-              key={`${entry.revision}:${entry.status}`}
-              title={t(`statuses.${entry.status}`)}
-              subtitle={joinDetails(entry.userName, formatDateTime(entry.at), entry.reason)}
-              leading={<StatusTile status={entry.status} />}
-            />
-          ))}
-        </RowGroup>
+      {changes && (
+        <Notice
+          tone="primary"
+          icon="history"
+          message={t("submissions.resent", { count: changes.length })}
+          action={onShowChanges && { label: t("submissions.seeChanges"), onPress: onShowChanges }}
+        />
+      )}
+      {submission.isAwaitingSignoff && !canSignOff && (
+        <Notice tone="primary" icon="draw" message={t("submissions.awaitingSignoff")} />
+      )}
+      {!isOnline && (canReview || canSignOff) && (
+        <Notice tone="warning" message={t("submissions.needsConnection")} />
       )}
     </>
   );
+}
+
+function WideView({ submission }: SubmissionProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="max-w-[1280px] gap-3">
+      <Heading submission={submission} />
+      <Notices submission={submission} />
+      <View className="flex-row items-start gap-6">
+        <View className="flex-[3] gap-3">
+          <SubmissionAnswers submission={submission} />
+        </View>
+        <View className="flex-[2] gap-3">
+          <ScoreCard score={submission.score} flagCount={submission.flagCount} />
+          <LocationCard submission={submission} />
+          <SubmissionActions submission={submission} />
+          <Section title={t("submissions.tabs.comments")}>
+            <CommentList submission={submission} />
+          </Section>
+          <Section title={t("submissions.tabs.history")}>
+            <SubmissionHistory submission={submission} />
+          </Section>
+          <RecordDetails submission={submission} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function PhoneView({ submission }: SubmissionProps): ReactElement {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<Tab>("answers");
+  const commentCount = useCommentsQuery(submission.id).data?.length ?? 0;
+  const hasLocation = submission.gpsLat !== null;
+
+  function describeTab(name: Tab): string {
+    return name === "comments" && commentCount > 0
+      ? t("submissions.tabs.commentsWithCount", { count: commentCount })
+      : t(`submissions.tabs.${name}`);
+  }
+
+  return (
+    <>
+      <Heading submission={submission} />
+      <Notices
+        submission={submission}
+        onShowChanges={tab === "history" ? undefined : () => setTab("history")}
+      />
+      <SegmentedControl
+        options={TABS.map((name) => ({ value: name, label: describeTab(name) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === "answers" && (
+        <>
+          <SubmissionAnswers submission={submission}>
+            <ScoreCard score={submission.score} flagCount={submission.flagCount} />
+            {hasLocation && <LocationCard submission={submission} />}
+          </SubmissionAnswers>
+          {!hasLocation && <LocationCard submission={submission} />}
+          <SubmissionActions submission={submission} />
+        </>
+      )}
+      {tab === "history" && (
+        <>
+          <SubmissionHistory submission={submission} />
+          <RecordDetails submission={submission} />
+        </>
+      )}
+      {tab === "comments" && <CommentList submission={submission} />}
+    </>
+  );
+}
+
+export function SubmissionView({ submission }: SubmissionProps): ReactElement {
+  return useIsWide() ? <WideView submission={submission} /> : <PhoneView submission={submission} />;
 }

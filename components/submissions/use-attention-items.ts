@@ -1,31 +1,42 @@
 import { useTranslation } from "react-i18next";
 
 import type { AttentionItem } from "~/components/home/attention-item";
-import { flattenPages } from "~/components/ui/record-list";
-import { MANAGER_ROLES } from "~/lib/roles";
-import { useCurrentUser } from "~/providers/account";
-import { useOutboxItems } from "~/services/outbox";
-import { useSubmissionsQuery } from "~/services/submissions";
+import { formatDay } from "~/lib/format/dates";
+import { useHasRole } from "~/providers/account";
+import { useLocalSubmissions } from "~/services/outbox";
+import { useSubmissionCountsQuery } from "~/services/submissions";
 
 export function useSubmissionAttentionItems(): AttentionItem[] {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const drafts = useOutboxItems().filter((item) => item.status === "draft");
-  const rejected = flattenPages(useSubmissionsQuery({ status: "rejected", userId: user.id }).data);
-  const submitted = flattenPages(useSubmissionsQuery({ status: "submitted" }).data);
-  const toReview = MANAGER_ROLES.includes(user.role) ? submitted : [];
-  const groups = [
-    { name: "toReview", records: toReview, icon: "clipboard-check-outline", tab: "review" },
-    { name: "toFix", records: rejected, icon: "undo", tab: "submissions" },
-    { name: "toFinish", records: drafts, icon: "pencil-outline", tab: "submissions" },
-  ] as const;
-  return groups
-    .filter(({ records }) => records.length > 0)
-    .map(({ name, records, icon, tab }) => ({
-      title: t(`submissions.${name}`, { count: records.length }),
-      subtitle: records[0]?.title ?? "",
-      icon,
-      tone: name === "toFix" ? "danger" : "primary",
-      href: `/forms?tab=${tab}`,
-    }));
+  const isClient = useHasRole(["client"]);
+  const drafts = useLocalSubmissions().filter((item) => item.status === "draft");
+  const counts = useSubmissionCountsQuery().data;
+  const items: AttentionItem[] = [];
+  if (counts?.oldestAwaitingAt) {
+    const count = counts.awaitingCount;
+    items.push({
+      title: t(isClient ? "submissions.toSignOff" : "submissions.toReview", { count }),
+      subtitle: t("submissions.oldest", { day: formatDay(counts.oldestAwaitingAt) }),
+      icon: isClient ? "draw" : "clipboard-check-outline",
+      href: "/forms?tab=review",
+    });
+  }
+  if (counts?.rejectedCount) {
+    items.push({
+      title: t("submissions.toFix", { count: counts.rejectedCount }),
+      subtitle: t("submissions.toFixHint"),
+      icon: "undo",
+      tone: "danger",
+      href: "/forms?tab=submissions&status=rejected",
+    });
+  }
+  if (drafts[0]) {
+    items.push({
+      title: t("submissions.toFinish", { count: drafts.length }),
+      subtitle: drafts[0].title,
+      icon: "pencil-outline",
+      href: "/forms?tab=submissions&status=draft",
+    });
+  }
+  return items;
 }

@@ -100,7 +100,7 @@ class AnswerPrinter:
             return [create_paragraph(f"✗ {text}", layout.FLAGGED)]
         if is_scored(entry):
             return [create_paragraph(f"✓ {text}", layout.PASSED)]
-        return [create_paragraph(text)]
+        return layout.create_text_cells(text)
 
     def create_answer_row(self, entry: AnswerEntry, label: str) -> Flowable:
         if entry.value is None:

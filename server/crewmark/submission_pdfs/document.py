@@ -80,7 +80,7 @@ def create_history(printer: AnswerPrinter) -> Iterator[Flowable]:
         summary = f"{STATUS_LABELS[entry.status]} by {entry.user_name}"
         cells: list[Flowable] = [create_paragraph(summary, layout.STRONG)]
         if entry.reason:
-            cells.append(create_paragraph(entry.reason))
+            cells += layout.create_text_cells(entry.reason)
         if entry.signature_media_id:
             cells.append(printer.create_signature(entry.signature_media_id))
         yield create_row(printer.content.format_instant(entry.at), cells)

@@ -11,6 +11,7 @@ from reportlab.platypus import (
     CondPageBreak,
     Flowable,
     Image,
+    LongTable,
     Paragraph,
     SimpleDocTemplate,
     Table,
@@ -39,6 +40,7 @@ LABEL_WIDTH = 170
 CELL_PADDING = 6
 VALUE_WIDTH = CONTENT_WIDTH - LABEL_WIDTH - 2 * CELL_PADDING
 MIN_SECTION_HEIGHT = 110
+MAX_CELL_LINE_COUNT = 25
 MISSING_GLYPH_NOTE = "[U+…] is the Unicode number of a character that this document's font lacks."
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=TEXT)
@@ -55,6 +57,15 @@ HEADING = ParagraphStyle(
 
 def create_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
     return Paragraph(escape_markup(text), style)
+
+
+def create_text_cells(text: str) -> list[Flowable]:
+    """Breaking one paragraph over pages takes time quadratic in its number of line breaks."""
+    lines = text.strip().split("\n")
+    return [
+        create_paragraph("\n".join(lines[start : start + MAX_CELL_LINE_COUNT]))
+        for start in range(0, len(lines), MAX_CELL_LINE_COUNT)
+    ]
 
 
 def create_heading(text: str, min_height: float = MIN_SECTION_HEIGHT) -> list[Flowable]:
@@ -87,8 +98,9 @@ def create_row(
         style.append(("BACKGROUND", (0, 0), (-1, -1), background))
     widths = [LABEL_WIDTH, CONTENT_WIDTH - LABEL_WIDTH]
     # Splitting a row that fits on one page would separate a label from its image.
-    height = Table(rows, widths, style=style).wrap(CONTENT_WIDTH, PAGE_HEIGHT)[1]
-    return Table(rows, widths, style=style, splitInRow=int(height > PAGE_HEIGHT / 2))
+    heights = [rows[0][0].wrap(LABEL_WIDTH - 2 * CELL_PADDING, PAGE_HEIGHT)[1]]
+    heights += [cell.wrap(VALUE_WIDTH, PAGE_HEIGHT)[1] for cell in cells]
+    return LongTable(rows, widths, style=style, splitInRow=int(max(heights) > PAGE_HEIGHT / 2))
 
 
 class PageFrame:

@@ -1,0 +1,44 @@
+import { router, useLocalSearchParams, type Href } from "expo-router";
+
+import { navigateBack } from "~/components/shell/navigation";
+import { flattenPages } from "~/components/ui/record-list";
+import type { SubmissionSummary } from "~/lib/api/generated";
+import { useSubmissionsQuery } from "~/services/submissions";
+
+import { buildListQuery, useListFilters, type ListFilters } from "./list-filters";
+
+/** Opens a submission as part of the queue that `filters` and `search` select. */
+export function buildQueueHref(id: string, filters: ListFilters, search?: string): Href {
+  const entries = Object.entries({ ...filters, search, id, queue: "true" });
+  const params = Object.fromEntries(entries.filter(([, value]) => value));
+  return { pathname: "/submissions/[id]", params };
+}
+
+export interface ReviewQueue {
+  hasNext: boolean;
+  /** Opens the next submission, or returns to the list after the last one. */
+  advance: () => void;
+}
+
+/** Outside a queue, `advance` does nothing. After the newest submission comes the oldest. */
+export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQueue {
+  const { queue, search } = useLocalSearchParams<{ queue?: string; search?: string }>();
+  const filters = useListFilters();
+  const isQueue = queue === "true";
+  const query = useSubmissionsQuery(buildListQuery(filters, { isQueue: true, search }), {
+    enabled: isQueue,
+  });
+  const others = isQueue ? flattenPages(query.data).filter(({ id }) => id !== current?.id) : [];
+  const isAfterCurrent = ({ submittedAt, id }: SubmissionSummary): boolean => {
+    const difference = Date.parse(submittedAt) - Date.parse(current?.submittedAt ?? "");
+    return difference === 0 ? id > (current?.id ?? "") : difference > 0;
+  };
+  const next = others.find(isAfterCurrent) ?? others[0];
+
+  function advance(): void {
+    if (next) router.replace(buildQueueHref(next.id, filters, search));
+    else if (isQueue) navigateBack("/forms?tab=review");
+  }
+
+  return { hasNext: next !== undefined, advance };
+}
