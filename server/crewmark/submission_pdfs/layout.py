@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from io import BytesIO
 from typing import Any
 
+from reportlab.lib.colors import HexColor
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfgen.canvas import Canvas
@@ -43,15 +44,25 @@ MIN_SECTION_HEIGHT = 110
 MAX_CELL_LINE_COUNT = 25
 MISSING_GLYPH_NOTE = "[U+…] is the Unicode number of a character that this document's font lacks."
 
-BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=TEXT)
-LABEL = ParagraphStyle("label", BODY, textColor=MUTED)
+BODY = ParagraphStyle(
+    "body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=HexColor(TEXT)
+)
+LABEL = ParagraphStyle("label", BODY, textColor=HexColor(MUTED))
 STRONG = ParagraphStyle("strong", BODY, fontName=BOLD_FONT)
-PASSED = ParagraphStyle("passed", STRONG, textColor=SUCCESS)
-FLAGGED = ParagraphStyle("flagged", STRONG, textColor=DANGER)
-CAUTION = ParagraphStyle("caution", BODY, textColor=WARNING)
-TITLE = ParagraphStyle("title", STRONG, fontSize=20, leading=25, textColor=NAVY, spaceAfter=10)
+PASSED = ParagraphStyle("passed", STRONG, textColor=HexColor(SUCCESS))
+FLAGGED = ParagraphStyle("flagged", STRONG, textColor=HexColor(DANGER))
+CAUTION = ParagraphStyle("caution", BODY, textColor=HexColor(WARNING))
+TITLE = ParagraphStyle(
+    "title", STRONG, fontSize=20, leading=25, textColor=HexColor(NAVY), spaceAfter=10
+)
 HEADING = ParagraphStyle(
-    "heading", STRONG, fontSize=13, leading=17, textColor=NAVY, spaceBefore=18, spaceAfter=6
+    "heading",
+    STRONG,
+    fontSize=13,
+    leading=17,
+    textColor=HexColor(NAVY),
+    spaceBefore=18,
+    spaceAfter=6,
 )
 
 

@@ -4,11 +4,7 @@ import pytest
 
 from tests.support.clients import create_member
 from tests.support.factories import get_json, list_ids, submit_form
-
-
-async def post_decision(client, submission, action, **body):
-    path = f"/submissions/{submission['id']}/{action}"
-    return await client.post(path, json={"revision": 1, **body})
+from tests.support.reviews import post_decision
 
 
 async def test_supervisor_approves(supervisor, submission):

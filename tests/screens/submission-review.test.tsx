@@ -1,0 +1,194 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { createPage, Reply } from "../support/fake-api";
+import {
+  buildUser,
+  createSignedInPhone,
+  enterText,
+  launchApp,
+  pressButton,
+  setOnline,
+  SITE,
+} from "../support/render-app";
+
+const AT = "2026-05-04T08:00:00Z";
+const FIELDS = [
+  { key: "notes", type: "text", label: "Notes" },
+  {
+    key: "gate",
+    type: "choice",
+    label: "Gate",
+    options: ["Pass", "Fail"],
+    flaggedOptions: ["Fail"],
+  },
+  {
+    key: "fault",
+    type: "text",
+    label: "What is wrong?",
+    visibleWhen: { fieldKey: "gate", operator: "equals", value: "Fail" },
+  },
+];
+
+function buildSubmission(id, overrides = {}) {
+  return {
+    ...{ id, revision: 1, status: "submitted", title: `Check ${id}`, templateVersion: 1 },
+    ...{ siteId: SITE.id, siteName: SITE.name, userId: "lee", userName: "Lee Tran" },
+    ...{ startedAt: AT, submittedAt: AT, sentAt: AT, receivedAt: AT, clockSkewed: false },
+    ...{ score: 0, flagCount: 1, rejectReason: null, gpsLat: null, gpsAccuracyM: null },
+    fields: FIELDS,
+    answers: { notes: "Windy", gate: "Fail", fault: "Hinge is loose" },
+    history: [{ revision: 1, status: "submitted", userName: "Lee Tran", reason: null, at: AT }],
+    earlierRevisions: [],
+    canReview: true,
+    ...overrides,
+  };
+}
+
+async function openApp(url, submissions, role = "supervisor") {
+  const { api, device } = await createSignedInPhone(buildUser({ role }));
+  api.setRoute("GET /submissions", createPage(submissions));
+  for (const submission of submissions) {
+    api
+      .setRoute(`GET /submissions/${submission.id}`, submission)
+      .setRoute(`GET /submissions/${submission.id}/comments`, createPage([]));
+  }
+  api.setRoute("GET /submissions/counts", {
+    awaitingCount: 137,
+    oldestAwaitingAt: AT,
+    rejectedCount: 0,
+  });
+  launchApp(device, url);
+  return api;
+}
+
+it("shows the server's count on Home, not the length of a page", async () => {
+  await openApp("/", [buildSubmission("a")]);
+
+  expect(await screen.findByText("137 to review")).toBeOnTheScreen();
+});
+
+it("shows a failed item and its follow-up before the other answers", async () => {
+  await openApp("/submissions/a", [buildSubmission("a")]);
+
+  const texts = await screen.findAllByText(/^(Windy|Hinge is loose)$/);
+
+  expect(texts.map((text) => text.props.children)).toEqual(["Hinge is loose", "Windy"]);
+});
+
+it("says when no location was recorded", async () => {
+  await openApp("/submissions/a", [buildSubmission("a")]);
+
+  expect(await screen.findByText("No location was recorded.")).toBeOnTheScreen();
+});
+
+it("describes the fix relative to the site", async () => {
+  const location = { gpsLat: 53, gpsAccuracyM: 8, siteDistanceM: 71.6, siteDirection: "NE" };
+  await openApp("/submissions/a", [buildSubmission("a", location)]);
+
+  expect(await screen.findByText("72 m north-east of Riverside Tower")).toBeOnTheScreen();
+});
+
+it("shows the earlier answer of a resent form", async () => {
+  const answers = { notes: "Calm", gate: "Fail", fault: "Hinge is loose" };
+  const history = [{ revision: 2, status: "submitted", userName: "Lee Tran", at: AT }];
+  const earlierRevisions = [{ revision: 1, answers }];
+  await openApp("/submissions/a", [
+    buildSubmission("a", { revision: 2, earlierRevisions, history }),
+  ]);
+
+  await pressButton("See changes");
+
+  expect(screen.getByText("Resent with 1 changed answer.")).toBeOnTheScreen();
+  expect(screen.getByText("Calm")).toBeOnTheScreen();
+});
+
+it("opens the next submission in the queue after a decision", async () => {
+  const api = await openApp(
+    "/forms?tab=review",
+    ["a", "b", "c"].map((id) => buildSubmission(id)),
+  );
+  api.setRoute("POST /submissions/b/approve", { id: "b", status: "approved" });
+  await pressButton(/Check b/);
+
+  await pressButton("Approve");
+
+  await waitFor(() => expect(screen).toHavePathname("/submissions/c"));
+});
+
+it("sends the queue's filters to the server", async () => {
+  const api = await openApp("/forms?tab=review&dateFrom=2026-05-01&siteId=malformed", []);
+
+  await pressButton(/Failed items/);
+
+  await waitFor(() =>
+    expect(Object.fromEntries(api.findRequests("GET /submissions").at(-1).query)).toEqual({
+      awaitingMe: "true",
+      order: "oldest",
+      dateFrom: "2026-05-01",
+      flagged: "true",
+    }),
+  );
+});
+
+it("keeps the reason and shows the conflict when someone else decided first", async () => {
+  const api = await openApp("/submissions/a", [buildSubmission("a")]);
+  await pressButton("Reject");
+  await enterText("Reason", "Add a photo");
+  api
+    .setRoute(
+      "POST /submissions/a/reject",
+      new Reply(409, { code: "already_decided", message: "" }),
+    )
+    .setRoute("GET /submissions/a", buildSubmission("a", { status: "approved", canReview: false }));
+
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Reject" })[0]));
+
+  expect(await screen.findByText("Someone else has already reviewed this.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Add a photo");
+});
+
+it("asks a client for a signature before signing off", async () => {
+  const submission = buildSubmission("a", {
+    status: "approved",
+    canReview: false,
+    canSignOff: true,
+  });
+  await openApp("/submissions/a", [submission], "client");
+  await pressButton("Sign off");
+
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Sign off" })[0]));
+
+  expect(await screen.findByText("Add your signature")).toBeOnTheScreen();
+});
+
+it("queues a comment that is written offline", async () => {
+  const api = await openApp("/submissions/a", [buildSubmission("a")]);
+  await pressButton("Comments", "tab");
+  await setOnline(api, false);
+  await pressButton("Add a comment");
+  await enterText("Comment", "Which hinge?");
+
+  await pressButton("Send");
+
+  expect(await screen.findByText("Waiting to send")).toBeOnTheScreen();
+});
+
+it("shows a draft's progress in the list", async () => {
+  const { api, device } = await createSignedInPhone();
+  const form = { id: SITE.id, version: 1, title: "Gate check", siteIds: [], fields: FIELDS };
+  api.setRoute("GET /forms", createPage([form]));
+  launchApp(device, "/forms");
+  await pressButton(/Gate check/);
+  await enterText("Notes", "Windy");
+
+  await pressButton("Save draft");
+  await pressButton("Submissions", "tab");
+
+  expect(await screen.findByText(/^1 of 2 answered/)).toBeOnTheScreen();
+});
+
+it("shows the not-found state for a submission that is not shared", async () => {
+  await openApp("/submissions/a", []);
+
+  expect(await screen.findByText("Not found")).toBeOnTheScreen();
+});
