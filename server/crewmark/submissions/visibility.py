@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Exists, and_, any_, not_, or_
+from sqlalchemy import Boolean, Exists, and_, any_, false, func, not_, or_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -37,7 +37,10 @@ def select_visible_submissions(principal: Principal) -> SelectOfScalar[Submissio
         case Role.CLIENT:
             return statement.where(
                 Submission.client_id == principal.company_id,
-                principal.match_sites(Submission.site_id),
+                # COALESCE hides this test from the planner's statistics. It nearly repeats the one
+                # above, and the product of their selectivities makes it sort instead of scanning
+                # the client's index in order.
+                func.coalesce(principal.match_sites(Submission.site_id), false(), type_=Boolean),
                 col(Submission.status).in_(RELEASED_STATUSES),
                 not_(IS_CONFIDENTIAL),
             )
