@@ -45,9 +45,14 @@ function Heading({ submission }: SubmissionProps): ReactElement {
         </View>
       </View>
       <View className="flex-row items-center gap-3">
-        <Text variant="caption" color="muted" className="flex-1">
-          {joinDetails(userName, siteName, formatDateTime(submittedAt))}
-        </Text>
+        <View className="flex-1">
+          <Text variant="caption" color="muted">
+            {joinDetails(userName, siteName)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatDateTime(submittedAt)}
+          </Text>
+        </View>
         {!isWide && (
           <View className="-my-2">
             <PdfButton submission={submission} variant="link" />

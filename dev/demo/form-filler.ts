@@ -47,7 +47,7 @@ export class FormFiller {
   }
 
   /** A fix 25 to 90 m from the site, which varies with `filledAt`. */
-  private createFix(filledAt: Date): Record<string, unknown> {
+  createFix(filledAt: Date): Record<string, unknown> {
     const seed = filledAt.getDate() + filledAt.getMinutes();
     const degrees = (25 + ((seed * 17) % 66)) / METRES_PER_DEGREE;
     const { lat, lng } = this.site;

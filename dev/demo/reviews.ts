@@ -6,6 +6,7 @@ import {
   createComment,
   getEmployeeCatalogue,
   listSubmissions,
+  markAllNotificationsRead,
   rejectSubmission,
   signOffSubmission,
   type SubmissionSummary,
@@ -90,10 +91,9 @@ async function reviewBacklog({ admin, supervisor, client }: DemoOrganisation): P
     );
   };
   for (const reviewer of [supervisor, admin]) {
-    const approvals = (await listBacklog(reviewer, 2)).map(({ id, revision }) =>
-      approveSubmission({ client: reviewer.client, path: { id }, body: { revision } }),
-    );
-    await Promise.all(approvals);
+    for (const { id, revision } of await listBacklog(reviewer, 2)) {
+      await approveSubmission({ client: reviewer.client, path: { id }, body: { revision } });
+    }
   }
   const signatureMediaId = await uploadBytes(client, "signature", drawSignature(client.user.name));
   const unsigned = await listBacklog(client, 7);
@@ -107,6 +107,7 @@ async function reviewBacklog({ admin, supervisor, client }: DemoOrganisation): P
 async function loadResentInspection(sam: FormFiller, supervisor: ApiUser): Promise<void> {
   const answers = {
     ...{ scaffold: "East loading bay, tag 121", reason: "After alteration", duty: "Light" },
+    location: sam.createFix(getWorkTime(1, 11)),
     safeToUse: "Yes",
   };
   const id = await sam.submitForm("Scaffold inspection", getWorkTime(1, 11), answers);
@@ -169,6 +170,9 @@ export async function loadReviews(demo: DemoOrganisation): Promise<void> {
   await Promise.all(TALKS.map((_, week) => submitWeeklyForms(sam, dana, week)));
   await loadOfficeForms(demo, lee);
   await reviewBacklog(demo);
+  for (const { client } of [demo.supervisor, demo.employee, demo.secondEmployee]) {
+    await markAllNotificationsRead({ client });
+  }
   await loadResentInspection(sam, demo.supervisor);
   await loadStoppedWork(sam, demo.supervisor);
 }
