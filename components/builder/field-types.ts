@@ -1,22 +1,38 @@
-import { randomUUID } from "expo-crypto";
-
 import type { IconName } from "~/components/ui/icon";
 import type { FieldType, FormField } from "~/lib/api/generated";
+import { generateFieldKey } from "~/lib/builder/field-tree";
+import { i18n } from "~/lib/i18n";
 
-export const BUILDER_FIELD_TYPES = [
+/** A field type, or a preset: a field with its settings filled in. */
+export type FieldKind = FieldType | "passFail" | "yesNo" | "crewSignOn";
+
+/** The kinds that a repeating group can hold. */
+export const ROW_KINDS: FieldKind[] = [
+  "passFail",
+  "yesNo",
   "text",
   "number",
   "date",
   "choice",
   "checkbox",
   "photo",
-] as const;
+  "video",
+  "gps",
+  "signature",
+  "recordLink",
+  "file",
+  "instruction",
+];
+export const TOP_LEVEL_KINDS: FieldKind[] = [...ROW_KINDS, "group", "crewSignOn"];
 
-export const FIELD_ICONS: Record<FieldType, IconName> = {
+export const FIELD_ICONS: Record<FieldKind, IconName> = {
+  passFail: "check-circle-outline",
+  yesNo: "thumbs-up-down-outline",
+  crewSignOn: "account-group-outline",
   text: "text-short",
   number: "numeric",
   date: "calendar-outline",
-  choice: "check-circle-outline",
+  choice: "format-list-bulleted",
   checkbox: "checkbox-marked-outline",
   photo: "camera-outline",
   video: "video-outline",
@@ -29,6 +45,47 @@ export const FIELD_ICONS: Record<FieldType, IconName> = {
   instruction: "information-outline",
 };
 
-export function createField(type: FieldType): FormField {
-  return { key: `f${randomUUID().replaceAll("-", "").slice(0, 12)}`, type, label: "" };
+function getPresetOptions(kind: "passFail" | "yesNo"): string[] {
+  if (kind === "yesNo") return [i18n.t("common.yes"), i18n.t("common.no")];
+  return (["pass", "fail", "notApplicable"] as const).map((name) =>
+    i18n.t(`builder.presets.${name}`),
+  );
+}
+
+export function getFieldKind({ type, options, multiple }: FormField): FieldKind {
+  if (type !== "choice" || multiple) return type;
+  const presets = ["passFail", "yesNo"] as const;
+  return presets.find((kind) => getPresetOptions(kind).join("\n") === options?.join("\n")) ?? type;
+}
+
+export function createField(kind: FieldKind, label = ""): FormField {
+  const base = { key: generateFieldKey(), label };
+  switch (kind) {
+    case "passFail": {
+      const options = getPresetOptions(kind);
+      const marks = { flaggedOptions: options.slice(1, 2), unscoredOptions: options.slice(2) };
+      return { ...base, type: "choice", required: true, options, ...marks };
+    }
+    case "yesNo":
+      return { ...base, type: "choice", required: true, options: getPresetOptions(kind) };
+    case "crewSignOn": {
+      const fields = [
+        createField("recordLink", i18n.t("common.name")),
+        createField("signature", i18n.t("fieldTypes.signature")),
+      ].map((field) => ({ ...field, required: true }));
+      return {
+        ...base,
+        type: "group",
+        label: i18n.t("fieldTypes.crewSignOn"),
+        required: true,
+        fields,
+      };
+    }
+    case "recordLink":
+      return { ...base, type: kind, linkEntity: "employee" };
+    case "group":
+      return { ...base, type: kind, fields: [] };
+    default:
+      return { ...base, type: kind };
+  }
 }

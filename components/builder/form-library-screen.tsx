@@ -1,89 +1,98 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
 import { Screen } from "~/components/shell/screen";
 import { Badge } from "~/components/ui/badge";
-import { FormSheet } from "~/components/ui/form-sheet";
-import { FormTextField } from "~/components/ui/form-text-field";
 import { IconTile } from "~/components/ui/icon-tile";
 import { RecordList } from "~/components/ui/record-list";
+import { SearchField } from "~/components/ui/search-field";
+import { SegmentedControl } from "~/components/ui/segmented-control";
 import type { FormSummary } from "~/lib/api/generated";
 import { formatDateTime } from "~/lib/format/dates";
-import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { lineSchema } from "~/lib/input-schemas";
+import { joinDetails, matchesSearch } from "~/lib/format/text";
 import { useCreateForm, useFormSummariesQuery } from "~/services/form-builder";
 
-const schema = z.object({ title: lineSchema });
+import { StarterList } from "./starter-list";
+import { TitleSheet } from "./title-sheet";
 
-function NewFormSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const createForm = useCreateForm();
-  const form = useSubmitForm({
-    schema,
-    defaultValues: { title: "" },
-    async onSubmit({ title }) {
-      const { id } = await createForm.mutateAsync({ body: { title, fields: [] } });
-      onClose();
-      router.push(`/builder/${id}`);
-    },
-  });
-  return (
-    <FormSheet
-      form={form}
-      title={t("builder.newForm")}
-      confirmLabel={t("builder.create")}
-      onClose={onClose}
-    >
-      <FormTextField
-        control={form.control}
-        name="title"
-        label={t("builder.title")}
-        onSubmitEditing={form.submit}
-      />
-    </FormSheet>
-  );
-}
+const TABS = ["own", "starters"] as const;
+const STATUS_TONES = { draft: "warning", published: "success", retired: "neutral" } as const;
 
-export function FormLibraryScreen(): ReactElement {
+function OwnFormList({ onBrowseStarters }: { onBrowseStarters: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [isCreating, setIsCreating] = useState(false);
-  const newForm = {
-    label: t("builder.newForm"),
-    icon: "plus",
-    onPress: () => setIsCreating(true),
-  } as const;
+  const query = useFormSummariesQuery();
+  const [search, setSearch] = useState("");
+  const forms = query.data
+    ?.filter((form) => matchesSearch(form.title, search))
+    .sort((left, right) => Number(left.status === "retired") - Number(right.status === "retired"));
+  const describeEdit = ({ updatedAt, status, hasUnpublishedChanges }: FormSummary): string =>
+    joinDetails(
+      formatDateTime(updatedAt),
+      status === "published" && hasUnpublishedChanges && t("builder.unpublishedChanges"),
+    );
   const renderStatus = ({ status, version }: FormSummary): ReactElement => (
-    <Badge
-      tone={status === "published" ? "success" : "neutral"}
-      label={t(`builder.statuses.${status}`, { version })}
-    />
+    <Badge tone={STATUS_TONES[status]} label={t(`builder.statuses.${status}`, { version })} />
   );
   return (
-    <Screen title={t("modules.builder")} layout="list" primaryAction={newForm}>
+    <>
+      {Boolean(query.data?.length) && (
+        <SearchField label={t("forms.search")} value={search} onChange={setSearch} />
+      )}
       <RecordList
-        query={useFormSummariesQuery()}
+        query={{ ...query, data: forms }}
         describeRow={(form) => ({
           title: form.title,
-          subtitle: formatDateTime(form.updatedAt),
+          subtitle: describeEdit(form),
           leading: <IconTile icon="clipboard-text-outline" />,
           trailing: renderStatus(form),
         })}
         columns={[
           { title: t("forms.form"), flex: 2, render: (form) => form.title },
-          { title: t("builder.edited"), render: (form) => formatDateTime(form.updatedAt) },
+          { title: t("builder.edited"), flex: 2, render: describeEdit },
           { title: t("common.status"), render: renderStatus },
         ]}
         onPressItem={(form) => router.push(`/builder/${form.id}`)}
+        isFiltered={search !== ""}
         empty={{
           icon: "form-select",
           title: t("forms.emptyTitle"),
           message: t("builder.emptyMessage"),
-          action: newForm,
+          action: { label: t("builder.browseStarters"), onPress: onBrowseStarters },
         }}
       />
-      {isCreating && <NewFormSheet onClose={() => setIsCreating(false)} />}
+    </>
+  );
+}
+
+export function FormLibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const createForm = useCreateForm();
+  const [tab, setTab] = useState<(typeof TABS)[number]>("own");
+  const [isCreating, setIsCreating] = useState(false);
+  return (
+    <Screen
+      title={t("modules.builder")}
+      layout="list"
+      primaryAction={{ label: t("builder.newForm"), onPress: () => setIsCreating(true) }}
+    >
+      <SegmentedControl
+        options={TABS.map((value) => ({ value, label: t(`builder.libraryTabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === "own" ? (
+        <OwnFormList onBrowseStarters={() => setTab("starters")} />
+      ) : (
+        <StarterList />
+      )}
+      {isCreating && (
+        <TitleSheet
+          heading={t("builder.newForm")}
+          createForm={(title) => createForm.mutateAsync({ body: { title, fields: [] } })}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,49 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
-export function FormSchedules(_props: { formId: string }): ReactElement | null {
-  return null; // SCAFFOLD
+import { Button } from "~/components/ui/button";
+import { EmptyState } from "~/components/ui/empty-state";
+import { flattenPages } from "~/components/ui/record-list";
+import { useSchedulesQuery } from "~/services/schedules";
+
+import { ScheduleList } from "./schedule-list";
+import { ScheduleSheet } from "./schedule-sheet";
+
+/** The builder's Schedule tab. */
+export function FormSchedules({
+  formId,
+  isLive,
+}: {
+  formId: string;
+  isLive: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const hasSchedules = flattenPages(useSchedulesQuery(formId).data).length > 0;
+  const [isAdding, setIsAdding] = useState(false);
+  const addSchedule = (): void => setIsAdding(true);
+  if (!isLive && !hasSchedules) {
+    return (
+      <EmptyState
+        icon="calendar-check-outline"
+        title={t("schedules.notLiveTitle")}
+        message={t("schedules.notLiveMessage")}
+      />
+    );
+  }
+  return (
+    <>
+      {isLive && hasSchedules && (
+        <Button
+          variant="outline"
+          size="compact"
+          icon="plus"
+          label={t("schedules.add")}
+          onPress={addSchedule}
+          className="lg:self-start"
+        />
+      )}
+      <ScheduleList formId={formId} onAdd={addSchedule} />
+      {isAdding && <ScheduleSheet initial={{ formId }} onClose={() => setIsAdding(false)} />}
+    </>
+  );
 }

@@ -1,0 +1,143 @@
+import { Fragment, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+
+import { FormSchedules } from "~/components/schedules/form-schedules";
+import { Screen } from "~/components/shell/screen";
+import { Button } from "~/components/ui/button";
+import { IconButton } from "~/components/ui/icon-button";
+import { SegmentedControl } from "~/components/ui/segmented-control";
+import { Sheet } from "~/components/ui/sheet";
+import { Text } from "~/components/ui/text";
+import { showErrorToast, showToast } from "~/components/ui/toast";
+import { parseFailure } from "~/lib/api/errors";
+import type { AutosaveState } from "~/lib/builder/autosave";
+import { joinDetails } from "~/lib/format/text";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
+import { i18n } from "~/lib/i18n";
+import { usePublishForm } from "~/services/form-builder";
+
+import { BUILDER_TABS, useBuilder, useBuilderView, useFormDraft } from "./builder-session";
+import { FieldsTab } from "./fields-tab";
+import { FormPreview } from "./form-preview";
+import { SaveNotice } from "./save-notice";
+import { SettingsTab } from "./settings-tab";
+import { VersionsTab } from "./versions-tab";
+
+const THREE_PANE_MIN_WIDTH = 1280;
+
+function describeDraftState({ stored, status }: AutosaveState): string {
+  return joinDetails(
+    i18n.t(`builder.states.${stored.status}`, { version: stored.version }),
+    (status !== "saved" || stored.hasUnpublishedChanges) && i18n.t(`builder.saveStates.${status}`),
+  );
+}
+
+function PublishButton({ isCompact }: { isCompact: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const builder = useBuilder();
+  const publishForm = usePublishForm();
+  const [isPublishing, setIsPublishing] = useState(false);
+  const { id, version, hasUnpublishedChanges } = useFormDraft((state) => state.stored);
+  const hasChanges = useFormDraft((state) => state.status !== "saved") || hasUnpublishedChanges;
+
+  async function publishDraft(): Promise<void> {
+    const { autosave } = builder;
+    if (!(await autosave.flushChanges())) return showErrorToast(autosave.store.getState().error);
+    const { draftRevision } = autosave.store.getState().stored;
+    try {
+      const published = await publishForm.mutateAsync({ path: { id }, query: { draftRevision } });
+      autosave.setPublication(published);
+      builder.view.setState({ problems: {} });
+      showToast(t("builder.published", { version: published.version }));
+    } catch (error) {
+      const { code, fields } = parseFailure(error);
+      if (code === "form_incomplete") builder.showProblems(fields);
+      if (code === "stale_draft") autosave.reportFailure(error);
+      else showErrorToast(error);
+    }
+  }
+
+  return (
+    <Button
+      label={hasChanges ? t("builder.publish", { version: version + 1 }) : t("builder.upToDate")}
+      size={isCompact ? "compact" : "regular"}
+      disabled={!hasChanges}
+      isLoading={isPublishing}
+      onPress={() => {
+        setIsPublishing(true);
+        void publishDraft().finally(() => setIsPublishing(false));
+      }}
+      className={isCompact ? "" : "flex-1"}
+    />
+  );
+}
+
+export function FormEditor(): ReactElement {
+  const { t } = useTranslation();
+  const builder = useBuilder();
+  const isWide = useIsWide();
+  const hasPreviewPane = useWindowDimensions().width >= THREE_PANE_MIN_WIDTH;
+  const [isPreviewing, setIsPreviewing] = useState(false);
+  const tab = useBuilderView((view) => view.tab);
+  const resetCount = useBuilderView((view) => view.resetCount);
+  const formId = useFormDraft((state) => state.stored.id);
+  const isLive = useFormDraft((state) => state.stored.status === "published");
+  const title = useFormDraft((state) => state.definition.title);
+  const draftState = useFormDraft(describeDraftState);
+
+  const tabs = (
+    <SegmentedControl
+      options={BUILDER_TABS.map((value) => ({ value, label: t(`builder.tabs.${value}`) }))}
+      value={tab}
+      onChange={(value) => builder.view.setState({ tab: value })}
+    />
+  );
+  const actions = (
+    <>
+      {isWide && tabs}
+      {!hasPreviewPane && (
+        <IconButton
+          icon="eye-outline"
+          label={t("builder.preview")}
+          onPress={() => setIsPreviewing(true)}
+        />
+      )}
+      {isWide && <PublishButton isCompact />}
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={draftState}
+      actions={actions}
+      layout={tab === "fields" || tab === "schedule" ? "list" : "reading"}
+      footer={!isWide && <PublishButton isCompact={false} />}
+    >
+      {!isWide && (
+        <>
+          {tabs}
+          <Text variant="small" color="muted" className="text-center">
+            {draftState}
+          </Text>
+        </>
+      )}
+      <SaveNotice />
+      <Fragment key={resetCount}>
+        {tab === "fields" && <FieldsTab hasPreviewPane={hasPreviewPane} />}
+        {tab === "settings" && <SettingsTab />}
+        {tab === "schedule" && <FormSchedules formId={formId} isLive={isLive} />}
+        {tab === "versions" && <VersionsTab />}
+      </Fragment>
+      {isPreviewing && (
+        <Sheet
+          title={t("builder.preview")}
+          isScrollable={false}
+          onClose={() => setIsPreviewing(false)}
+        >
+          <FormPreview fields={builder.definition.fields} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "~/components/ui/button";
+import type { IconName } from "~/components/ui/icon";
+import { IconTile } from "~/components/ui/icon-tile";
+import { Notice } from "~/components/ui/notice";
+import { RecordList } from "~/components/ui/record-list";
+import { Sheet } from "~/components/ui/sheet";
+import type { StarterForm } from "~/lib/api/generated";
+import { describeError } from "~/lib/format/errors";
+import { joinDetails } from "~/lib/format/text";
+import { countQuestions } from "~/lib/forms/pages";
+import { useCreateForm, useStarterFormsQuery } from "~/services/form-builder";
+
+import { FormPreview } from "./form-preview";
+
+const STARTER_ICONS: Record<StarterForm["id"], IconName> = {
+  hazardAssessment: "alert-outline",
+  toolboxTalk: "account-group-outline",
+  incidentReport: "medical-bag",
+  forkliftCheck: "forklift",
+  vehicleInspection: "truck-outline",
+  scaffoldInspection: "ladder",
+  hotWorkPermit: "fire",
+  insuranceDeclaration: "shield-check-outline",
+};
+
+function StarterSheet({
+  starter,
+  onClose,
+}: {
+  starter: StarterForm;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const createForm = useCreateForm();
+  const [isPreviewing, setIsPreviewing] = useState(false);
+
+  function copyStarter(): void {
+    createForm.mutate(
+      { body: starter },
+      {
+        onSuccess({ id }) {
+          onClose();
+          router.push(`/builder/${id}`);
+        },
+      },
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        variant="outline"
+        label={t("builder.preview")}
+        onPress={() => setIsPreviewing(true)}
+      />
+      <Button
+        label={t("builder.useStarter")}
+        isLoading={createForm.isPending}
+        onPress={copyStarter}
+        className="flex-1"
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={starter.title}
+      description={t(`builder.starters.${starter.id}`)}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Notice tone="primary" message={t("builder.starterHint")} />
+      <Notice message={createForm.error && describeError(createForm.error)} />
+      {isPreviewing && (
+        <Sheet
+          title={t("builder.preview")}
+          isScrollable={false}
+          onClose={() => setIsPreviewing(false)}
+        >
+          <FormPreview fields={starter.fields} />
+        </Sheet>
+      )}
+    </Sheet>
+  );
+}
+
+export function StarterList(): ReactElement {
+  const { t } = useTranslation();
+  const query = useStarterFormsQuery();
+  const [openStarter, setOpenStarter] = useState<StarterForm | null>(null);
+  return (
+    <>
+      <RecordList
+        query={{ ...query, data: query.data?.items }}
+        describeRow={({ id, title, fields }) => ({
+          title,
+          subtitle: joinDetails(
+            t("forms.questionCount", { count: countQuestions(fields) }),
+            t(`builder.starters.${id}`),
+          ),
+          leading: <IconTile icon={STARTER_ICONS[id]} />,
+        })}
+        onPressItem={setOpenStarter}
+        empty={{
+          icon: "form-select",
+          title: t("forms.emptyTitle"),
+          message: t("builder.emptyMessage"),
+        }}
+      />
+      {openStarter && <StarterSheet starter={openStarter} onClose={() => setOpenStarter(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { differenceInCalendarDays, parseISO } from "date-fns";
+
+import type { Recurrence, ScheduleOutput } from "~/lib/api/generated";
+import { formatDay, formatTime } from "~/lib/format/dates";
+import { i18n } from "~/lib/i18n";
+
+/** The index is the API's weekday number. */
+export const WEEKDAYS = [
+  "monday",
+  "tuesday",
+  "wednesday",
+  "thursday",
+  "friday",
+  "saturday",
+  "sunday",
+] as const;
+
+export function describeRecurrence({
+  frequency,
+  dueTime,
+  dueOn,
+  weekdays,
+  monthDay,
+}: Recurrence): string {
+  const days = WEEKDAYS.filter((_, index) => weekdays?.includes(index)).map((name) =>
+    i18n.t(`schedules.weekdays.${name}`),
+  );
+  return i18n.t(`schedules.recurrences.${frequency}`, {
+    time: dueTime,
+    date: dueOn ? formatDay(dueOn) : "",
+    days: days.join(", "),
+    monthDay: monthDay ?? 1,
+  });
+}
+
+export function describeAssignees({ role, assigneeNames, userIds = [] }: ScheduleOutput): string {
+  if (role) return i18n.t(`schedules.roles.${role}`);
+  const names = assigneeNames.join(", ");
+  const count = userIds.length - assigneeNames.length;
+  return count > 0 ? i18n.t("schedules.namesAndMore", { names, count }) : names;
+}
+
+export function describeDueTime(dueAt: string, now: number): string {
+  const time = formatTime(dueAt);
+  switch (differenceInCalendarDays(parseISO(dueAt), now)) {
+    case -1:
+      return i18n.t("schedules.due.yesterday");
+    case 0:
+      return i18n.t("schedules.due.today", { time });
+    case 1:
+      return i18n.t("schedules.due.tomorrow", { time });
+    default:
+      return i18n.t("schedules.due.onDay", { day: formatDay(dueAt) });
+  }
+}
