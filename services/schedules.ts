@@ -1,7 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import {
-  listColleagues,
   listCompanies,
   listSchedulableForms,
   listScheduleOccurrences,
@@ -12,7 +11,6 @@ import {
 import {
   countScheduleOccurrencesOptions,
   createScheduleMutation,
-  listColleaguesQueryKey,
   listCompaniesQueryKey,
   listDueSchedulesOptions,
   listSchedulableFormsQueryKey,
@@ -51,13 +49,6 @@ export const useSchedulableFormsQuery = () =>
   useQuery({
     queryKey: listSchedulableFormsQueryKey(),
     queryFn: () => fetchAllPages(listSchedulableForms),
-  });
-
-export const useAssignablePeopleQuery = () =>
-  useQuery({
-    queryKey: [...listColleaguesQueryKey(), "assignable"],
-    queryFn: () => fetchAllPages(listColleagues),
-    meta: { isTransient: true },
   });
 
 export const useAssignableVendorsQuery = () =>

@@ -26,9 +26,20 @@ function ListPane(): ReactElement {
   const isEmpty = useFormDraft((state) => state.definition.fields.length === 0);
   const [isPasting, setIsPasting] = useState(false);
   const buttonProps = { variant: "outline", size: "compact", className: "grow px-3" } as const;
+
+  function revealAppendedField(): void {
+    const isLastSelected =
+      builder.definition.fields.at(-1)?.key === builder.view.getState().selectedKey;
+    if (isLastSelected) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <View className="flex-1 gap-3 pb-3 lg:pb-0">
-      <Animated.ScrollView ref={scrollRef} style={{ flexGrow: 0 }}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        style={{ flexGrow: 0 }}
+        onContentSizeChange={revealAppendedField}
+      >
         {isEmpty ? (
           <EmptyState
             icon="playlist-plus"

@@ -6,7 +6,8 @@ import { SegmentedControl } from "~/components/ui/segmented-control";
 import { MultiSelectField, SelectField } from "~/components/ui/select-field";
 import type { Role } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
-import { useAssignablePeopleQuery, useAssignableVendorsQuery } from "~/services/schedules";
+import { useAssigneesQuery } from "~/services/actions";
+import { useAssignableVendorsQuery } from "~/services/schedules";
 
 import {
   ASSIGNABLE_ROLES,
@@ -31,7 +32,7 @@ function PeopleField({
   audienceRoles,
 }: AssigneeFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { data: people, error } = useAssignablePeopleQuery();
+  const { data: people, error } = useAssigneesQuery();
   const options = (people ?? [])
     .filter((person) => {
       const isAtSite =

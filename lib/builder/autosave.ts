@@ -78,10 +78,13 @@ export class DraftAutosave {
   }
 
   /** Takes the outcome of publishing, retiring or restoring, none of which changes the draft. */
-  setPublication({ status, version, hasUnpublishedChanges }: FormDetail): void {
-    this.store.setState(({ stored }) => ({
-      stored: { ...stored, status, version, hasUnpublishedChanges },
-    }));
+  setPublication(form: FormDetail): void {
+    const { stored } = this.store.getState();
+    // An edit may have been saved while the request was under way.
+    const hasUnpublishedChanges =
+      form.hasUnpublishedChanges || stored.draftRevision > form.draftRevision;
+    const { status, version } = form;
+    this.store.setState({ stored: { ...stored, status, version, hasUnpublishedChanges } });
   }
 
   reportFailure(error: unknown): void {

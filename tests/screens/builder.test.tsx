@@ -1,0 +1,166 @@
+import { act, screen, waitFor } from "expo-router/testing-library";
+
+import { createPage, Reply } from "../support/fake-api";
+import {
+  buildUser,
+  createSignedInPhone,
+  enterText,
+  launchApp,
+  pressButton,
+  setOnline,
+} from "../support/render-app";
+
+// Dragging needs the native gesture and animation runtimes; e2e/builder.spec.ts covers it.
+jest.mock("react-native-sortables", () => {
+  const { createElement, Fragment } = jest.requireActual("react");
+  const Grid = ({ data, renderItem }) =>
+    data.map((item) => createElement(Fragment, { key: item }, renderItem({ item })));
+  return { Grid, Handle: Fragment };
+});
+
+const FORM = {
+  id: "form-1",
+  title: "Gate check",
+  status: "draft",
+  version: 0,
+  draftRevision: 1,
+  hasUnpublishedChanges: true,
+  fields: [
+    { key: "notes", type: "text", label: "Notes" },
+    { key: "hours", type: "number", label: "Hours" },
+  ],
+};
+const SAVE_ROUTE = "PUT /forms/form-1";
+
+async function openBuilder({ role = "admin", url = "/builder/form-1" } = {}) {
+  const { api, device } = await createSignedInPhone(buildUser({ role }));
+  api
+    .setRoute("GET /forms/form-1", FORM)
+    .setRoute("GET /forms/summaries", createPage([]))
+    .setRoute(SAVE_ROUTE, ({ body }) => ({ ...body, draftRevision: body.draftRevision + 1 }));
+  launchApp(device, url);
+  return api;
+}
+
+function waitForSave(api, expectedBody) {
+  return waitFor(
+    () => expect(api.findRequests(SAVE_ROUTE).at(-1)?.body).toMatchObject(expectedBody),
+    { timeout: 3000 },
+  );
+}
+
+it("autosaves a field's settings under the same key", async () => {
+  const api = await openBuilder();
+  await pressButton(/^Hours/);
+
+  await enterText("Label", "Hour meter");
+  await enterText("Max", "999");
+
+  await waitForSave(api, {
+    fields: [{ key: "notes" }, { key: "hours", label: "Hour meter", max: 999 }],
+  });
+});
+
+it("adds pasted lines as Pass / Fail / N/A questions", async () => {
+  const api = await openBuilder();
+  await pressButton("Paste a list");
+  await enterText("Questions", "1. Tyres\n2. Brakes");
+
+  await pressButton("Add 2 fields");
+
+  const preset = { options: ["Pass", "Fail", "N/A"], flaggedOptions: ["Fail"], required: true };
+  await waitForSave(api, {
+    fields: [{}, {}, { label: "Tyres", ...preset }, { label: "Brakes", ...preset }],
+  });
+});
+
+it("refuses a pasted list that passes the field limit", async () => {
+  await openBuilder();
+  await pressButton("Paste a list");
+  await enterText("Questions", "Tyres\n".repeat(499));
+
+  await pressButton("Add 499 fields");
+
+  expect(await screen.findByText("That would take the form past 500 fields")).toBeOnTheScreen();
+});
+
+it("reorders a field with a button", async () => {
+  const api = await openBuilder();
+  await pressButton("More for Hours");
+
+  await pressButton("Move up");
+
+  await waitForSave(api, { fields: [{ key: "hours" }, { key: "notes" }] });
+});
+
+it("restores a deleted field to its index on Undo", async () => {
+  const api = await openBuilder();
+  await pressButton("More for Notes");
+  await pressButton("Delete");
+  await waitForSave(api, { fields: [{ key: "hours" }] });
+
+  await pressButton("Undo");
+
+  await waitForSave(api, { fields: [{ key: "notes" }, { key: "hours" }] });
+});
+
+it("opens the field that a refused publish names", async () => {
+  const api = await openBuilder();
+  api.setRoute(
+    "POST /forms/form-1/publish",
+    new Reply(422, { code: "form_incomplete", fields: { hours: "min_above_max" } }),
+  );
+
+  await pressButton("Publish version 1");
+
+  expect(await screen.findByDisplayValue("Hours")).toBeOnTheScreen();
+  expect(screen.getAllByText("Min is above max")).not.toHaveLength(0);
+});
+
+it("loads the other admin's draft after a conflict", async () => {
+  const api = await openBuilder();
+  await pressButton("Settings", "tab");
+  api
+    .setRoute(SAVE_ROUTE, new Reply(409, { code: "stale_draft" }))
+    .setRoute("GET /forms/form-1", { ...FORM, title: "Their title", draftRevision: 2 });
+  await enterText("Title", "My title");
+  await waitForSave(api, { title: "My title" });
+
+  await pressButton("Choose");
+  await pressButton("Load their draft");
+
+  expect(await screen.findByDisplayValue("Their title")).toBeOnTheScreen();
+  expect(api.findRequests(SAVE_ROUTE)).toHaveLength(1);
+});
+
+it("saves an offline edit when the connection returns", async () => {
+  const api = await openBuilder();
+  await pressButton("Settings", "tab");
+  await setOnline(api, false);
+  await pressButton("Confidential", "switch");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByText("Your latest changes are only on this device")).toBeOnTheScreen();
+
+  await setOnline(api, true);
+
+  await waitForSave(api, { confidential: true });
+});
+
+it("creates a draft from a starter form", async () => {
+  const api = await openBuilder({ url: "/builder" });
+  const starter = { id: "toolboxTalk", title: "Toolbox talk", fields: FORM.fields };
+  api.setRoute("GET /forms/starters", createPage([starter])).setRoute("POST /forms", FORM);
+  await pressButton("See starter forms");
+  await pressButton(/^Toolbox talk/);
+
+  await pressButton("Use this form");
+
+  await waitFor(() => expect(screen).toHavePathname("/builder/form-1"));
+  expect(api.findRequests("POST /forms")).toMatchObject([{ body: starter }]);
+});
+
+it("refuses a supervisor", async () => {
+  await openBuilder({ role: "supervisor" });
+
+  expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+});
