@@ -23,7 +23,7 @@ async function openAsAdmin(url, routes) {
 
 async function saveCoordinates(text) {
   const api = await openAsAdmin("/sites", { [`PUT /sites/${SITE.id}`]: SITE });
-  await pressButton(/Riverside Tower.*Active/);
+  await pressButton("Active");
   await enterText("Coordinates", text);
   await pressButton("Save");
   return () => api.findRequests(`PUT /sites/${SITE.id}`);
@@ -45,7 +45,7 @@ it("shows the new code and QR code of a resent invite", async () => {
   const issued = { ...INVITE, code: "ABCD-EFGH", link: "https://app.example", qrCode: "data:," };
   await openAsAdmin("/team", { "POST /invites/invite/resend": issued });
   await pressButton("Invited", "tab");
-  await pressButton(/Ana Costa.*Invite expired/);
+  await pressButton("Invite expired");
 
   await pressButton("Resend");
 
