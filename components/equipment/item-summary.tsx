@@ -59,7 +59,7 @@ export function ItemSummary({
       {item.outOfService && serviceChangedAt && (
         <Notice
           icon="cancel"
-          title={t("equipment.service.doNotUse", { date: formatDate(serviceChangedAt) })}
+          title={t("recordLinks.warnings.outOfService", { date: formatDate(serviceChangedAt) })}
           message={item.serviceReason}
         />
       )}

@@ -8,7 +8,6 @@ import { flattenPages, RecordList } from "~/components/ui/record-list";
 import { Text } from "~/components/ui/text";
 import type { UnmatchedTag } from "~/lib/api/generated";
 import { formatDateTime } from "~/lib/format/dates";
-import { joinDetails } from "~/lib/format/text";
 import { useUnmatchedTagsQuery } from "~/services/device-events";
 
 import { AssignTagSheet } from "./assign-tag-sheet";
@@ -20,6 +19,8 @@ export function UnmatchedTagList(): ReactElement {
   const renderCount = ({ eventCount: count }: UnmatchedTag): ReactElement => (
     <Badge label={t("integrations.eventCount", { count })} />
   );
+  const describeOrigin = ({ tag, deviceId, source }: UnmatchedTag): string =>
+    deviceId === tag ? t(`deviceEvents.sources.${source}`) : deviceId;
   const hint = (
     <Text variant="caption" color="muted" className="pb-3">
       {t("integrations.unmatchedHint")}
@@ -32,7 +33,7 @@ export function UnmatchedTagList(): ReactElement {
         header={flattenPages(query.data).length > 0 ? hint : undefined}
         describeRow={(group) => ({
           title: group.tag,
-          subtitle: joinDetails(group.deviceId, formatDateTime(group.lastSeenAt)),
+          subtitle: `${describeOrigin(group)}\n${formatDateTime(group.lastSeenAt)}`,
           leading: <IconTile icon={SOURCE_ICONS[group.source]} />,
           trailing: renderCount(group),
         })}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { Avatar } from "~/components/ui/avatar";
+import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
@@ -34,7 +35,7 @@ interface RecordPickerProps {
   onClose: () => void;
 }
 
-/** A sheet that searches the stored catalogue of `entity`, and so works offline. */
+/** A sheet that searches the stored catalogue of `entity`, and so works offline. Qualified records come first. */
 export function RecordPicker({
   title,
   entity,
@@ -49,6 +50,7 @@ export function RecordPicker({
   const getSiteName = useSiteNames();
   const [search, setSearch] = useState("");
   const deferredSearch = useDeferredValue(search);
+  const hasCourses = entity !== "equipment" && Boolean(requiredCourses?.length);
 
   function selectRecord(record: LinkableRecord | null): void {
     onSelect(record);
@@ -68,27 +70,31 @@ export function RecordPicker({
   }
 
   function renderList(catalogue: Catalogue): ReactElement {
-    const { courseKeys } = catalogue;
-    const matches = catalogue.searchRecords(deferredSearch);
+    const check = { today, requiredCourses, courseKeys: catalogue.courseKeys };
+    const rows = catalogue
+      .searchRecords(deferredSearch)
+      .filter((record) => !isEquipment(record) || record.active)
+      .map((record) => ({ record, warning: computeWarnings(record, check)[0] }));
+    const qualifiedBadge = hasCourses && (
+      <Badge tone="success" icon="check" label={t("recordLinks.qualified")} />
+    );
+    if (hasCourses) rows.sort((first, second) => Number(!second.warning) - Number(!first.warning));
     return (
       <FlatList
-        data={matches.filter((record) => !isEquipment(record) || record.active)}
-        keyExtractor={(record) => record.id}
+        data={rows}
+        keyExtractor={({ record }) => record.id}
         className="-mx-3.5"
         keyboardShouldPersistTaps="handled"
         windowSize={7}
-        renderItem={({ item }) => {
-          const [warning] = computeWarnings(item, { today, requiredCourses, courseKeys });
-          return (
-            <ListRow
-              title={getRecordName(item)}
-              subtitle={describeRecord(item)}
-              leading={renderPicture(item)}
-              trailing={warning && <WarningBadge isShort warning={warning} />}
-              onPress={() => selectRecord(item)}
-            />
-          );
-        }}
+        renderItem={({ item: { record, warning } }) => (
+          <ListRow
+            title={getRecordName(record)}
+            subtitle={describeRecord(record)}
+            leading={renderPicture(record)}
+            trailing={warning ? <WarningBadge isShort warning={warning} /> : qualifiedBadge}
+            onPress={() => selectRecord(record)}
+          />
+        )}
         ListEmptyComponent={
           <Text color="muted" className="px-6 py-10 text-center">
             {t(search ? "states.noResults" : `recordLinks.empty.${entity}`)}
@@ -98,6 +104,9 @@ export function RecordPicker({
     );
   }
 
+  const description = hasCourses
+    ? t("recordLinks.requires", { courses: requiredCourses?.join(", ") })
+    : undefined;
   const clearButton = selectedId && (
     <Button
       variant="outline"
@@ -107,7 +116,13 @@ export function RecordPicker({
     />
   );
   return (
-    <Sheet title={title} onClose={onClose} isScrollable={false} footer={clearButton}>
+    <Sheet
+      title={title}
+      description={description}
+      onClose={onClose}
+      isScrollable={false}
+      footer={clearButton}
+    >
       <SearchField label={t(`recordLinks.search.${entity}`)} value={search} onChange={setSearch} />
       <View className="h-[460px] shrink gap-2">
         <QueryState query={query}>{renderList}</QueryState>

@@ -21,7 +21,7 @@ async def record_inspections(
     filled_at: datetime,
     failures: dict[UUID, list[str]],
 ) -> None:
-    """`failures` maps each linked item's id to the labels of its flagged answers.
+    """`failures` maps each linked item's id to the text of its flagged answers.
 
     Only items whose inspection form is `form_id` are affected.
     """

@@ -14,7 +14,7 @@ from crewmark.core.errors import InvalidInputError
 from crewmark.core.principal import STAFF_ROLES, Principal, Role
 from crewmark.equipment.inspections import record_inspections
 from crewmark.forms.definition import FieldType, LinkEntity
-from crewmark.forms.evaluation import AnswerEntry, Evaluation, is_flagged
+from crewmark.forms.evaluation import AnswerEntry, Evaluation, get_selected_options, is_flagged
 from crewmark.record_links.names import fetch_record_names, select_linkable_records
 from crewmark.record_links.qualifications import (
     compute_training_warnings,
@@ -69,14 +69,14 @@ async def compute_warnings(
 
 
 def collect_failures(evaluation: Evaluation, links: list[AnswerEntry]) -> dict[UUID, list[str]]:
-    """Map each linked item to the labels of the flagged answers, less those of other rows."""
+    """Map each linked item to the flagged answers, as text, less those of other group rows."""
     flagged = [entry for entry in evaluation.entries if is_flagged(entry)]
     failures: dict[UUID, list[str]] = {}
     for link in links:
         if link.field.link_entity is LinkEntity.EQUIPMENT:
             row = link.path.rpartition(".")[0]
             failures.setdefault(UUID(link.value), []).extend(
-                entry.field.label
+                f"{entry.field.label} ({', '.join(get_selected_options(entry))})"
                 for entry in flagged
                 if not row or entry.path.rpartition(".")[0] in ("", row)
             )
