@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from anyio import to_thread
 from sqlalchemy import cast, false, func, select
 from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlmodel import col
@@ -12,7 +13,6 @@ from crewmark.core.database import fetch_rows
 from crewmark.core.principal import STAFF_ROLES, Principal, Role
 from crewmark.equipment.models import Equipment
 from crewmark.equipment.queries import select_equipment_outputs
-from crewmark.equipment.schemas import EquipmentOutput
 from crewmark.forms.models import FormTemplate, FormVersion
 from crewmark.organisations.models import Company
 from crewmark.organisations.references import COMPANY_SITE_IDS
@@ -61,7 +61,9 @@ async def list_employee_options(db: AsyncSession, principal: Principal) -> Emplo
         col(TrainingRecord.course_key).in_(course_keys) if course_keys else false(),
     )
     rows = await fetch_rows(db, employees.order_by(Employee.name, col(Employee.id)))
-    items = [EmployeeOption(**row._asdict(), qualifications=held[row.id]) for row in rows]
+    items = await to_thread.run_sync(
+        lambda: [EmployeeOption(**row._asdict(), qualifications=held[row.id]) for row in rows]
+    )
     return EmployeeOptions(items=items, course_keys=course_keys)
 
 
@@ -88,4 +90,6 @@ async def list_equipment_options(db: AsyncSession, principal: Principal) -> Equi
     """Includes retired items, so that scanning one says that it is retired."""
     statement = select_equipment_outputs(principal).order_by(Equipment.name, Equipment.serial)
     rows = await fetch_rows(db, statement)
-    return EquipmentOptions(items=[EquipmentOutput.model_validate(row._asdict()) for row in rows])
+    return await to_thread.run_sync(
+        lambda: EquipmentOptions.model_validate({"items": [row._asdict() for row in rows]})
+    )

@@ -16,10 +16,11 @@ from crewmark.record_links.schemas import (
 from crewmark.submissions.models import Submission
 from crewmark.submissions.visibility import select_visible_submissions
 
+# The app refetches by tag, so each picker has its own: an inspection must not reload all three.
 router = APIRouter()
 
 
-@router.get("/record-links/employees", tags=["record_links"])
+@router.get("/record-links/employees", tags=["roster"])
 async def list_employee_options(db: Database, principal: CurrentUser) -> EmployeeOptions:
     return await options.list_employee_options(db, principal)
 
@@ -29,7 +30,7 @@ async def list_equipment_item_options(db: Database, principal: CurrentUser) -> E
     return await options.list_equipment_options(db, principal)
 
 
-@router.get("/record-links/companies", tags=["record_links"])
+@router.get("/record-links/companies", tags=["companies"])
 async def list_company_options(db: Database, principal: CurrentUser) -> CompanyOptions:
     return await options.list_company_options(db, principal)
 
