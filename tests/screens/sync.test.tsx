@@ -97,7 +97,7 @@ it("shows the unsent count at sign-out, then keeps the form and stops sending", 
   launchApp(device);
   await screen.findByText("1 form waiting to send");
   await pressButton("Menu");
-  await pressButton("Sign out");
+  await pressButton("Sign out", "link");
   await screen.findByText(/^1 item hasn't been sent/);
 
   await act(() => new SessionManager(device).endSession({ hasExpired: false }));
