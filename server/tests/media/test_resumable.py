@@ -1,6 +1,7 @@
 import asyncio
 from datetime import timedelta
 from hashlib import sha256
+from unittest.mock import AsyncMock
 from uuid import UUID, uuid4
 
 import pytest
@@ -9,6 +10,7 @@ from crewmark.core.database import begin_transaction
 from crewmark.media.jobs import delete_unused_media
 from crewmark.media.models import Media
 from crewmark.media.service import get_encrypted_file
+from tests.support.clients import create_client
 from tests.support.factories import (
     build_submission,
     create_media,
@@ -57,9 +59,15 @@ async def age_media(media_id, days):
     return get_encrypted_file(media).path
 
 
-async def stream_half_a_part():
-    yield bytes(MEBIBYTE // 2)
-    raise ConnectionResetError
+def create_disconnecting_client(client):
+    """The API receives half a part from this client, then the ASGI message of a lost connection."""
+
+    async def call_app(scope, _receive, send):
+        half_part = {"type": "http.request", "body": bytes(MEBIBYTE // 2), "more_body": True}
+        receive = AsyncMock(side_effect=[half_part, {"type": "http.disconnect"}])
+        await client.app(scope, receive, send)
+
+    return create_client(call_app, client.headers["Authorization"].removeprefix("Bearer "))
 
 
 async def test_100_mb_video_interrupted_five_times_arrives_intact(employee):
@@ -68,8 +76,9 @@ async def test_100_mb_video_interrupted_five_times_arrives_intact(employee):
     for interrupted_index in (1, 20, 47, 80, 99):
         for offset in range(await upload.fetch_offset(), interrupted_index * MEBIBYTE, MEBIBYTE):
             await upload.put_part(offset)
-        with pytest.raises(ConnectionResetError):
-            await upload.put_part(interrupted_index * MEBIBYTE, stream_half_a_part())
+        url = f"/media/uploads/{upload.id}?offset={interrupted_index * MEBIBYTE}"
+        response = await create_disconnecting_client(employee).put(url, content=bytes(MEBIBYTE))
+        assert response.status_code == 422
         resumed_indexes.append(await upload.fetch_offset() / MEBIBYTE)
 
     await upload.put_remaining_parts()
