@@ -1,5 +1,27 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { Section } from "~/components/ui/section";
+import { useHasRole } from "~/providers/account";
+import { useSavedReportsQuery } from "~/services/reports";
+
+import { SavedReportRows } from "./saved-report-rows";
+
+const MAX_SHOWN_COUNT = 3;
+
+/** The reports shared with a client, for their Home. */
 export function SharedReports(): ReactElement | null {
-  return null; // SCAFFOLD
+  const { t } = useTranslation();
+  const reports = useSavedReportsQuery().data;
+  if (!useHasRole(["client"]) || !reports?.length) return null;
+  const seeAll = { label: t("reports.seeAll"), onPress: () => router.push("/reports") };
+  return (
+    <Section
+      title={t("reports.sharedWithYou")}
+      action={reports.length > MAX_SHOWN_COUNT ? seeAll : undefined}
+    >
+      <SavedReportRows reports={reports.slice(0, MAX_SHOWN_COUNT)} />
+    </Section>
+  );
 }

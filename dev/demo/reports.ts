@@ -1,5 +1,76 @@
+import { format, subDays } from "date-fns";
+
+import {
+  createArchive,
+  createReport,
+  getReportSource,
+  listReportSources,
+  type SavedReportInput,
+} from "~/lib/api/generated";
+
 import type { DemoOrganisation } from "./organisation";
 
-export async function loadReports(_demo: DemoOrganisation): Promise<void> {
-  // SCAFFOLD
+const ARCHIVE_DAY_COUNT = 7;
+
+async function buildForkliftReports({
+  admin: { client },
+}: DemoOrganisation): Promise<SavedReportInput[]> {
+  const sources = (await listReportSources({ client })).data.items;
+  const form = sources.find(({ title }) => title?.startsWith("Forklift"));
+  if (!form) return [];
+  const { columns } = (await getReportSource({ client, path: { id: form.id } })).data;
+  const answerKeys = columns.filter(({ label }) => label).map(({ key }) => key);
+  return [
+    {
+      name: "Forklift checks",
+      source: form.id,
+      datePreset: "last30Days",
+      columns: ["submittedAt", "submittedBy", ...answerKeys.slice(0, 3), "score", "status"],
+      chart: { type: "bar", groupBy: "submittedAt" },
+      sharedWithSupervisors: true,
+    },
+  ];
+}
+
+export async function loadReports(demo: DemoOrganisation): Promise<void> {
+  const { client } = demo.admin;
+  const reports: SavedReportInput[] = [
+    ...(await buildForkliftReports(demo)),
+    {
+      name: "Weekly inspection scores",
+      source: "submissions",
+      datePreset: "last90Days",
+      columns: ["form", "submittedAt", "site", "score", "flaggedAnswers", "status"],
+      chart: {
+        type: "line",
+        measure: "average",
+        column: "score",
+        groupBy: "submittedAt",
+        interval: "week",
+      },
+      sharedWithSupervisors: true,
+      sharedClientIds: [demo.client.user.companyId ?? []].flat(),
+    },
+    {
+      name: "Training to renew",
+      source: "training",
+      filters: [{ column: "status", operator: "in", value: ["expiring", "expired"] }],
+      columns: ["holder", "course", "expiresOn", "status", "site"],
+      chart: { type: "bar", groupBy: "site" },
+      sharedWithSupervisors: true,
+    },
+    {
+      name: "Policies still to acknowledge",
+      source: "acknowledgements",
+      filters: [{ column: "status", operator: "in", value: ["outstanding"] }],
+      columns: ["person", "document", "documentVersion", "sites"],
+    },
+  ];
+  await Promise.all(reports.map((body) => createReport({ client, body })));
+  const body = {
+    siteId: demo.siteIds.harbour,
+    dateFrom: format(subDays(new Date(), ARCHIVE_DAY_COUNT), "yyyy-MM-dd"),
+    dateTo: format(new Date(), "yyyy-MM-dd"),
+  };
+  await createArchive({ client, body });
 }

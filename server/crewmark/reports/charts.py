@@ -1,6 +1,7 @@
 """Aggregates all of a report's matching rows into chart points."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Any
@@ -108,7 +109,7 @@ class Aggregation:
         async for batch in RowReader(db, report, columns, extras).iterate_batches():
             self.row_count += count_batch_rows(batch)
             names = batch[self.group.key]
-            cells = batch[self.measured.key] if self.measured else [1] * len(names)
+            cells: Sequence[Any] = batch[self.measured.key] if self.measured else [1] * len(names)
             for key, name, cell in zip(batch.get(GROUP_IDS, names), names, cells, strict=True):
                 if self.is_paired(key, cell):
                     for row_key, value in zip(key, cell, strict=True):

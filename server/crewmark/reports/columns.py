@@ -97,7 +97,7 @@ def join_site_names(principal: Principal, site_ids: Any) -> ColumnElement[Any]:
     """The names of the visible sites in the SQL array `site_ids`, as one text."""
     site = aliased(Site)
     return (
-        select(func.string_agg(site.name, aggregate_order_by(literal("; "), site.name)))
+        select(func.string_agg(site.name, aggregate_order_by(literal("; "), col(site.name))))
         .where(col(site.id) == func.any(site_ids), principal.match_sites(site.id))
         .correlate_except(site)
         .scalar_subquery()

@@ -13,8 +13,8 @@ from tests.support.factories import (
 )
 from tests.support.reports import (
     build_filter,
-    create_action,
     create_acknowledged_document,
+    create_action,
     export_csv,
     list_cells,
     run_report,

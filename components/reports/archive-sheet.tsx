@@ -1,0 +1,83 @@
+import { format, subMonths } from "date-fns";
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { DateField } from "~/components/ui/date-field";
+import { FormSheet } from "~/components/ui/form-sheet";
+import { SelectField } from "~/components/ui/select-field";
+import { showToast } from "~/components/ui/toast";
+import { describeFieldCode } from "~/lib/format/errors";
+import { useSubmitForm } from "~/lib/hooks/use-submit-form";
+import { lineSchema } from "~/lib/input-schemas";
+import { useCreateArchive } from "~/services/reports";
+import { useSiteSelection, useSitesQuery } from "~/services/sites";
+
+const DEFAULT_MONTH_COUNT = 3;
+const DATE_LABELS = { dateFrom: "reports.dates.from", dateTo: "reports.dates.to" } as const;
+
+const schema = z
+  .object({ siteId: lineSchema, dateFrom: lineSchema, dateTo: lineSchema })
+  .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo, {
+    path: ["dateTo"],
+    message: "range_reversed",
+  });
+
+export function ArchiveSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const createArchive = useCreateArchive();
+  // A closed site can still be audited.
+  const sites = useSitesQuery().data ?? [];
+  const form = useSubmitForm({
+    schema,
+    defaultValues: {
+      siteId: useSiteSelection().selectedSite?.id ?? "",
+      dateFrom: format(subMonths(new Date(), DEFAULT_MONTH_COUNT), "yyyy-MM-dd"),
+      dateTo: format(new Date(), "yyyy-MM-dd"),
+    },
+    async onSubmit(body) {
+      await createArchive.mutateAsync({ body });
+      showToast(t("archives.requested"));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t("archives.new")}
+      description={t("archives.contents")}
+      confirmLabel={t("archives.build")}
+      onClose={onClose}
+    >
+      <Controller
+        control={form.control}
+        name="siteId"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <SelectField
+            label={t("reports.columnNames.site")}
+            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+            value={value}
+            onChange={onChange}
+            error={error?.message && describeFieldCode(error.message)}
+          />
+        )}
+      />
+      {(["dateFrom", "dateTo"] as const).map((name) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <DateField
+              label={t(DATE_LABELS[name])}
+              value={value || null}
+              onChange={(date) => onChange(date ?? "")}
+              error={error?.message && describeFieldCode(error.message)}
+            />
+          )}
+        />
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,145 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Screen } from "~/components/shell/screen";
+import { Badge } from "~/components/ui/badge";
+import { Button } from "~/components/ui/button";
+import { Card } from "~/components/ui/card";
+import { EmptyState } from "~/components/ui/empty-state";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ProgressBar } from "~/components/ui/progress-bar";
+import { QueryState } from "~/components/ui/query-state";
+import { Text } from "~/components/ui/text";
+import { showErrorToast } from "~/components/ui/toast";
+import type { Tone } from "~/components/ui/tones";
+import type { ArchiveOutput, ArchiveStatus } from "~/lib/api/generated";
+import { formatDate } from "~/lib/format/dates";
+import { useDownload } from "~/services/downloads";
+import { isArchivePending, useArchivesQuery, useCreateArchive } from "~/services/reports";
+
+import { ArchiveSheet } from "./archive-sheet";
+import { describeDateRange } from "./labels";
+
+const STATUS_TONES: Record<ArchiveStatus, Tone> = {
+  queued: "neutral",
+  building: "primary",
+  ready: "success",
+  failed: "danger",
+  expired: "neutral",
+};
+
+function DownloadButton({ archive }: { archive: ArchiveOutput }): ReactElement {
+  const { t } = useTranslation();
+  const download = useDownload();
+  const [receivedBytes, setReceivedBytes] = useState(0);
+  const label = t("archives.download");
+
+  function downloadArchive(): void {
+    setReceivedBytes(0);
+    const fileName = `${archive.siteName} ${archive.dateFrom} ${archive.dateTo}.zip`;
+    const path = `/reports/archives/${archive.id}/file`;
+    download.mutateAsync({ path, fileName, onProgress: setReceivedBytes }).catch(showErrorToast);
+  }
+
+  return (
+    <>
+      {download.isPending && (
+        <ProgressBar fraction={receivedBytes / (archive.byteCount ?? 1)} label={label} />
+      )}
+      <Button
+        size="compact"
+        icon="tray-arrow-down"
+        label={label}
+        isLoading={download.isPending}
+        onPress={downloadArchive}
+        className="lg:self-start"
+      />
+    </>
+  );
+}
+
+function ArchiveCard({ archive }: { archive: ArchiveOutput }): ReactElement {
+  const { t } = useTranslation();
+  const createArchive = useCreateArchive();
+  const { status, siteId, dateFrom, dateTo, renderedCount, submissionCount, expiresAt } = archive;
+  const note = t(`archives.notes.${status}`, {
+    count: submissionCount,
+    renderedCount,
+    date: expiresAt && formatDate(expiresAt),
+  });
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="folder-zip-outline" />
+        <View className="flex-1">
+          <Text variant="label">{archive.siteName}</Text>
+          <Text variant="caption" color="muted">
+            {describeDateRange(archive)}
+          </Text>
+        </View>
+        <Badge tone={STATUS_TONES[status]} label={t(`archives.statuses.${status}`)} />
+      </View>
+      {isArchivePending(archive) && (
+        <ProgressBar fraction={renderedCount / Math.max(submissionCount, 1)} label={note} />
+      )}
+      <View>
+        <Text variant="caption">{note}</Text>
+        <Text variant="caption" color="muted">
+          {t("archives.requestedBy", {
+            name: archive.requesterName,
+            date: formatDate(archive.createdAt),
+          })}
+        </Text>
+      </View>
+      {status === "ready" && <DownloadButton archive={archive} />}
+      {(status === "failed" || status === "expired") && (
+        <Button
+          variant="outline"
+          size="compact"
+          icon="refresh"
+          label={t("archives.rebuild")}
+          isLoading={createArchive.isPending}
+          onPress={() =>
+            createArchive.mutate(
+              { body: { siteId, dateFrom, dateTo } },
+              { onError: showErrorToast },
+            )
+          }
+          className="lg:self-start"
+        />
+      )}
+    </Card>
+  );
+}
+
+export function ArchivesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useArchivesQuery();
+  const [isRequesting, setIsRequesting] = useState(false);
+  const request = { label: t("archives.new"), onPress: () => setIsRequesting(true) };
+  return (
+    <Screen
+      title={t("archives.title")}
+      subtitle={t("archives.summary")}
+      primaryAction={request}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(archives) =>
+          archives.length > 0 ? (
+            archives.map((archive) => <ArchiveCard key={archive.id} archive={archive} />)
+          ) : (
+            <EmptyState
+              icon="folder-zip-outline"
+              title={t("archives.emptyTitle")}
+              message={t("archives.contents")}
+              action={{ ...request, label: t("archives.buildFirst") }}
+            />
+          )
+        }
+      </QueryState>
+      {isRequesting && <ArchiveSheet onClose={() => setIsRequesting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,149 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Badge } from "~/components/ui/badge";
+import { RowGroup } from "~/components/ui/card";
+import { Chip, ChipRow } from "~/components/ui/chip";
+import { Icon } from "~/components/ui/icon";
+import { ListRow } from "~/components/ui/list-row";
+import { Notice } from "~/components/ui/notice";
+import { OptionSheet } from "~/components/ui/option-sheet";
+import { QueryState } from "~/components/ui/query-state";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
+import type { DatePreset, FailedItem } from "~/lib/api/generated";
+import { useOverviewQuery } from "~/services/reports";
+import { useActiveSites } from "~/services/sites";
+
+import { ChartCard } from "./chart-card";
+import { buildStatistics, type Statistic } from "./overview-figures";
+import { DATE_PRESETS, openReport } from "./query-param";
+import { SiteComparison } from "./site-comparison";
+
+function StatisticCard({ label, icon, value, detail, query }: Statistic): ReactElement {
+  return (
+    <View className="w-1/2 p-1.5 lg:w-1/4">
+      <Pressable
+        role="button"
+        onPress={() => openReport(query)}
+        className="grow gap-1 rounded-2xl border border-primary-border bg-primary-tint p-3.5 active:opacity-70 lg:border-border lg:bg-surface"
+      >
+        <View className="flex-row items-center gap-2">
+          <Text variant="captionStrong" color="muted" className="flex-1">
+            {label}
+          </Text>
+          <Icon name={icon} size={20} color="accent" />
+        </View>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="title" color="primary">
+            {value}
+          </Text>
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+function FailedItems({ items }: { items: FailedItem[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("reports.overview.mostFailed")}>
+      {items.length === 0 ? (
+        <Notice tone="success" message={t("reports.overview.noFailures")} />
+      ) : (
+        <RowGroup>
+          {items.map(({ label, formTitle, count, query }, index) => (
+            <ListRow
+              key={index}
+              title={label}
+              subtitle={formTitle}
+              trailing={<Badge tone="danger" label={t("reports.overview.failCount", { count })} />}
+              onPress={() => openReport(query)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+export function Overview(): ReactElement {
+  const { t } = useTranslation();
+  const sites = useActiveSites();
+  const [datePreset, setDatePreset] = useState<DatePreset>("last30Days");
+  const [siteId, setSiteId] = useState("");
+  const [sheet, setSheet] = useState<"dates" | "site" | null>(null);
+  const query = useOverviewQuery({ datePreset, siteId: siteId || undefined });
+  const siteOptions = [
+    { value: "", label: t("reports.overview.allSites") },
+    ...sites.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          isSelected
+          icon="chevron-down"
+          label={t(`reports.presets.${datePreset}`)}
+          onPress={() => setSheet("dates")}
+        />
+        {sites.length > 1 && (
+          <Chip
+            isSelected={siteId !== ""}
+            icon="chevron-down"
+            label={siteOptions.find(({ value }) => value === siteId)?.label ?? ""}
+            onPress={() => setSheet("site")}
+          />
+        )}
+      </ChipRow>
+      <QueryState query={query}>
+        {(overview) => (
+          <View className="gap-3" style={{ opacity: query.isPlaceholderData ? 0.4 : 1 }}>
+            <View className="-m-1.5 flex-row flex-wrap">
+              {buildStatistics(overview).map((statistic) => (
+                <StatisticCard key={statistic.label} {...statistic} />
+              ))}
+            </View>
+            <ChartCard
+              title={t("reports.chart.titles.day", { what: t("reports.entities.submissions") })}
+              settings={{ type: "bar" }}
+              data={overview.submissionsChart}
+            />
+            <View className="gap-3 lg:flex-row">
+              <View className="lg:flex-1">
+                <FailedItems items={overview.failedItems} />
+              </View>
+              {sites.length > 1 && siteId === "" && (
+                <View className="lg:flex-1">
+                  <SiteComparison overview={overview} sites={sites} />
+                </View>
+              )}
+            </View>
+          </View>
+        )}
+      </QueryState>
+      {sheet === "dates" && (
+        <OptionSheet
+          title={t("reports.dates.title")}
+          options={DATE_PRESETS.map((value) => ({ value, label: t(`reports.presets.${value}`) }))}
+          selectedValues={[datePreset]}
+          onSelect={setDatePreset}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === "site" && (
+        <OptionSheet
+          title={t("reports.columnNames.site")}
+          options={siteOptions}
+          selectedValues={[siteId]}
+          onSelect={setSiteId}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

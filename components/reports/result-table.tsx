@@ -1,0 +1,98 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { Pressable, ScrollView, View, type ViewStyle } from "react-native";
+
+import { Text } from "~/components/ui/text";
+import type { ColumnType, ReportColumn, ReportRow } from "~/lib/api/generated";
+
+import { CellView } from "./cell-view";
+import { getColumnName } from "./labels";
+
+const MIN_WIDTHS: Record<ColumnType, number> = {
+  text: 160,
+  number: 110,
+  date: 124,
+  dateTime: 170,
+  boolean: 110,
+  choice: 140,
+  enum: 136,
+  site: 150,
+  form: 200,
+};
+
+export interface ResultListProps {
+  columns: ReportColumn[];
+  rows: ReportRow[];
+  /** Undefined for a row without a record. */
+  getOpenAction: (row: ReportRow) => (() => void) | undefined;
+  onEndReached: () => void;
+}
+
+function getCellStyle({ type }: ReportColumn): ViewStyle {
+  return { width: MIN_WIDTHS[type], flexGrow: MIN_WIDTHS[type], paddingHorizontal: 12 };
+}
+
+/** The wide layout: the header stays in view, and many columns scroll sideways. */
+export function ResultTable({
+  columns,
+  rows,
+  getOpenAction,
+  onEndReached,
+}: ResultListProps): ReactElement {
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const contentWidth = columns.reduce((sum, column) => sum + MIN_WIDTHS[column.type], 0);
+
+  function renderRow({ item }: { item: ReportRow }): ReactElement {
+    const onPress = getOpenAction(item);
+    return (
+      <Pressable
+        role={onPress && "button"}
+        disabled={!onPress}
+        onPress={onPress}
+        className="min-h-12 flex-row items-center border-b border-border py-2 active:bg-control web:hover:bg-canvas"
+      >
+        {columns.map((column) => (
+          <View key={column.key} style={getCellStyle(column)}>
+            <CellView
+              column={column}
+              cell={item.values[column.key]}
+              isAlignedRight={column.type === "number"}
+            />
+          </View>
+        ))}
+      </Pressable>
+    );
+  }
+
+  return (
+    <View className="mb-6 flex-1 overflow-hidden rounded-2xl border border-border bg-surface">
+      <ScrollView
+        horizontal
+        onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
+      >
+        <View style={{ width: Math.max(contentWidth, availableWidth) }}>
+          <View className="flex-row items-center border-b border-border bg-canvas py-2.5">
+            {columns.map((column) => (
+              <View key={column.key} style={getCellStyle(column)}>
+                <Text
+                  variant="captionStrong"
+                  color="muted"
+                  numberOfLines={2}
+                  className={column.type === "number" ? "text-right" : ""}
+                >
+                  {getColumnName(column)}
+                </Text>
+              </View>
+            ))}
+          </View>
+          <FlashList
+            data={rows}
+            renderItem={renderRow}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={onEndReached}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

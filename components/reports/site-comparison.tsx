@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { RowGroup } from "~/components/ui/card";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
+import type { ReportOverview, SiteOutput } from "~/lib/api/generated";
+
+import { buildStatistics } from "./overview-figures";
+import { openReport } from "./query-param";
+
+const BRIEF_SITE_COUNT = 5;
+
+/** The headline figures per site, busiest first. */
+export function SiteComparison({
+  overview,
+  sites,
+}: {
+  overview: ReportOverview;
+  sites: SiteOutput[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const getCount = ({ id }: SiteOutput): number => overview.submissions.countsBySite[id] ?? 0;
+  const sortedSites = [...sites].sort((first, second) => getCount(second) - getCount(first));
+  const hasHiddenSites = !isExpanded && sites.length > BRIEF_SITE_COUNT;
+  const expand = { label: t("reports.seeAll"), onPress: () => setIsExpanded(true) };
+  return (
+    <Section title={t("reports.overview.bySite")} action={hasHiddenSites ? expand : undefined}>
+      <RowGroup>
+        {sortedSites.slice(0, hasHiddenSites ? BRIEF_SITE_COUNT : undefined).map((site) => (
+          <View key={site.id} className="px-2 pb-1.5 pt-3">
+            <Text variant="label" className="px-1.5">
+              {site.name}
+            </Text>
+            <View className="flex-row flex-wrap">
+              {buildStatistics(overview, site.id).map(({ label, value, query }) => (
+                <Pressable
+                  key={label}
+                  role="button"
+                  aria-label={t("reports.overview.siteFigure", { site: site.name, label, value })}
+                  onPress={() => openReport(query)}
+                  className="min-h-12 min-w-[84px] flex-1 rounded-xl p-1.5 active:bg-control web:hover:bg-canvas"
+                >
+                  <Text variant="label" color="primary">
+                    {value}
+                  </Text>
+                  <Text variant="small" color="muted">
+                    {label}
+                  </Text>
+                </Pressable>
+              ))}
+            </View>
+          </View>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
