@@ -1,7 +1,9 @@
-"""Encodes a report's rows as CSV or JSON, one chunk per batch."""
+"""Encodes a report's rows as CSV or JSON, one chunk per batch.
 
-import csv
-import io
+CSV is formatted a column at a time, because `csv.writer` inspects every character and would take
+a third of an export's time.
+"""
+
 from codecs import BOM_UTF8
 from collections import Counter
 from collections.abc import AsyncGenerator, Iterable, Sequence
@@ -18,6 +20,7 @@ from crewmark.reports.schemas import ColumnType
 
 # A spreadsheet evaluates a cell that starts with one of these, unless an apostrophe precedes it.
 FORMULA_PREFIXES = frozenset("=+-@\t\r")
+QUOTE, ESCAPED_QUOTE = '"', '""'
 LOCAL_TIME_LENGTH = len("YYYY-MM-DDTHH:MM:SS")
 
 
@@ -27,28 +30,39 @@ def format_value(value: Any) -> str:
     return str(value).lower() if isinstance(value, bool) else str(value)
 
 
-def format_csv_cell(cell: Any, *, is_repeated: bool = False) -> Any:
+def quote_text(text: str) -> str:
+    guard = "'" if text[:1] in FORMULA_PREFIXES else ""
+    return f'"{guard}{text.replace(QUOTE, ESCAPED_QUOTE)}"'
+
+
+def format_csv_cell(cell: Any, *, is_repeated: bool = False) -> str:
     """A repeating group's cell has one numbered line per answered row."""
-    if cell is None or type(cell) in (int, float):
-        return cell
+    if cell is None:
+        return ""
+    if isinstance(cell, int | float):
+        return format_value(cell)
     if is_repeated and isinstance(cell, list):
         rows = enumerate(cell, 1)
-        return "\n".join(f"{n}: {format_value(value)}" for n, value in rows if value is not None)
-    text = format_value(cell)
-    return f"'{text}" if text[:1] in FORMULA_PREFIXES else text
+        lines = (f"{number}: {format_value(value)}" for number, value in rows if value is not None)
+        return quote_text("\n".join(lines))
+    return quote_text(format_value(cell))
 
 
-def format_csv_column(column: Column, cells: Sequence[Any]) -> Sequence[Any]:
+def format_csv_column(column: Column, cells: Sequence[Any]) -> list[str]:
+    """Text is always quoted. No other type can hold a comma, a quote or a line break."""
     if column.is_repeated:
         return [format_csv_cell(cell, is_repeated=True) for cell in cells]
-    if column.type in (ColumnType.NUMBER, ColumnType.DATE, ColumnType.ENUM):
-        return cells
+    if column.type in (ColumnType.NUMBER, ColumnType.BOOLEAN):
+        return orjson.dumps(cells).decode()[1:-1].replace("null", "").split(",")
+    if column.type in (ColumnType.DATE, ColumnType.ENUM):
+        return [cell or "" for cell in cells]
     if column.type is ColumnType.DATE_TIME:
         # Spreadsheets recognise a local time with a space and no offset.
-        return [cell and cell[:LOCAL_TIME_LENGTH].replace("T", " ") for cell in cells]
-    # Ordinary text is nearly every cell, and skips the function call.
+        return [cell[:LOCAL_TIME_LENGTH].replace("T", " ") if cell else "" for cell in cells]
     return [
-        cell if type(cell) is str and cell[:1] not in FORMULA_PREFIXES else format_csv_cell(cell)
+        f'"{cell}"'
+        if type(cell) is str and QUOTE not in cell and cell[:1] not in FORMULA_PREFIXES
+        else format_csv_cell(cell)
         for cell in cells
     ]
 
@@ -58,15 +72,14 @@ def build_csv_header(columns: list[Column]) -> list[str]:
     titles = [item.label or to_snake(item.key).replace("_", " ").capitalize() for item in columns]
     counts = Counter(titles)
     return [
-        format_csv_cell(f"{title} ({column.key})" if column.label and counts[title] > 1 else title)
+        quote_text(f"{title} ({column.key})" if column.label and counts[title] > 1 else title)
         for title, column in zip(titles, columns, strict=True)
     ]
 
 
-def encode_csv_rows(rows: Iterable[Iterable[Any]]) -> bytes:
-    output = io.StringIO(newline="")
-    csv.writer(output).writerows(rows)
-    return output.getvalue().encode()
+def encode_csv_rows(rows: Iterable[Iterable[str]]) -> bytes:
+    # Parsers skip an empty line, so a row of one blank cell is written as quotes.
+    return b"".join([f"{','.join(row) or 2 * QUOTE}\r\n".encode() for row in rows])
 
 
 async def stream_csv(db: AsyncSession, report: Report) -> AsyncGenerator[bytes]:

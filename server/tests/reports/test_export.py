@@ -44,7 +44,7 @@ async def test_csv_has_a_bom_and_rfc_4180_quoting(admin, check_form, site):
 
     response = await admin.post("/reports/export?format=csv", json=body)
 
-    assert response.content == BOM_UTF8 + b'Clean,Notes\r\nfalse,"say ""hi"""\r\n'
+    assert response.content == BOM_UTF8 + b'"Clean","Notes"\r\nfalse,"say ""hi"""\r\n'
 
 
 @pytest.mark.parametrize("prefix", ["=", "+", "-", "@", "\t", "\r"])
@@ -63,6 +63,12 @@ async def test_formula_prefix_in_a_label_or_name_stays_text_in_csv(admin):
     rows = await export_csv(admin, form["id"], columns=["notes", "site"])
 
     assert rows == [{"'=A1": "All clear", "Site": "'@Yard"}]
+
+
+async def test_blank_cells_of_a_single_column_are_still_rows(admin, source):
+    rows = await export_csv(admin, source, columns=["hours"])
+
+    assert [row["Hours"] for row in rows] == ["", "2.5", "10", "0"]
 
 
 async def test_json_leaves_answers_unchanged(admin, check_form, site):
