@@ -4,10 +4,10 @@ import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 
 import { createPublishedForm, submitAnswers } from "~/dev/api-records";
+import { PYTHON } from "~/dev/environment";
 
 import { expect, findText, pressButton, test as baseTest } from "./support/fixtures";
 
-const PYTHON = "server/.venv/bin/python";
 const PARSE_CSV = `import csv, json, sys
 print(json.dumps(list(csv.DictReader(open(sys.argv[1], encoding="utf-8-sig", newline="")))))`;
 const NOTES_BY_AGE_IN_DAYS = {

@@ -15,6 +15,9 @@ export type DateRange = Pick<ReportQuery, "dateFrom" | "dateTo" | "datePreset">;
 
 const LOCAL_MINUTE_LENGTH = "YYYY-MM-DDTHH:MM".length;
 const SCORE_KEY = "score";
+// An export holds the whole id.
+const REFERENCE_KEY = "submissionId";
+const REFERENCE_LENGTH = 8;
 
 export function getSourceName({ id, title }: ReportSource): string {
   return title ?? i18n.t(`reports.entities.${id}`, { defaultValue: id });
@@ -38,6 +41,7 @@ export function formatValue(column: ReportColumn, value: Cell): string {
     return column.unit ? `${formatNumber(value)} ${column.unit}` : formatNumber(value);
   }
   if (isDateColumn(column)) return formatDateAnswer(value.slice(0, LOCAL_MINUTE_LENGTH));
+  if (column.key === REFERENCE_KEY) return value.slice(0, REFERENCE_LENGTH).toUpperCase();
   if (column.type === "enum") return i18n.t(`reports.values.${value}`, { defaultValue: value });
   return value;
 }
@@ -73,6 +77,9 @@ export function describeChart(
       ? subject
       : i18n.t(`reports.chart.subjects.${measure}`, { column: getColumnName(measured) });
   return group && !isDateColumn(group)
-    ? i18n.t("reports.chart.titles.group", { what, group: getColumnName(group) })
+    ? i18n.t("reports.chart.titles.group", {
+        what,
+        group: group.label ?? getColumnName(group).toLocaleLowerCase(i18n.language),
+      })
     : i18n.t(`reports.chart.titles.${interval}`, { what });
 }

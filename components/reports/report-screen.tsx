@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/shell/screen";
 import { Button } from "~/components/ui/button";
 import { QueryState, UnavailableState } from "~/components/ui/query-state";
+import { parseFailure } from "~/lib/api/errors";
 import type { ReportQuery, SavedReportOutput } from "~/lib/api/generated";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useHasRole } from "~/providers/account";
@@ -126,7 +127,7 @@ export function SavedReportScreen({ id }: { id: string }): ReactElement {
   const changedQuery = useQueryParam();
   const savedQuery = useSavedReportQuery(id);
   const saved = savedQuery.data;
-  if (saved) {
+  if (saved && parseFailure(savedQuery.error).status !== 404) {
     const query = changedQuery ?? extractQuery(saved);
     return <ReportScreen query={query} saved={saved} isSaved={!changedQuery} />;
   }

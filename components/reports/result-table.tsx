@@ -10,7 +10,7 @@ import { getColumnName } from "./labels";
 
 const MIN_WIDTHS: Record<ColumnType, number> = {
   text: 160,
-  number: 110,
+  number: 124,
   date: 124,
   dateTime: 170,
   boolean: 110,
