@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, type Href } from "expo-router";
+import { router, useLocalSearchParams, useNavigation, type Href } from "expo-router";
 
 import { navigateBack } from "~/components/shell/navigation";
 import { flattenPages } from "~/components/ui/record-list";
@@ -24,6 +24,7 @@ export interface ReviewQueue {
 export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQueue {
   const { queue, search } = useLocalSearchParams<{ queue?: string; search?: string }>();
   const filters = useListFilters();
+  const navigation = useNavigation();
   const isQueue = queue === "true";
   const query = useSubmissionsQuery(buildListQuery(filters, { isQueue: true, search }), {
     enabled: isQueue,
@@ -36,6 +37,8 @@ export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQu
   const next = others.find(isAfterCurrent) ?? others[0];
 
   function advance(): void {
+    // The user may have left the screen while the decision was being sent.
+    if (!navigation.isFocused()) return;
     if (next) router.replace(buildQueueHref(next.id, filters, search));
     else if (isQueue) navigateBack("/forms?tab=review");
   }
