@@ -4,7 +4,7 @@ import { addMonths, format, isWeekend, min, set, subDays, subMinutes } from "dat
 import {
   approveSubmission,
   createComment,
-  getEmployeeCatalogue,
+  listEmployeeOptions,
   listSubmissions,
   markAllNotificationsRead,
   rejectSubmission,
@@ -69,7 +69,7 @@ async function submitWeeklyForms(sam: FormFiller, dana: FormFiller, week: number
     ...{ fireWatch: "Dana Reyes", watchMinutes: 60 },
     photos: await sam.uploadPhotos("workArea"),
   });
-  const { items } = (await getEmployeeCatalogue({ client: sam.member.client })).data;
+  const { items } = (await listEmployeeOptions({ client: sam.member.client })).data;
   const crew = items.slice(0, 3).map(async ({ id, name }) => ({
     crewMember: id,
     crewSignature: await dana.uploadSignature(name),
