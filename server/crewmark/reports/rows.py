@@ -113,15 +113,24 @@ class RowReader:
     async def iterate_batches(
         self, *, cursor: str | None = None, limit: int | None = None
     ) -> AsyncGenerator[Batch]:
-        """`limit` applies before `scan_filters`. No batch is empty."""
+        """`limit` applies before `scan_filters`. No batch is empty.
+
+        The caller must not use the session until the iteration has ended or been closed.
+        """
         connection = await self.db.connection()
         async with connection.stream(self.build_statement(cursor).limit(limit)) as result:
-            async for rows in result.partitions(BATCH_ROW_COUNT):
+            rows = await result.fetchmany(BATCH_ROW_COUNT)
+            while rows:
                 batch = await self.convert_rows(rows)
-                if count_batch_rows(batch):
-                    yield batch
-                # A fetch that finds its data ready does not yield to other requests.
-                await asyncio.sleep(0)
+                # PostgreSQL prepares the next batch while the caller processes this one.
+                next_fetch = asyncio.create_task(result.fetchmany(BATCH_ROW_COUNT))
+                try:
+                    # Sends the fetch, and lets other requests run.
+                    await asyncio.sleep(0)
+                    if count_batch_rows(batch):
+                        yield batch
+                finally:
+                    rows = await next_fetch
 
     async def convert_rows(self, rows: Sequence[AnyRow]) -> Batch:
         batch: Batch = dict(zip(self.expressions, zip(*rows, strict=True), strict=True))
