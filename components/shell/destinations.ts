@@ -24,6 +24,7 @@ const DESTINATIONS = [
   { name: "sites", href: "/sites", icon: "map-marker-outline", roles: ["admin"] },
   { name: "team", href: "/team", icon: "account-multiple-outline", roles: ["admin"] },
   { name: "integrations", href: "/integrations", icon: "connection", roles: ["admin"] },
+  { name: "audit", href: "/audit", icon: "history", roles: ["admin"] },
   { name: "sync", href: "/sync", icon: "sync", roles: ALL_ROLES },
   { name: "settings", href: "/settings", icon: "cog-outline", roles: ALL_ROLES },
 ] as const satisfies { name: string; href: string; icon: IconName; roles: Role[] }[];

@@ -35,7 +35,7 @@ export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElem
           color="primary"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          className="max-w-[45%] text-center text-[17px]"
+          className="max-w-[48%] text-center text-[17px]"
         >
           {title}
         </Text>

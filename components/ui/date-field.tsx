@@ -18,7 +18,7 @@ interface DateFieldProps extends FieldProps {
   onChange: (value: string | null) => void;
 }
 
-function CalendarSheet({
+export function CalendarSheet({
   label,
   value,
   onChange,

@@ -9,6 +9,7 @@ from crewmark.accounts.router import router as accounts_router
 from crewmark.actions.router import router as actions_router
 from crewmark.administration.router import router as administration_router
 from crewmark.api_keys.router import router as api_keys_router
+from crewmark.audit_log.router import router as audit_log_router
 from crewmark.comments.router import router as comments_router
 from crewmark.companies.router import router as companies_router
 from crewmark.core.errors import ErrorBody, register_error_handlers
@@ -42,6 +43,7 @@ ROUTERS = [
     actions_router,
     administration_router,
     api_keys_router,
+    audit_log_router,
     comments_router,
     companies_router,
     device_events_router,
