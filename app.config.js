@@ -26,6 +26,8 @@ module.exports = {
   web: { output: "single", favicon: resolveImage("favicon.png") },
   plugins: [
     "expo-router",
+    "expo-background-task",
+    path.join(__dirname, "plugins/with-async-storage-size.js"),
     "expo-font",
     "expo-localization",
     "expo-sqlite",

@@ -26,7 +26,7 @@ export function prepareBackend({ resetDatabase }: { resetDatabase: boolean }): v
 /** Runs the API, the worker, the mail sink and `app`. When one exits, all stop. */
 export function startProcesses(app: ConcurrentlyCommandInput, apiOptions = ""): ConcurrentlyResult {
   const backend = Object.entries({
-    api: `-m uvicorn crewmark.main:create_app --factory --port ${API_PORT} ${apiOptions}`,
+    api: `-m uvicorn crewmark.main:create_app --factory --port ${API_PORT} --timeout-keep-alive 75 ${apiOptions}`,
     worker: "-m arq crewmark.worker.WorkerSettings",
     mail: "../dev/mail_sink.py",
   }).map(([name, command]) => ({ name, command: `"${PYTHON}" ${command}`, cwd: SERVER_DIRECTORY }));

@@ -13,7 +13,7 @@ class MediaMetadata(ApiModel):
 
 class MediaOutput(MediaMetadata):
     mime: str
-    byte_count: int = Field(serialization_alias="bytes")
+    byte_count: int = Field(alias="bytes")
     uploaded: bool
 
 
