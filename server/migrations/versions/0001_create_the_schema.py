@@ -311,6 +311,74 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_archives_status"), "archives", ["status"], unique=False)
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_name", sa.String(), nullable=False),
+        sa.Column(
+            "resource",
+            sa.Enum(
+                "session",
+                "password",
+                "user",
+                "invite",
+                "organisation",
+                "site",
+                "company",
+                "employee",
+                "training",
+                "requirement",
+                "equipment",
+                "form",
+                "schedule",
+                "document",
+                "report",
+                "apiKey",
+                name="auditresource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "verb",
+            sa.Enum(
+                "signedIn",
+                "signInFailed",
+                "created",
+                "updated",
+                "deleted",
+                "deactivated",
+                "restored",
+                "published",
+                "revoked",
+                "imported",
+                name="auditverb",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("role", sa.String(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_audit_entries_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_org_id_at_id"), "audit_entries", ["org_id", "at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_org_id_resource_at_id"),
+        "audit_entries",
+        ["org_id", "resource", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1159,9 +1227,18 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("submission_id", "revision", name=op.f("pk_submission_revisions")),
     )
+    op.execute(
+        "CREATE FUNCTION refuse_audit_change() RETURNS trigger LANGUAGE plpgsql"
+        " AS $$ BEGIN RAISE EXCEPTION 'audit_entries is append-only'; END $$"
+    )
+    op.execute(
+        "CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries"
+        " EXECUTE FUNCTION refuse_audit_change()"
+    )
 
 
 def downgrade() -> None:
+    op.execute("DROP FUNCTION refuse_audit_change CASCADE")
     op.drop_table("submission_revisions")
     op.drop_index(op.f("ix_submission_media_submission_id"), table_name="submission_media")
     op.drop_table("submission_media")
@@ -1286,6 +1363,9 @@ def downgrade() -> None:
     op.drop_table("employees")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_org_id_resource_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_org_id_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(op.f("ix_archives_status"), table_name="archives")
     op.drop_index(op.f("ix_archives_org_id_created_at_id"), table_name="archives")
     op.drop_table("archives")
