@@ -19,7 +19,7 @@ import {
   type Catalogue,
   type LinkableRecord,
 } from "~/lib/record-links/catalogue";
-import { computeWarnings } from "~/lib/record-links/warnings";
+import { computeWarnings, normaliseCourseName } from "~/lib/record-links/warnings";
 import { useCatalogueQuery } from "~/services/record-links";
 import { useSiteNames } from "~/services/sites";
 
@@ -75,7 +75,10 @@ export function RecordPicker({
       .searchRecords(deferredSearch)
       .filter((record) => !isEquipment(record) || record.active)
       .map((record) => ({ record, warning: computeWarnings(record, check)[0] }));
-    const qualifiedBadge = hasCourses && (
+    const isCovered = requiredCourses?.every(
+      (name) => check.courseKeys?.includes(normaliseCourseName(name)) ?? true,
+    );
+    const qualifiedBadge = hasCourses && isCovered && (
       <Badge tone="success" icon="check" label={t("recordLinks.qualified")} />
     );
     if (hasCourses) rows.sort((first, second) => Number(!second.warning) - Number(!first.warning));
