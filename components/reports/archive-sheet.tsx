@@ -1,5 +1,5 @@
 import { format, subMonths } from "date-fns";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -29,10 +29,11 @@ export function ArchiveSheet({ onClose }: { onClose: () => void }): ReactElement
   const createArchive = useCreateArchive();
   // A closed site can still be audited.
   const sites = useSitesQuery().data ?? [];
+  const selectedSiteId = useSiteSelection().selectedSite?.id;
   const form = useSubmitForm({
     schema,
     defaultValues: {
-      siteId: useSiteSelection().selectedSite?.id ?? "",
+      siteId: selectedSiteId ?? "",
       dateFrom: format(subMonths(new Date(), DEFAULT_MONTH_COUNT), "yyyy-MM-dd"),
       dateTo: format(new Date(), "yyyy-MM-dd"),
     },
@@ -42,6 +43,14 @@ export function ArchiveSheet({ onClose }: { onClose: () => void }): ReactElement
       onClose();
     },
   });
+  const { getValues, resetField } = form;
+
+  // The sites can arrive after the sheet has opened.
+  useEffect(() => {
+    if (selectedSiteId && !getValues("siteId"))
+      resetField("siteId", { defaultValue: selectedSiteId });
+  }, [selectedSiteId, getValues, resetField]);
+
   return (
     <FormSheet
       form={form}

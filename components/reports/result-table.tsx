@@ -9,7 +9,7 @@ import { CellView } from "./cell-view";
 import { getColumnName } from "./labels";
 
 const MIN_WIDTHS: Record<ColumnType, number> = {
-  text: 160,
+  text: 184,
   number: 124,
   date: 124,
   dateTime: 170,

@@ -19,13 +19,15 @@ async function buildForkliftReports({
   const form = sources.find(({ title }) => title?.startsWith("Forklift"));
   if (!form) return [];
   const { columns } = (await getReportSource({ client, path: { id: form.id } })).data;
-  const answerKeys = columns.filter(({ label }) => label).map(({ key }) => key);
+  const answerKeys = ["text", "choice", "number"].flatMap(
+    (type) => columns.find((column) => column.label && column.type === type)?.key ?? [],
+  );
   return [
     {
       name: "Forklift checks",
       source: form.id,
       datePreset: "last30Days",
-      columns: ["submittedAt", "submittedBy", ...answerKeys.slice(0, 3), "score", "status"],
+      columns: ["submittedAt", "submittedBy", ...answerKeys, "score", "status"],
       chart: { type: "bar", groupBy: "submittedAt" },
       sharedWithSupervisors: true,
     },
