@@ -41,7 +41,7 @@ export async function loadReports(demo: DemoOrganisation): Promise<void> {
     {
       name: "Weekly inspection scores",
       source: "submissions",
-      datePreset: "last90Days",
+      datePreset: "last30Days",
       columns: ["form", "submittedAt", "site", "score", "flaggedAnswers", "status"],
       chart: {
         type: "line",
