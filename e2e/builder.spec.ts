@@ -57,7 +57,7 @@ test("a pasted checklist with a condition is published, scheduled and completed"
   await pressButton(office, "Text");
   await office.getByLabel("Label", { exact: true }).fill("What is wrong?");
   await office.getByRole("switch", { name: "Show only when" }).click();
-  await expect(findText(office, "Text · when Feet have grips is Fail")).toBeVisible();
+  await expect(findText(office, "Text · when “Feet have grips” is Fail")).toBeVisible();
   await pressButton(office, "Publish version 1");
   await office.getByRole("tab", { name: "Schedule" }).click();
   await pressButton(office, "Schedule a form");

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -13,6 +13,8 @@ import type { LocalFile } from "~/lib/device/types";
 import { findPageIndex, type FormPage } from "~/lib/forms/pages";
 import { convertAnswersToValues, evaluateValues } from "~/lib/forms/values";
 import { useDeviceServices } from "~/providers/device";
+
+const WORDING_SETTINGS = ["label", "helpText", "unit"];
 
 interface FormPreviewProps {
   fields: FormField[];
@@ -118,10 +120,10 @@ function PreviewForm(props: FormPreviewProps): ReactElement {
   );
 }
 
-/** The real Fill form pages. An edit clears the trial answers, which may not fit the new fields. */
-export function FormPreview(props: FormPreviewProps): ReactElement {
-  const [shown, setShown] = useState({ fields: props.fields, editCount: 0 });
-  if (shown.fields !== props.fields)
-    setShown({ fields: props.fields, editCount: shown.editCount + 1 });
-  return <PreviewForm key={shown.editCount} {...props} fields={shown.fields} />;
-}
+/** The real Fill form pages. An edit that trial answers might no longer fit clears them. */
+export const FormPreview = memo(function FormPreview(props: FormPreviewProps): ReactElement {
+  const structure = JSON.stringify(props.fields, (name, value: unknown) =>
+    WORDING_SETTINGS.includes(name) ? undefined : value,
+  );
+  return <PreviewForm key={structure} {...props} />;
+});

@@ -11,7 +11,7 @@ import { Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
 import { TONES } from "~/components/ui/tones";
 import type { OccurrenceOutput, OccurrenceStatus } from "~/lib/api/generated";
-import { formatDateTime, formatDay, formatTime } from "~/lib/format/dates";
+import { formatDateTime } from "~/lib/format/dates";
 import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";
 import { mergeClasses } from "~/lib/theme/class-names";
@@ -123,14 +123,10 @@ export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
       <StatusTotals filters={filters} selected={group} onSelect={setGroup} />
       <RecordList
         query={useOccurrencesQuery(filters, group ? GROUP_STATUSES[group] : [])}
-        getGroupTitle={(item) => formatDay(item.dueAt)}
+        getGroupTitle={(item) => formatDateTime(item.dueAt)}
         describeRow={(item) => ({
           title: item.formTitle,
-          subtitle: joinDetails(
-            getAssignee(item),
-            item.siteName,
-            t("schedules.byTime", { time: formatTime(item.dueAt) }),
-          ),
+          subtitle: joinDetails(getAssignee(item), item.siteName),
           trailing: renderStatus(item),
         })}
         columns={[

@@ -48,8 +48,9 @@ class Occurrence(SQLModel, table=True):
     )
 
     id: UUID = Field(primary_key=True)
-    org_id: UUID = Field(foreign_key="organisations.id")
     schedule_id: UUID = Field(foreign_key="schedules.id")
+    # The other ids have no foreign key: rows are inserted in bulk, and each key costs a lookup.
+    org_id: UUID
     form_id: UUID
     # `user_id`, or the site's id when one submission per site is enough.
     subject_id: UUID

@@ -101,6 +101,11 @@ def select_occurrences(
     return statement
 
 
+async def disable_jit(db: AsyncSession) -> None:
+    """PostgreSQL spends longer compiling the lateral lookups than running them."""
+    await fetch_rows(db, select(func.set_config("jit", "off", true())))
+
+
 async def list_occurrences(
     db: AsyncSession,
     manager: Principal,
@@ -110,6 +115,7 @@ async def list_occurrences(
 ) -> Page[OccurrenceOutput]:
     statement = select_occurrences(manager, filters)
     if statuses:
+        await disable_jit(db)
         values = [status.value for status in statuses]
         statement = statement.where(statement.selected_columns.status.in_(values))
     return await fetch_page(
@@ -120,6 +126,7 @@ async def list_occurrences(
 async def count_occurrences(
     db: AsyncSession, manager: Principal, filters: OccurrenceFilter
 ) -> OccurrenceCounts:
+    await disable_jit(db)
     status = select_occurrences(manager, filters).subquery().c.status
     rows = await fetch_rows(db, select(status, func.count()).group_by(status))
     return OccurrenceCounts.model_validate({row[0]: row[1] for row in rows})
