@@ -95,7 +95,7 @@ export function FormEditor(): ReactElement {
   );
   const actions = (
     <>
-      {isWide && tabs}
+      {hasPreviewPane && tabs}
       {!hasPreviewPane && (
         <IconButton
           icon="eye-outline"
@@ -114,13 +114,11 @@ export function FormEditor(): ReactElement {
       layout={tab === "fields" || tab === "schedule" ? "list" : "reading"}
       footer={!isWide && <PublishButton isCompact={false} />}
     >
+      {!hasPreviewPane && tabs}
       {!isWide && (
-        <>
-          {tabs}
-          <Text variant="small" color="muted" className="text-center">
-            {draftState}
-          </Text>
-        </>
+        <Text variant="small" color="muted" className="text-center">
+          {draftState}
+        </Text>
       )}
       <SaveNotice />
       <Fragment key={resetCount}>

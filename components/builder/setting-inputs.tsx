@@ -9,6 +9,8 @@ import { describeFieldCode } from "~/lib/format/errors";
 import { formatNumberInput } from "~/lib/forms/numbers";
 import { lineSchema, optionalLineSchema, optionalNumberSchema } from "~/lib/input-schemas";
 
+const MAX_VISIBLE_LINE_COUNT = 12;
+
 type SettingProps<Value> = Omit<TextFieldProps, "value" | "onChange"> & {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -84,5 +86,14 @@ export function ListSetting({
     if (!nextError) onChange(items);
   }
 
-  return <TextField {...props} multiline value={text} onChangeText={changeText} error={error} />;
+  return (
+    <TextField
+      {...props}
+      multiline
+      numberOfLines={Math.min(text.split("\n").length + 1, MAX_VISIBLE_LINE_COUNT)}
+      value={text}
+      onChangeText={changeText}
+      error={error}
+    />
+  );
 }
