@@ -23,6 +23,8 @@ import { FIELD_ICONS, getFieldKind } from "./field-types";
 
 interface FieldListProps {
   parentKey: string | null;
+  /** The slice of the siblings to render; all of them by default. */
+  range?: { start: number; end: number };
   scrollRef: AnimatedRef<Animated.ScrollView>;
 }
 
@@ -132,12 +134,12 @@ function FieldItem({
 }
 
 /** The grid holds keys only, so that typing in one field renders only that field's row. */
-export function FieldList({ parentKey, scrollRef }: FieldListProps): ReactElement {
+export function FieldList({ parentKey, range, scrollRef }: FieldListProps): ReactElement {
   const builder = useBuilder();
   const keys = useFormDraft(
     useShallow(({ definition: { fields } }) => {
       const siblings = parentKey ? locateField(fields, parentKey)?.field.fields : fields;
-      return siblings?.map((field) => field.key) ?? [];
+      return siblings?.slice(range?.start, range?.end).map((field) => field.key) ?? [];
     }),
   );
   const renderItem = useCallback(
@@ -156,7 +158,7 @@ export function FieldList({ parentKey, scrollRef }: FieldListProps): ReactElemen
       itemEntering={null}
       itemExiting={null}
       onDragEnd={({ key, fromIndex, toIndex }) => {
-        if (fromIndex !== toIndex) builder.moveField(key, toIndex);
+        if (fromIndex !== toIndex) builder.moveField(key, (range?.start ?? 0) + toIndex);
       }}
     />
   );

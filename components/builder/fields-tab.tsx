@@ -18,12 +18,14 @@ import { FieldSheet } from "./field-sheet";
 import { createField, getFieldKind } from "./field-types";
 import { FormPreview } from "./form-preview";
 import { PasteSheet } from "./paste-sheet";
+import { useFieldRange } from "./use-field-range";
 
 function ListPane(): ReactElement {
   const { t } = useTranslation();
   const builder = useBuilder();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const isEmpty = useFormDraft((state) => state.definition.fields.length === 0);
+  const { range, rangeChips } = useFieldRange();
   const [isPasting, setIsPasting] = useState(false);
   const buttonProps = { variant: "outline", size: "compact", className: "grow px-3" } as const;
 
@@ -35,6 +37,7 @@ function ListPane(): ReactElement {
 
   return (
     <View className="flex-1 gap-3 pb-3 lg:pb-0">
+      {rangeChips}
       <Animated.ScrollView
         ref={scrollRef}
         style={{ flexGrow: 0 }}
@@ -47,7 +50,7 @@ function ListPane(): ReactElement {
             message={t("builder.noFieldsMessage")}
           />
         ) : (
-          <FieldList parentKey={null} scrollRef={scrollRef} />
+          <FieldList key={range.start} parentKey={null} range={range} scrollRef={scrollRef} />
         )}
       </Animated.ScrollView>
       <View className="flex-row flex-wrap gap-2">

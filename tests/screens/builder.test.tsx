@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createPage, Reply } from "../support/fake-api";
 import {
@@ -82,6 +82,18 @@ it("refuses a pasted list that passes the field limit", async () => {
   await pressButton("Add 499 fields");
 
   expect(await screen.findByText("That would take the form past 500 fields")).toBeOnTheScreen();
+});
+
+it("lists a long form one range at a time", async () => {
+  await openBuilder();
+  await pressButton("Paste a list");
+  await enterText("Questions", `${"Tyres\n".repeat(98)}Brakes`);
+  await pressButton("Add 99 fields");
+
+  await act(async () => fireEvent.press(screen.getByText("101–101")));
+
+  expect(screen.getByText("Brakes")).toBeOnTheScreen();
+  expect(screen.queryByText("Tyres")).toBeNull();
 });
 
 it("reorders a field with a button", async () => {
