@@ -49,8 +49,10 @@ export function AuditScreen(): ReactElement {
   });
   const describeEvent = (entry: AuditEntryOutput): string =>
     joinDetails(t(`audit.resources.${entry.resource}`), t(`audit.verbs.${entry.verb}`));
-  const describeSubject = ({ subject, role }: AuditEntryOutput): string =>
-    joinDetails(subject, role && t(`roles.${role}`));
+  const describeSubject = ({ subject, role, verb }: AuditEntryOutput): string =>
+    verb === "imported"
+      ? t("audit.rowCount", { count: Number(subject) })
+      : joinDetails(subject, role && t(`roles.${role}`));
 
   return (
     <Screen title={t("modules.audit")} layout="list">

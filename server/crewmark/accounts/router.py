@@ -13,6 +13,8 @@ from crewmark.accounts.schemas import (
     ResetRequestInput,
     SessionOutput,
 )
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 
 router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(limit_auth_requests)])
@@ -23,6 +25,9 @@ async def register_organisation(
     db: Database, response: Response, body: RegisterInput
 ) -> SessionOutput:
     admin = await service.register_organisation(db, body)
+    record_audit_entry(
+        db, admin, AuditResource.ORGANISATION, AuditVerb.CREATED, body.organisation_name
+    )
     return await build_session_output(db, response, await sessions.create_session(db, admin.id))
 
 
@@ -31,7 +36,9 @@ async def sign_in(
     db: Database, response: Response, address: ClientAddress, body: LoginInput
 ) -> SessionOutput:
     user_id = await service.verify_credentials(body, address)
-    return await build_session_output(db, response, await sessions.create_session(db, user_id))
+    output = await build_session_output(db, response, await sessions.create_session(db, user_id))
+    record_audit_entry(db, output.user, AuditResource.SESSION, AuditVerb.SIGNED_IN, address)
+    return output
 
 
 @router.post("/refresh")

@@ -18,6 +18,8 @@ from crewmark.accounts.rate_limits import (
 )
 from crewmark.accounts.schemas import LoginInput, RedeemCodeInput, RegisterInput
 from crewmark.accounts.sessions import revoke_user_sessions
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, begin_transaction, fetch_rows
 from crewmark.core.errors import ConflictError, ForbiddenError, InvalidInputError, UnauthorizedError
@@ -78,10 +80,14 @@ async def verify_credentials(body: LoginInput, client_address: str) -> UUID:
     """Return the user's id. No database connection is held while the hash is computed."""
     await consume_rate_limit(LOGINS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
     await consume_rate_limit(LOGINS_PER_EMAIL, body.email)
-    statement = SELECT_ACTIVE_PRINCIPALS.with_only_columns(col(User.id), col(User.password_hash))
+    statement = SELECT_ACTIVE_PRINCIPALS.add_columns(col(User.password_hash))
     async with begin_transaction() as db:
         rows = await fetch_rows(db, statement.where(col(User.email) == body.email))
     if not await verify_password(body.password, rows[0].password_hash if rows else None):
+        if rows:
+            async with begin_transaction() as db:
+                verb = AuditVerb.SIGN_IN_FAILED
+                record_audit_entry(db, rows[0], AuditResource.SESSION, verb, client_address)
         raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
     await reset_rate_limit(LOGINS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
     user_id: UUID = rows[0].id
@@ -126,4 +132,6 @@ async def redeem_reset_code(db: AsyncSession, body: RedeemCodeInput) -> UUID:
     if user_id is None:
         raise build_code_error()
     await set_password(db, user_id, body.password)
+    user = await db.get_one(User, user_id)
+    record_audit_entry(db, user, AuditResource.PASSWORD, AuditVerb.UPDATED, user.email)
     return user_id

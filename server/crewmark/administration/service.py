@@ -12,6 +12,8 @@ from crewmark.accounts.rate_limits import LOGINS_PER_EMAIL_AND_ADDRESS
 from crewmark.accounts.service import set_password
 from crewmark.accounts.sessions import SESSION_LIFETIME
 from crewmark.administration.schemas import OrganisationSettings, PasswordChangeInput, ProfileInput
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record
 from crewmark.core.errors import InvalidInputError
@@ -35,6 +37,7 @@ async def update_organisation(
     (await lock_organisation(db, admin.org_id)).sqlmodel_update(body.model_dump())
     # Both values are part of every user's session.
     announce_change(db, admin.org_id, TargetType.USER)
+    record_audit_entry(db, admin, AuditResource.ORGANISATION, AuditVerb.UPDATED, body.name)
 
 
 async def update_profile(db: AsyncSession, principal: Principal, body: ProfileInput) -> None:
@@ -57,3 +60,4 @@ async def change_password(
     # `set_password` deleted all sessions; no other request sees that before the commit.
     expires_at = get_now() + SESSION_LIFETIME
     await add_record(db, AuthSession(id=session_id, user_id=principal.id, expires_at=expires_at))
+    record_audit_entry(db, principal, AuditResource.PASSWORD, AuditVerb.UPDATED, principal.email)

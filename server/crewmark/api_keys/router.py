@@ -5,6 +5,8 @@ from fastapi import APIRouter
 from crewmark.accounts.dependencies import CurrentAdmin
 from crewmark.api_keys import service
 from crewmark.api_keys.schemas import ApiKeyInput, ApiKeyOutput, CreatedApiKey
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 
@@ -18,7 +20,9 @@ async def list_api_keys(db: Database, admin: CurrentAdmin, paging: Paging) -> Pa
 
 @router.post("", status_code=201)
 async def create_api_key(db: Database, admin: CurrentAdmin, body: ApiKeyInput) -> CreatedApiKey:
-    return await service.create_api_key(db, admin, body)
+    key = await service.create_api_key(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.API_KEY, AuditVerb.CREATED, body.name)
+    return key
 
 
 @router.post("/{id}/revoke", status_code=204)

@@ -12,6 +12,8 @@ from crewmark.accounts.models import User
 from crewmark.accounts.principals import SELECT_ACTIVE_PRINCIPALS, build_principal
 from crewmark.api_keys.models import ApiKey, ApiKeyScope
 from crewmark.api_keys.schemas import ApiKeyInput, ApiKeyOutput, CreatedApiKey
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, begin_transaction, fetch_record, fetch_rows
 from crewmark.core.errors import ForbiddenError, UnauthorizedError
@@ -71,6 +73,7 @@ async def create_api_key(db: AsyncSession, admin: Principal, body: ApiKeyInput) 
 async def revoke_api_key(db: AsyncSession, admin: Principal, key_id: UUID) -> None:
     key = await fetch_record(db, select_visible_api_keys(admin).where(ApiKey.id == key_id))
     key.revoked_at = key.revoked_at or get_now()
+    record_audit_entry(db, admin, AuditResource.API_KEY, AuditVerb.REVOKED, key.name)
 
 
 async def authenticate_api_key(secret: str, scope: ApiKeyScope) -> Principal:

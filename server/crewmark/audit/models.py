@@ -56,6 +56,7 @@ class AuditEntry(SQLModel, table=True):
     actor_name: str
     resource: AuditResource = Field(sa_type=create_enum_type(AuditResource))
     verb: AuditVerb = Field(sa_type=create_enum_type(AuditVerb))
+    # A name; the client address for a session; the row count for an import.
     subject: str
     # The role that an invite or a user has after the change.
     role: str | None

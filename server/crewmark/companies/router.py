@@ -3,6 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.companies import service
 from crewmark.companies.schemas import CompanyInput, CompanyOutput
 from crewmark.core.database import Database
@@ -20,7 +22,9 @@ async def list_companies(
 
 @router.post("", status_code=201)
 async def create_company(db: Database, admin: CurrentAdmin, body: CompanyInput) -> CompanyOutput:
-    return await service.create_company(db, admin, body)
+    company = await service.create_company(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.COMPANY, AuditVerb.CREATED, body.name)
+    return company
 
 
 @router.get("/{id}")
@@ -32,4 +36,7 @@ async def get_company(db: Database, principal: CurrentUser, id: UUID) -> Company
 async def update_company(
     db: Database, admin: CurrentAdmin, id: UUID, body: CompanyInput
 ) -> CompanyOutput:
-    return await service.update_company(db, admin, id, body)
+    company = await service.update_company(db, admin, id, body)
+    verb = AuditVerb.UPDATED if body.active else AuditVerb.DEACTIVATED
+    record_audit_entry(db, admin, AuditResource.COMPANY, verb, body.name)
+    return company

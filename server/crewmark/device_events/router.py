@@ -5,6 +5,8 @@ from fastapi import APIRouter, Body
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentManager, CurrentUser
 from crewmark.api_keys.dependencies import EventSender
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.device_events import ingestion, queries, unmatched
@@ -40,6 +42,7 @@ async def create_tag_assignment(
     db: Database, admin: CurrentAdmin, body: TagAssignmentInput
 ) -> None:
     await unmatched.assign_tag_to_record(db, admin, body)
+    record_audit_entry(db, admin, AuditResource(body.entity), AuditVerb.UPDATED, body.tag)
 
 
 @router.get("/roster/{id}/device-events")

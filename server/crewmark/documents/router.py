@@ -4,6 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentManager, CurrentUser
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.schemas import OptionalLine
@@ -37,7 +39,9 @@ async def list_documents(
 
 @router.post("/documents", status_code=201)
 async def create_document(db: Database, admin: CurrentAdmin, body: DocumentInput) -> DocumentOutput:
-    return await service.create_document(db, admin, body)
+    document = await service.create_document(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.DOCUMENT, AuditVerb.CREATED, document.title)
+    return document
 
 
 @router.get("/documents/{id}")
@@ -49,17 +53,23 @@ async def get_document(db: Database, principal: CurrentUser, id: UUID) -> Docume
 async def update_document(
     db: Database, admin: CurrentAdmin, id: UUID, body: DocumentSettings
 ) -> DocumentOutput:
-    return await service.update_document(db, admin, id, body)
+    document = await service.update_document(db, admin, id, body)
+    record_audit_entry(db, admin, AuditResource.DOCUMENT, AuditVerb.UPDATED, document.title)
+    return document
 
 
 @router.post("/documents/{id}/archive")
 async def archive_document(db: Database, admin: CurrentAdmin, id: UUID) -> DocumentOutput:
-    return await service.set_archived(db, admin, id, archived=True)
+    document = await service.set_archived(db, admin, id, archived=True)
+    record_audit_entry(db, admin, AuditResource.DOCUMENT, AuditVerb.DEACTIVATED, document.title)
+    return document
 
 
 @router.post("/documents/{id}/restore")
 async def restore_document(db: Database, admin: CurrentAdmin, id: UUID) -> DocumentOutput:
-    return await service.set_archived(db, admin, id, archived=False)
+    document = await service.set_archived(db, admin, id, archived=False)
+    record_audit_entry(db, admin, AuditResource.DOCUMENT, AuditVerb.RESTORED, document.title)
+    return document
 
 
 @router.get("/documents/{id}/versions")
@@ -74,7 +84,9 @@ async def publish_document_version(
     db: Database, admin: CurrentAdmin, id: UUID, body: DocumentVersionInput
 ) -> DocumentOutput:
     """Returns the document, whose `version` changes only once `effectiveOn` is reached."""
-    return await service.publish_version(db, admin, id, body)
+    document = await service.publish_version(db, admin, id, body)
+    record_audit_entry(db, admin, AuditResource.DOCUMENT, AuditVerb.PUBLISHED, document.title)
+    return document
 
 
 @router.get("/documents/{id}/audience")

@@ -4,6 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentManager, CurrentUser
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.responses import FILE_HEADERS, FILE_RESPONSES
@@ -25,6 +27,7 @@ async def create_equipment(
     db: Database, admin: CurrentAdmin, body: EquipmentInput
 ) -> EquipmentOutput:
     item = await service.create_equipment(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.EQUIPMENT, AuditVerb.CREATED, body.name)
     return await queries.get_equipment(db, admin, item.id)
 
 
@@ -50,6 +53,8 @@ async def update_equipment(
     db: Database, admin: CurrentAdmin, id: UUID, body: EquipmentInput
 ) -> EquipmentOutput:
     await service.update_equipment(db, admin, id, body)
+    verb = AuditVerb.UPDATED if body.active else AuditVerb.DEACTIVATED
+    record_audit_entry(db, admin, AuditResource.EQUIPMENT, verb, body.name)
     return await queries.get_equipment(db, admin, id)
 
 

@@ -3,6 +3,8 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record
 from crewmark.core.errors import ConflictError, InvalidInputError
@@ -121,3 +123,5 @@ async def set_service_status(
         db, manager, item, out_of_service=body.out_of_service, reason=body.reason, at=get_now()
     )
     announce_item(db, item)
+    verb = AuditVerb.DEACTIVATED if body.out_of_service else AuditVerb.RESTORED
+    record_audit_entry(db, manager, AuditResource.EQUIPMENT, verb, item.name)

@@ -4,6 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.schemas import Ordinal
@@ -50,7 +52,9 @@ async def list_starter_forms(_: CurrentAdmin) -> Page[StarterForm]:
 
 @router.post("", status_code=201)
 async def create_form(db: Database, admin: CurrentAdmin, body: FormInput) -> FormDetail:
-    return await service.create_form(db, admin, body)
+    form = await service.create_form(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.FORM, AuditVerb.CREATED, form.title)
+    return form
 
 
 @router.get("/{id}")
@@ -71,24 +75,32 @@ async def publish_form(
     draft_revision: Annotated[Ordinal | None, Query(alias="draftRevision")] = None,
 ) -> FormDetail:
     """With `draftRevision`, publishing a draft that has changed since is a 409."""
-    return await service.publish_form(db, admin, id, draft_revision)
+    form = await service.publish_form(db, admin, id, draft_revision)
+    record_audit_entry(db, admin, AuditResource.FORM, AuditVerb.PUBLISHED, form.title)
+    return form
 
 
 @router.post("/{id}/duplicate", status_code=201)
 async def duplicate_form(
     db: Database, admin: CurrentAdmin, id: UUID, body: FormCopyInput
 ) -> FormDetail:
-    return await service.duplicate_form(db, admin, id, body.title)
+    form = await service.duplicate_form(db, admin, id, body.title)
+    record_audit_entry(db, admin, AuditResource.FORM, AuditVerb.CREATED, form.title)
+    return form
 
 
 @router.post("/{id}/retire")
 async def retire_form(db: Database, admin: CurrentAdmin, id: UUID) -> FormDetail:
-    return await service.set_form_retired(db, admin, id, is_retired=True)
+    form = await service.set_form_retired(db, admin, id, is_retired=True)
+    record_audit_entry(db, admin, AuditResource.FORM, AuditVerb.DEACTIVATED, form.title)
+    return form
 
 
 @router.post("/{id}/restore")
 async def restore_form(db: Database, admin: CurrentAdmin, id: UUID) -> FormDetail:
-    return await service.set_form_retired(db, admin, id, is_retired=False)
+    form = await service.set_form_retired(db, admin, id, is_retired=False)
+    record_audit_entry(db, admin, AuditResource.FORM, AuditVerb.RESTORED, form.title)
+    return form
 
 
 @router.get("/{id}/versions")

@@ -5,6 +5,8 @@ from sqlalchemy import func
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.errors import InvalidInputError
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import MAX_LINE_LENGTH
@@ -25,6 +27,11 @@ from crewmark.imports.storage import build_plan, write_plan
 
 MAX_LISTED_PROBLEMS = 200
 MAX_LISTED_CHANGES = 50
+AUDIT_RESOURCES = {
+    ImportKind.EMPLOYEES: AuditResource.EMPLOYEE,
+    ImportKind.TRAINING: AuditResource.TRAINING,
+    ImportKind.EQUIPMENT: AuditResource.EQUIPMENT,
+}
 
 
 @dataclass(frozen=True)
@@ -108,4 +115,8 @@ async def apply_import(db: AsyncSession, admin: Principal, request: ImportReques
             "nothing was imported; the preview names what is missing or wrong",
         )
     await write_plan(db, admin.org_id, request.kind, plan)
+    changed_count = len(plan.changes)
+    record_audit_entry(
+        db, admin, AUDIT_RESOURCES[request.kind], AuditVerb.IMPORTED, str(changed_count)
+    )
     return preview

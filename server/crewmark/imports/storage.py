@@ -4,7 +4,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from anyio import to_thread
-from sqlalchemy import any_, delete, insert, literal, update
+from sqlalchemy import any_, insert, literal, update
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -23,7 +23,7 @@ from crewmark.imports.training import build_training_plan
 from crewmark.organisations.models import Site
 from crewmark.roster.models import Employee, TrainingRecord
 from crewmark.tags.models import Tag
-from crewmark.tags.service import TagOwner, normalise_tag
+from crewmark.tags.service import TagOwner, normalise_tag, release_tags
 
 
 class Destination(NamedTuple):
@@ -87,7 +87,7 @@ async def write_tags(
         if (tag_key := normalise_tag(record.get(column) or ""))
     ]
     replaced_ids = [record["id"] for record in plan.updates if column in record]
-    await db.exec(delete(Tag).where(getattr(Tag, owner) == any_(literal(replaced_ids, UUID_ARRAY))))
+    await release_tags(db, getattr(Tag, owner) == any_(literal(replaced_ids, UUID_ARRAY)))
     try:
         if tags:
             await db.exec(insert(Tag), params=tags)

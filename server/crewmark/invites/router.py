@@ -7,6 +7,8 @@ from crewmark.accounts.rate_limits import limit_auth_requests
 from crewmark.accounts.responses import build_session_output
 from crewmark.accounts.schemas import RedeemCodeInput, SessionOutput
 from crewmark.accounts.sessions import create_session
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.invites import service
@@ -26,6 +28,9 @@ async def create_invite(
 ) -> IssuedInvite:
     invite = await service.create_invite(db, admin, body)
     tasks.add_task(service.send_invite_mail, admin, invite)
+    record_audit_entry(
+        db, admin, AuditResource.INVITE, AuditVerb.CREATED, invite.email, role=invite.role
+    )
     return invite
 
 
@@ -36,6 +41,9 @@ async def resend_invite(
     """Issues a new code. The previous one stops working."""
     invite = await service.resend_invite(db, admin, id)
     tasks.add_task(service.send_invite_mail, admin, invite)
+    record_audit_entry(
+        db, admin, AuditResource.INVITE, AuditVerb.UPDATED, invite.email, role=invite.role
+    )
     return invite
 
 
@@ -47,4 +55,5 @@ async def revoke_invite(db: Database, admin: CurrentAdmin, id: UUID) -> None:
 @router.post("/auth/accept-invite", dependencies=[Depends(limit_auth_requests)])
 async def accept_invite(db: Database, response: Response, body: RedeemCodeInput) -> SessionOutput:
     user = await service.accept_invite(db, body)
+    record_audit_entry(db, user, AuditResource.USER, AuditVerb.CREATED, user.email, role=user.role)
     return await build_session_output(db, response, await create_session(db, user.id))

@@ -12,6 +12,8 @@ from crewmark.accounts.credentials import generate_code, hash_code, hash_passwor
 from crewmark.accounts.models import User
 from crewmark.accounts.schemas import RedeemCodeInput
 from crewmark.accounts.service import add_user, build_code_error, build_email_conflict
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record
 from crewmark.core.mail import send_mail
@@ -89,7 +91,9 @@ async def resend_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> 
 
 
 async def revoke_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> None:
-    await db.delete(await lock_invite(db, admin, invite_id))
+    invite = await lock_invite(db, admin, invite_id)
+    await db.delete(invite)
+    record_audit_entry(db, admin, AuditResource.INVITE, AuditVerb.REVOKED, invite.email)
 
 
 async def send_invite_mail(admin: Principal, invite: IssuedInvite) -> None:

@@ -6,6 +6,8 @@ from fastapi.responses import StreamingResponse
 
 from crewmark.accounts.dependencies import CurrentAdmin, CurrentManager
 from crewmark.api_keys.dependencies import Reader, ReportReader
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.responses import FILE_RESPONSES
@@ -96,7 +98,9 @@ async def list_reports(
 async def create_report(
     db: Database, admin: CurrentAdmin, body: SavedReportInput
 ) -> SavedReportOutput:
-    return await saved_reports.create_report(db, admin, body)
+    report = await saved_reports.create_report(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.REPORT, AuditVerb.CREATED, body.name)
+    return report
 
 
 @router.get("/{id}")
@@ -108,7 +112,9 @@ async def get_report(db: Database, reader: CurrentReader, id: UUID) -> SavedRepo
 async def update_report(
     db: Database, admin: CurrentAdmin, id: UUID, body: SavedReportInput
 ) -> SavedReportOutput:
-    return await saved_reports.update_report(db, admin, id, body)
+    report = await saved_reports.update_report(db, admin, id, body)
+    record_audit_entry(db, admin, AuditResource.REPORT, AuditVerb.UPDATED, body.name)
+    return report
 
 
 @router.delete("/{id}", status_code=204)

@@ -8,6 +8,8 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.api_keys.dependencies import Reader
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record, fetch_rows
 from crewmark.core.errors import InvalidInputError, NotFoundError
@@ -122,4 +124,6 @@ async def update_report(
 
 
 async def delete_report(db: AsyncSession, admin: Principal, report_id: UUID) -> None:
-    await db.delete(await fetch_report(db, admin, report_id))
+    report = await fetch_report(db, admin, report_id)
+    await db.delete(report)
+    record_audit_entry(db, admin, AuditResource.REPORT, AuditVerb.DELETED, report.name)

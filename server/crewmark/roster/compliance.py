@@ -20,8 +20,8 @@ class ComplianceStatus(StrEnum):
 
 
 def normalise_name(name: str) -> str:
-    """Course names and job titles match ignoring case and spacing."""
-    return "".join(name.split()).lower()
+    """Course names and job titles match ignoring case, spacing and the apostrophe's shape."""
+    return "".join(name.split()).lower().replace("\u2019", "'")
 
 
 def match_current_records(as_of: date | None = None) -> ColumnElement[bool]:

@@ -9,6 +9,8 @@ from crewmark.accounts.dependencies import (
     CurrentStaff,
     RoleGuard,
 )
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.principal import MANAGER_ROLES, STAFF_ROLES, Principal, Role
@@ -54,7 +56,9 @@ async def list_employees(
 @router.post("/roster", status_code=201)
 async def create_employee(db: Database, admin: CurrentAdmin, body: EmployeeInput) -> EmployeeOutput:
     """With the `userId` of a user who already has an entry, this updates that entry."""
-    return await service.create_employee(db, admin, body)
+    employee = await service.create_employee(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.EMPLOYEE, AuditVerb.CREATED, body.name)
+    return employee
 
 
 @router.get("/roster/summary")
@@ -74,7 +78,10 @@ async def update_employee(
     db: Database, admin: CurrentAdmin, id: UUID, body: EmployeeInput
 ) -> EmployeeOutput:
     """`userId` is ignored: an entry keeps its login."""
-    return await service.update_employee(db, admin, id, body)
+    employee = await service.update_employee(db, admin, id, body)
+    verb = AuditVerb.UPDATED if body.active else AuditVerb.DEACTIVATED
+    record_audit_entry(db, admin, AuditResource.EMPLOYEE, verb, body.name)
+    return employee
 
 
 @router.post("/training-records", status_code=201)
@@ -141,6 +148,7 @@ async def set_job_requirements(
     db: Database, admin: CurrentAdmin, body: JobRequirementsInput
 ) -> None:
     await requirements.set_job_requirements(db, admin, body)
+    record_audit_entry(db, admin, AuditResource.REQUIREMENT, AuditVerb.UPDATED, body.job_title)
 
 
 @router.get("/training-matrix")

@@ -6,6 +6,8 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_today
 from crewmark.core.database import add_record, fetch_record
 from crewmark.core.errors import InvalidInputError, NotFoundError
@@ -65,6 +67,8 @@ async def create_training_record(
         org_id=author.org_id, course_key=normalise_name(body.course_name), **body.model_dump()
     )
     announce_holder_change(db, holder)
+    subject = f"{body.course_name}, {holder.name}"
+    record_audit_entry(db, author, AuditResource.TRAINING, AuditVerb.CREATED, subject)
     return TrainingRecordOutput.model_validate(await add_record(db, record))
 
 
@@ -84,24 +88,27 @@ async def create_training_class(
     ]
     db.add_all(records)
     announce_change(db, manager.org_id, TargetType.EMPLOYEE)
+    record_audit_entry(db, manager, AuditResource.TRAINING, AuditVerb.CREATED, body.course_name)
     return TrainingClassOutput(record_ids=[record.id for record in records])
 
 
 async def fetch_record_to_change(
-    db: AsyncSession, author: Principal, record_id: UUID
+    db: AsyncSession, author: Principal, record_id: UUID, verb: AuditVerb
 ) -> TrainingRecord:
-    """Locks the record and announces the change to its holder's readers."""
+    """Locks the record, and logs and announces the change that follows."""
     statement = select_visible_training(author).where(TrainingRecord.id == record_id)
     record = await fetch_record(db, statement.with_for_update(of=TrainingRecord))
     holder = await fetch_holder(db, author, record.employee_id, record.company_id)
     announce_holder_change(db, holder)
+    subject = f"{record.course_name}, {holder.name}"
+    record_audit_entry(db, author, AuditResource.TRAINING, verb, subject)
     return record
 
 
 async def update_training_record(
     db: AsyncSession, author: Principal, record_id: UUID, body: TrainingDetails
 ) -> TrainingRecordOutput:
-    record = await fetch_record_to_change(db, author, record_id)
+    record = await fetch_record_to_change(db, author, record_id, AuditVerb.UPDATED)
     await accept_details(db, author, body, record.certificate_media_id)
     record.sqlmodel_update(body.model_dump())
     record.course_key = normalise_name(body.course_name)
@@ -109,4 +116,4 @@ async def update_training_record(
 
 
 async def delete_training_record(db: AsyncSession, manager: Principal, record_id: UUID) -> None:
-    await db.delete(await fetch_record_to_change(db, manager, record_id))
+    await db.delete(await fetch_record_to_change(db, manager, record_id, AuditVerb.DELETED))

@@ -4,6 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from crewmark.accounts.dependencies import CurrentManager, CurrentUser
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
@@ -80,16 +82,24 @@ async def count_schedule_occurrences(
 async def create_schedule(
     db: Database, manager: CurrentManager, body: ScheduleInput
 ) -> ScheduleOutput:
-    return await service.create_schedule(db, manager, body)
+    schedule = await service.create_schedule(db, manager, body)
+    record_audit_entry(db, manager, AuditResource.SCHEDULE, AuditVerb.CREATED, schedule.form_title)
+    return schedule
 
 
 @router.put("/{id}")
 async def update_schedule(
     db: Database, manager: CurrentManager, id: UUID, body: ScheduleInput
 ) -> ScheduleOutput:
-    return await service.update_schedule(db, manager, id, body)
+    schedule = await service.update_schedule(db, manager, id, body)
+    record_audit_entry(db, manager, AuditResource.SCHEDULE, AuditVerb.UPDATED, schedule.form_title)
+    return schedule
 
 
 @router.post("/{id}/stop")
 async def stop_schedule(db: Database, manager: CurrentManager, id: UUID) -> ScheduleOutput:
-    return await service.stop_schedule(db, manager, id)
+    schedule = await service.stop_schedule(db, manager, id)
+    record_audit_entry(
+        db, manager, AuditResource.SCHEDULE, AuditVerb.DEACTIVATED, schedule.form_title
+    )
+    return schedule

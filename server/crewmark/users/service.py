@@ -7,6 +7,8 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from crewmark.accounts.models import User
 from crewmark.accounts.sessions import revoke_user_sessions
+from crewmark.audit.models import AuditResource, AuditVerb
+from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import fetch_record
 from crewmark.core.errors import ConflictError, InvalidInputError
 from crewmark.core.name_search import match_name
@@ -80,4 +82,6 @@ async def update_user(
     else:
         await revoke_user_sessions(db, user.id)
     await announce_user_change(db, admin.org_id, user.id)
+    verb = AuditVerb.UPDATED if user.active else AuditVerb.DEACTIVATED
+    record_audit_entry(db, admin, AuditResource.USER, verb, user.email, role=user.role)
     return UserOutput.model_validate(user)
