@@ -2,9 +2,6 @@
 
 import logging
 
-from aiosmtplib import SMTPException
-from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
-from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail
 
 from crewmark.core.settings import get_settings
@@ -16,6 +13,11 @@ logger = logging.getLogger(__name__)
 
 async def send_mail(*, recipient: str, subject: str, body: str) -> None:
     """Run as a background task. A delivery failure is logged and fails no request."""
+    # Imported on first use: these take 7 MiB of each process that loads them.
+    from aiosmtplib import SMTPException
+    from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+    from fastapi_mail.errors import ConnectionErrors
+
     settings = get_settings()
     connection = ConnectionConfig(
         MAIL_SERVER=settings.smtp_host,

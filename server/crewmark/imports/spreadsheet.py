@@ -1,4 +1,7 @@
-"""Reads a CSV or XLSX file into a header and rows of text."""
+"""Reads a CSV or XLSX file into a header and rows of text.
+
+The parsers are imported on first use: they take 6 MiB of each process that loads them.
+"""
 
 import csv
 import re
@@ -9,9 +12,6 @@ from io import BytesIO, StringIO
 from itertools import chain, islice
 from typing import Any, NamedTuple
 from zipfile import ZipFile
-
-from charset_normalizer import from_bytes
-from openpyxl import load_workbook
 
 from crewmark.core.errors import DomainError, InvalidInputError, TooLargeError, UnsupportedTypeError
 from crewmark.imports.columns import match_headers
@@ -82,6 +82,8 @@ def split_header(kind: ImportKind, rows: Iterator[SheetRow]) -> Sheet:
 
 
 def read_csv(kind: ImportKind, content: bytes) -> Sheet:
+    from charset_normalizer import from_bytes
+
     decoded = from_bytes(content, cp_isolation=ENCODINGS).best()
     if decoded is None:
         raise UnsupportedTypeError("import_encoding", f"the file is not text in {ENCODINGS}")
@@ -116,6 +118,8 @@ def format_cell(cell: Any) -> str:
 
 def read_workbook(kind: ImportKind, content: bytes) -> Sheet:
     """Reads the visible sheet whose header matches best."""
+    from openpyxl import load_workbook
+
     with ZipFile(BytesIO(content)) as archive:
         if sum(entry.file_size for entry in archive.infolist()) > MAX_UNZIPPED_BYTES:
             raise TooLargeError("import_too_large", f"over {MAX_UNZIPPED_BYTES} bytes unzipped")

@@ -34,6 +34,10 @@ MEDIA_LIMITS = {
 MAX_MEDIA_BYTES = max(limits.max_bytes for limits in MEDIA_LIMITS.values())
 
 
+def build_content_error(reason: str) -> UnsupportedTypeError:
+    return UnsupportedTypeError("unsupported_file", reason)
+
+
 def check_media_size(kind: MediaKind, byte_count: int) -> None:
     max_bytes = MEDIA_LIMITS[kind].max_bytes
     if byte_count > max_bytes:
