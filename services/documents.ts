@@ -6,6 +6,7 @@ import {
   listDocumentAudience,
   listDocuments,
   listDocumentVersions,
+  listVersionAcknowledgements,
   type AcknowledgementInput,
   type DocumentOutput,
   type ListDocumentAudienceData,
@@ -17,6 +18,7 @@ import {
   listDocumentAudienceQueryKey,
   listDocumentsQueryKey,
   listDocumentVersionsQueryKey,
+  listVersionAcknowledgementsQueryKey,
   publishDocumentVersionMutation,
   restoreDocumentMutation,
   sendDocumentRemindersMutation,
@@ -57,6 +59,14 @@ export function useDocumentQuery(id: string) {
 export const useDocumentVersionsQuery = (id: string) =>
   usePagedQuery(listDocumentVersionsQueryKey({ path: { id } }), (cursor) =>
     listDocumentVersions({ path: { id }, query: { cursor } }),
+  );
+
+export const useVersionAcknowledgementsQuery = (
+  path: { id: string; version: number },
+  search: string,
+) =>
+  usePagedQuery(listVersionAcknowledgementsQueryKey({ path, query: { search } }), (cursor) =>
+    listVersionAcknowledgements({ path, query: { search, cursor } }),
   );
 
 export const useDocumentAudienceQuery = (id: string, query: ListDocumentAudienceData["query"]) =>

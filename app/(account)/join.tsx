@@ -10,6 +10,7 @@ export default function JoinRoute(): ReactElement {
   return (
     <AccountScreen title={t("account.join")} subtitle={t("account.joinSubtitle")}>
       <CodeForm
+        canScanInvite
         codeLabel={t("account.joinCode")}
         submitLabel={t("account.joinSubmit")}
         onSubmit={useSessionActions().acceptInvite}

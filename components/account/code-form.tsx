@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { ScanInviteButton } from "~/components/team/scan-invite-button";
 import { Button } from "~/components/ui/button";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { Notice } from "~/components/ui/notice";
@@ -17,16 +18,27 @@ const schema = z.object({ code: lineSchema, password: newPasswordSchema });
 interface CodeFormProps {
   codeLabel: string;
   submitLabel: string;
+  canScanInvite?: boolean;
   onSubmit: (body: RedeemCodeInput) => Promise<void>;
 }
 
 /** Sets a password with an invite or reset code, which a link supplies as `?code=`. */
-export function CodeForm({ codeLabel, submitLabel, onSubmit }: CodeFormProps): ReactElement {
+export function CodeForm({
+  codeLabel,
+  submitLabel,
+  canScanInvite,
+  onSubmit,
+}: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { code = "" } = useLocalSearchParams<{ code?: string }>();
   const form = useSubmitForm({ schema, defaultValues: { code, password: "" }, onSubmit });
   return (
     <>
+      {canScanInvite && !code && (
+        <ScanInviteButton
+          onScan={(value) => form.setValue("code", value, { shouldValidate: true })}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="code"

@@ -84,11 +84,12 @@ function AnswerActions({
         </RowGroup>
       )}
       <Button
-        variant="outline"
+        variant="link"
         size="compact"
         icon="plus"
         label={t("actions.add")}
         onPress={() => setEditedId(randomUUID())}
+        className="self-start"
       />
       {editedId && (
         <ActionSheet

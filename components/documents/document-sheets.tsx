@@ -1,9 +1,8 @@
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns";
 import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useOrganisationDate } from "~/components/record-links/use-organisation-date";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { showToast } from "~/components/ui/toast";
@@ -12,7 +11,6 @@ import { formatDate } from "~/lib/format/dates";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { i18n } from "~/lib/i18n";
 import { optionalTextSchema } from "~/lib/input-schemas";
-import { useCurrentUser } from "~/providers/account";
 import {
   useCreateDocument,
   usePublishDocumentVersion,
@@ -31,10 +29,6 @@ interface DocumentSheetProps {
   onClose: () => void;
 }
 
-function useToday(): string {
-  return format(TZDate.tz(useCurrentUser().timezone), "yyyy-MM-dd");
-}
-
 function showPublishedToast(effectiveOn: string | null, today: string): void {
   if (!effectiveOn || effectiveOn <= today) showToast(i18n.t("documents.published"));
   else showToast(i18n.t("documents.publishedLater", { date: formatDate(effectiveOn) }));
@@ -48,7 +42,7 @@ export function AddDocumentSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useOrganisationDate();
   const createDocument = useCreateDocument();
   const sendWithUpload = useSendWithUpload();
   const form = useSubmitForm({
@@ -121,7 +115,7 @@ export function EditDocumentSheet({ document, onClose }: DocumentSheetProps): Re
 
 export function NewVersionSheet({ document, onClose }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useOrganisationDate();
   const publishVersion = usePublishDocumentVersion();
   const sendWithUpload = useSendWithUpload();
   const form = useSubmitForm({

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FileViewerModal } from "~/components/media/file-viewer";
 import { Screen } from "~/components/shell/screen";
 import { RecordList } from "~/components/ui/record-list";
 import type { DocumentVersionOutput } from "~/lib/api/generated";
@@ -10,6 +9,7 @@ import { joinDetails } from "~/lib/format/text";
 import { useDocumentQuery, useDocumentVersionsQuery } from "~/services/documents";
 
 import { describeVersion, DocumentStatusBadge } from "./document-row";
+import { VersionSheet } from "./version-sheet";
 
 export function VersionsScreen({ documentId }: { documentId: string }): ReactElement {
   const { t } = useTranslation();
@@ -50,8 +50,9 @@ export function VersionsScreen({ documentId }: { documentId: string }): ReactEle
         }}
       />
       {opened && (
-        <FileViewerModal
-          mediaId={opened.mediaId}
+        <VersionSheet
+          documentId={documentId}
+          version={opened}
           title={t("documents.versionTitle", { title, version: opened.version })}
           onClose={() => setOpened(null)}
         />

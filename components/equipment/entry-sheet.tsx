@@ -5,9 +5,10 @@ import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
 import { Sheet } from "~/components/ui/sheet";
 import { formatDateTime } from "~/lib/format/dates";
+import { formatCoordinates } from "~/lib/format/gps";
 
 import { useHistoryRows, type HistoryEntry } from "./history-rows";
-import { formatEventCoordinates } from "./use-event-location";
+import { getEventPosition } from "./use-event-location";
 
 /** The details of a history entry that has no screen of its own. */
 export function EntrySheet({
@@ -28,11 +29,12 @@ export function EntrySheet({
       [t("equipment.service.reason"), entry.reason],
     );
   } else if (entry.kind === "deviceEvent") {
+    const position = getEventPosition(entry);
     rows.push(
       [t("deviceEvents.source"), t(`deviceEvents.sources.${entry.source}`)],
       [t("deviceEvents.device"), entry.deviceId],
       [t("equipment.tag"), entry.tagId],
-      [t("deviceEvents.position"), formatEventCoordinates(entry)],
+      [t("deviceEvents.position"), position && formatCoordinates(position)],
     );
   }
   const description = entry.kind === "inspection" ? t("equipment.history.private") : undefined;

@@ -1,14 +1,23 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { PermissionPrompt } from "~/components/media/permission-prompt";
 import { IconButton } from "~/components/ui/icon-button";
 import { Notice } from "~/components/ui/notice";
 
+/** In a browser, expo-camera would load its barcode decoder from a CDN. */
+export const CAN_SCAN = Platform.OS !== "web";
+
+interface LabelCameraProps {
+  /** Selects the wording. */
+  subject: "equipment" | "team";
+  onScan: (code: string) => void;
+}
+
 /** A viewfinder that reports each new QR code or barcode once. */
-export function LabelCamera({ onScan }: { onScan: (code: string) => void }): ReactElement | null {
+export function LabelCamera({ subject, onScan }: LabelCameraProps): ReactElement | null {
   const { t } = useTranslation();
   const [permission] = useCameraPermissions({ request: true });
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -22,12 +31,12 @@ export function LabelCamera({ onScan }: { onScan: (code: string) => void }): Rea
   }
 
   if (!permission) return null;
-  if (!permission.granted) return <PermissionPrompt message={t("equipment.scan.cameraDenied")} />;
-  if (isUnavailable) return <Notice tone="warning" message={t("equipment.scan.cameraFailed")} />;
+  if (!permission.granted) return <PermissionPrompt message={t(`${subject}.scan.cameraDenied`)} />;
+  if (isUnavailable) return <Notice tone="warning" message={t(`${subject}.scan.cameraFailed`)} />;
   return (
     <View className="h-64 overflow-hidden rounded-2xl bg-black">
       <CameraView
-        accessibilityLabel={t("equipment.scan.viewfinder")}
+        accessibilityLabel={t(`${subject}.scan.viewfinder`)}
         style={{ flex: 1 }}
         enableTorch={isTorchOn}
         barcodeScannerSettings={{ barcodeTypes: ["qr", "datamatrix", "code128", "code39"] }}

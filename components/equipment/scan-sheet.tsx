@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
@@ -13,10 +12,8 @@ import { getRecordName } from "~/lib/record-links/catalogue";
 import { useEquipmentCatalogueQuery } from "~/services/record-links";
 import { useSiteNames } from "~/services/sites";
 
-import { LabelCamera } from "./label-camera";
+import { CAN_SCAN, LabelCamera } from "./label-camera";
 
-// In a browser, expo-camera would load its barcode decoder from a CDN.
-const CAN_SCAN = Platform.OS !== "web";
 const MAX_LISTED_MATCHES = 20;
 export const SCAN_ACTION_KEY = CAN_SCAN ? "equipment.scan.action" : "equipment.scan.typedAction";
 
@@ -63,7 +60,7 @@ export function ScanSheet({ refusesRetired, onFind, onClose }: ScanSheetProps): 
   );
   return (
     <Sheet title={t(SCAN_ACTION_KEY)} footer={findButton} onClose={onClose}>
-      {CAN_SCAN && <LabelCamera onScan={findItem} />}
+      {CAN_SCAN && <LabelCamera subject="equipment" onScan={findItem} />}
       <TextField
         label={t("equipment.scan.code")}
         helpText={t("equipment.scan.codeHint")}

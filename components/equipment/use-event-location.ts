@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { IconName } from "~/components/ui/icon";
 import type { DeviceEventOutput, DeviceSource } from "~/lib/api/generated";
 import { findNearestSite } from "~/lib/equipment/position";
+import { formatCoordinates } from "~/lib/format/gps";
 import { formatNumber } from "~/lib/format/numbers";
 import { useSitesQuery } from "~/services/sites";
 
@@ -12,8 +13,11 @@ export const SOURCE_ICONS: Record<DeviceSource, IconName> = {
   fleetGps: "crosshairs-gps",
 };
 
-export function formatEventCoordinates({ lat, lng }: DeviceEventOutput): string | undefined {
-  return lat === null || lng === null ? undefined : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+export function getEventPosition({
+  lat,
+  lng,
+}: DeviceEventOutput): { lat: number; lng: number } | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }
 
 /** Returns a function that says where an event was: by the nearest site, or else by its device. */
@@ -21,9 +25,10 @@ export function useEventLocation(): (event: DeviceEventOutput) => string {
   const { t } = useTranslation();
   const sites = useSitesQuery().data ?? [];
   return (event) => {
-    const { lat, lng } = event;
-    const site = lat === null || lng === null ? undefined : findNearestSite(sites, { lat, lng });
-    if (!site) return formatEventCoordinates(event) ?? event.deviceId;
+    const position = getEventPosition(event);
+    if (!position) return event.deviceId;
+    const site = findNearestSite(sites, position);
+    if (!site) return formatCoordinates(position);
     const metres = Math.round(site.metres);
     if (metres < 1000) return t("deviceEvents.metresFrom", { distance: metres, site: site.name });
     const distance = formatNumber(Math.round(metres / 100) / 10);

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EmployeeDeviceEvents } from "~/components/equipment/employee-device-events";
 import { Screen } from "~/components/shell/screen";
 import { Badge } from "~/components/ui/badge";
 import { QueryState } from "~/components/ui/query-state";
@@ -51,6 +52,7 @@ export function EmployeeScreen({ id }: { id: string }): ReactElement {
                   emptyMessage={t("roster.noLinkedForms", { name: employee.name })}
                   filter={{ linkedRecordId: id }}
                 />
+                <EmployeeDeviceEvents employeeId={id} />
               </>
             }
           >

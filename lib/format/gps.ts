@@ -5,7 +5,7 @@ import { formatTime } from "./dates";
 import { joinDetails } from "./text";
 
 /** Five decimals resolve about one metre. */
-export function formatCoordinates({ lat, lng }: GpsFix): string {
+export function formatCoordinates({ lat, lng }: Pick<GpsFix, "lat" | "lng">): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 

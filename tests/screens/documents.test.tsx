@@ -5,6 +5,7 @@ import { SessionManager } from "~/lib/api/session";
 import { createPage } from "../support/fake-api";
 import { copies } from "../support/fake-document-store";
 import {
+  buildUser,
   createSignedInPhone,
   enterText,
   launchApp,
@@ -162,4 +163,25 @@ it("deletes offline copies when the session ends", async () => {
   await act(() => new SessionManager(device).endSession({ hasExpired: false }));
 
   await waitForCopies([]);
+});
+
+it("names who acknowledged a replaced version", async () => {
+  const { api, device } = await createSignedInPhone(buildUser({ role: "admin" }));
+  await setOnline(api, true);
+  const version = { ...PROCEDURE, status: "replaced", authorName: "Alex", acknowledgementCount: 1 };
+  const member = {
+    id: "lee",
+    userName: "Lee Tran",
+    role: "employee",
+    acknowledgedAt: "2024-03-02T12:00:00Z",
+  };
+  api
+    .setRoute("GET /documents", createPage([SECOND_VERSION]))
+    .setRoute("GET /documents/procedure/versions", createPage([version]))
+    .setRoute("GET /documents/procedure/versions/1/acknowledgements", createPage([member]));
+  launchApp(device, "/documents/procedure/versions");
+
+  await pressButton(/^Version 1/);
+
+  expect(await screen.findByText("Lee Tran")).toBeOnTheScreen();
 });

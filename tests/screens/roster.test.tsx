@@ -114,3 +114,21 @@ it("lists a missing course in the matrix", async () => {
 
   expect(await screen.findByRole("button", { name: "Hot work" })).toHaveTextContent(/Missing/);
 });
+
+it("shows where an employee's badge was read", async () => {
+  const event = {
+    id: "event",
+    kind: "deviceEvent",
+    source: "rfid",
+    deviceId: "North gate",
+    lat: null,
+    lng: null,
+    at: "2024-03-02T12:00:00Z",
+  };
+
+  await openAs("supervisor", "/roster/lee", {
+    "GET /roster/lee/device-events": createPage([event]),
+  });
+
+  expect(await screen.findByText(/North gate/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, func
+from sqlalchemy import select as select_columns
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewmark.accounts.models import User
 from crewmark.core.clock import get_now, get_today
 from crewmark.core.database import fetch_record, fetch_rows
-from crewmark.core.errors import ConflictError
+from crewmark.core.errors import ConflictError, NotFoundError
 from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import MANAGER_ROLES, Principal
@@ -90,6 +91,37 @@ async def list_audience(
         statement = statement.where(~IS_OUTSTANDING if acknowledged else IS_OUTSTANDING)
     if search:
         statement = statement.where(col(User.name).icontains(search, autoescape=True))
+    return await fetch_page(db, statement, keyset=BY_NAME, paging=paging, item_type=AudienceMember)
+
+
+async def list_version_acknowledgements(
+    db: AsyncSession,
+    admin: Principal,
+    document_id: UUID,
+    version: int,
+    paging: PageRequest,
+    *,
+    search: str,
+) -> Page[AudienceMember]:
+    """Includes users who have since been deactivated or left the audience."""
+    document = await fetch_document(db, admin, document_id)
+    if await db.get(DocumentVersion, (document.id, version)) is None:
+        raise NotFoundError("DocumentVersion")
+    statement = (
+        select_columns(
+            col(User.id),
+            col(User.name).label("user_name"),
+            col(User.role),
+            col(User.site_ids),
+            col(Acknowledgement.at).label("acknowledged_at"),
+        )
+        .join_from(Acknowledgement, User, col(User.id) == Acknowledgement.user_id)
+        .where(
+            col(Acknowledgement.document_id) == document.id,
+            col(Acknowledgement.document_version) == version,
+            col(User.name).icontains(search, autoescape=True),
+        )
+    )
     return await fetch_page(db, statement, keyset=BY_NAME, paging=paging, item_type=AudienceMember)
 
 

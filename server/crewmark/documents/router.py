@@ -8,7 +8,7 @@ from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
-from crewmark.core.schemas import OptionalLine
+from crewmark.core.schemas import OptionalLine, Ordinal
 from crewmark.documents import acknowledgements, queries, service
 from crewmark.documents.schemas import (
     AcknowledgementInput,
@@ -87,6 +87,21 @@ async def publish_document_version(
     document = await service.publish_version(db, admin, id, body)
     record_audit_entry(db, admin, AuditResource.DOCUMENT, AuditVerb.PUBLISHED, document.title)
     return document
+
+
+@router.get("/documents/{id}/versions/{version}/acknowledgements")
+async def list_version_acknowledgements(
+    db: Database,
+    admin: CurrentAdmin,
+    id: UUID,
+    version: Ordinal,
+    paging: Paging,
+    *,
+    search: OptionalLine = "",
+) -> Page[AudienceMember]:
+    return await acknowledgements.list_version_acknowledgements(
+        db, admin, id, version, paging, search=search
+    )
 
 
 @router.get("/documents/{id}/audience")

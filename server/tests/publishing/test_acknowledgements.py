@@ -156,3 +156,50 @@ async def test_acknowledging_the_current_version_marks_notifications_read(
     await post_acknowledgement(employee, document, documentVersion=version)
 
     assert await get_json(employee, "/notifications/unread") == {"count": expected_count}
+
+
+def get_version_path(document, version):
+    return f"/documents/{document['id']}/versions/{version}/acknowledgements"
+
+
+async def list_version_user_ids(admin, document, version, **params):
+    page = await get_json(admin, get_version_path(document, version), **params)
+    return [item["id"] for item in page["items"]]
+
+
+async def test_each_version_lists_its_own_acknowledgements(admin, document, employee, supervisor):
+    read_json(await post_acknowledgement(employee, document))
+    read_json(await post_acknowledgement(supervisor, await publish_version(admin, document)))
+
+    user_ids = [await list_version_user_ids(admin, document, version) for version in (1, 2)]
+
+    assert user_ids == [[employee.user["id"]], [supervisor.user["id"]]]
+
+
+async def test_version_lists_a_deactivated_user(admin, document, employee):
+    read_json(await post_acknowledgement(employee, document))
+    body = {**employee.user, "active": False}
+    read_json(await admin.put(f"/users/{employee.user['id']}", json=body))
+
+    assert await list_version_user_ids(admin, document, 1) == [employee.user["id"]]
+
+
+async def test_version_acknowledgements_are_searched_by_name(admin, document, employee):
+    read_json(await post_acknowledgement(employee, document))
+
+    assert await list_version_user_ids(admin, document, 1, search="no such name") == []
+
+
+@pytest.mark.parametrize(("version", "expected_status"), [(2, 404), (0, 422), (2**70, 422)])
+async def test_unknown_version_has_no_acknowledgements(admin, document, version, expected_status):
+    response = await admin.get(get_version_path(document, version))
+
+    assert response.status_code == expected_status
+
+
+async def test_supervisor_cannot_list_version_acknowledgements(supervisor, document):
+    assert (await supervisor.get(get_version_path(document, 1))).status_code == 403
+
+
+async def test_other_organisation_cannot_list_version_acknowledgements(other_admin, document):
+    assert (await other_admin.get(get_version_path(document, 1))).status_code == 404
