@@ -1,7 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import en from "./locales/en";
+import en from "./locales/en.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {
