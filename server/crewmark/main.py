@@ -1,5 +1,6 @@
 """Entry point of an API process: `uvicorn crewmark.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from urllib.parse import urlsplit
@@ -21,6 +22,9 @@ PREFLIGHT_MAX_AGE_SECONDS = 7200
 @asynccontextmanager
 async def lifespan(_: FastAPI) -> AsyncIterator[None]:
     await register_active_key()
+    # A full collection would otherwise stop every request for about 200 ms to walk the modules.
+    gc.collect()
+    gc.freeze()
     yield
     await wait_for_pending_operations()
     await get_engine().dispose()

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Index, SQLModel
 
 from crewmark.core.clock import get_now
 from crewmark.core.database import UUID_ARRAY, create_enum_type
@@ -10,9 +10,10 @@ from crewmark.core.principal import Role
 
 class User(SQLModel, table=True):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "org_id", "role"), Index(None, "org_id", "name", "id"))
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    org_id: UUID = Field(foreign_key="organisations.id", index=True)
+    org_id: UUID = Field(foreign_key="organisations.id")
     role: Role = Field(sa_type=create_enum_type(Role))
     name: str
     email: str = Field(unique=True)

@@ -13,7 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewmark.accounts.models import AuthSession, User
 from crewmark.accounts.principals import SELECT_ACTIVE_PRINCIPALS, build_principal
 from crewmark.core.clock import get_now
-from crewmark.core.database import add_record, fetch_rows
+from crewmark.core.database import add_record, fetch_rows, mark_prepared
 from crewmark.core.errors import UnauthorizedError
 from crewmark.core.principal import Principal
 from crewmark.core.settings import get_settings
@@ -21,9 +21,11 @@ from crewmark.core.settings import get_settings
 SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
 
-SELECT_SESSION_PRINCIPAL = SELECT_ACTIVE_PRINCIPALS.join(
-    AuthSession, col(AuthSession.user_id) == User.id
-).where(col(AuthSession.id) == bindparam("session_id"), col(AuthSession.expires_at) > func.now())
+SELECT_SESSION_PRINCIPAL = mark_prepared(
+    SELECT_ACTIVE_PRINCIPALS.join(AuthSession, col(AuthSession.user_id) == User.id).where(
+        col(AuthSession.id) == bindparam("session_id"), col(AuthSession.expires_at) > func.now()
+    )
+)
 
 
 class TokenAudience(StrEnum):

@@ -7,7 +7,17 @@ from functools import cache
 from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends
-from sqlalchemy import ARRAY, Enum, Executable, Row, Uuid
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    Connection,
+    Enum,
+    Executable,
+    Row,
+    Uuid,
+    bindparam,
+    event,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -16,6 +26,10 @@ from sqlmodel.sql.expression import SelectOfScalar
 from crewmark.core.errors import NotFoundError
 from crewmark.core.settings import get_settings
 
+# Overflow connections would be opened and closed over and over under sustained load.
+POOL_SIZE = 15
+
+ExecutableT = TypeVar("ExecutableT", bound=Executable)
 RecordT = TypeVar("RecordT", bound=SQLModel)
 AnyRow = Row[*tuple[Any, ...]]
 
@@ -41,11 +55,33 @@ def create_enum_type(enum_class: type[StrEnum]) -> Any:
     )
 
 
+def mark_prepared(statement: ExecutableT) -> ExecutableT:
+    """Let PostgreSQL reuse the plan of a statement that is built once and run very often.
+
+    Other statements are planned for their values each time: one plan cannot suit both a site with
+    50 rows and an organisation with 500,000.
+    """
+    return statement.execution_options(is_prepared=True)
+
+
+def set_prepare_threshold(*, conn: Connection, context: Any, **_: Any) -> None:
+    is_prepared = context.execution_options.get("is_prepared", False)
+    driver_connection: Any = conn.connection.driver_connection
+    driver_connection.prepare_threshold = 0 if is_prepared else None
+
+
 @cache
 def get_engine() -> AsyncEngine:
-    return create_async_engine(
-        get_settings().database_url, pool_size=10, max_overflow=5, hide_parameters=True
+    engine = create_async_engine(
+        get_settings().database_url,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        hide_parameters=True,
+        # Compiling a plan takes hundreds of milliseconds, more than any statement here gains.
+        connect_args={"options": "-c jit=off"},
     )
+    event.listen(engine.sync_engine, "before_cursor_execute", set_prepare_threshold, named=True)
+    return engine
 
 
 @asynccontextmanager
@@ -85,6 +121,12 @@ async def fetch_record(db: AsyncSession, statement: SelectOfScalar[RecordT]) -> 
     if record is None:
         raise NotFoundError(statement.column_descriptions[0]["name"])
     return record
+
+
+def bind_columns(model: type[SQLModel]) -> dict[str, BindParameter[Any]]:
+    """A typed parameter for each column of `model`, under the column's name."""
+    columns = SQLModel.metadata.tables[str(model.__tablename__)].columns
+    return {column.name: bindparam(column.name, type_=column.type) for column in columns}
 
 
 async def fetch_rows(

@@ -2,14 +2,18 @@
 
 from collections.abc import Iterable
 from enum import StrEnum
+from functools import partial
 from uuid import UUID
 
 from pydantic import BaseModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from crewmark.core.redis import get_redis, send_after_commit
+from crewmark.core.database import run_after_commit
+from crewmark.core.redis import BatchPublisher
 
-CHANGE_CHANNEL = "crewmark:changes"
+CHANGE_CHANNEL = "crewmark:change-batches"
+
+publisher = BatchPublisher(CHANGE_CHANNEL)
 
 
 class TargetType(StrEnum):
@@ -61,4 +65,4 @@ def announce_change(
         site_id=site_id,
         user_ids=frozenset(user_ids),
     )
-    send_after_commit(db, lambda: get_redis().publish(CHANGE_CHANNEL, change.model_dump_json()))
+    run_after_commit(db, partial(publisher.add_item, change.model_dump_json()))

@@ -8,6 +8,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
+from pydantic import TypeAdapter
+
 from crewmark.core.database import begin_transaction
 from crewmark.core.live_events import CHANGE_CHANNEL, Change
 from crewmark.core.redis import get_redis
@@ -19,6 +21,7 @@ from crewmark.notifications.push import PUSH_CHANNEL, PushBatch
 SESSION_CHECK_INTERVAL_SECONDS = 5.0
 MAX_SOCKETS_PER_USER = 20
 READY_MESSAGE = ReadyEvent(type="ready").model_dump_json()
+CHANGE_BATCH = TypeAdapter(list[Change])
 
 logger = logging.getLogger(__name__)
 
@@ -86,10 +89,10 @@ class Hub:
         if channel == PUSH_CHANNEL:
             await self.deliver_pushes(PushBatch.model_validate_json(data))
             return
-        change = Change.model_validate_json(data)
-        if connections := self.connections.get(change.org_id):
-            async with begin_transaction() as db:
-                await deliver_change(db, connections, change)
+        async with begin_transaction() as db:
+            for change in CHANGE_BATCH.validate_json(data):
+                if connections := self.connections.get(change.org_id):
+                    await deliver_change(db, connections, change)
 
     async def deliver_pushes(self, batch: PushBatch) -> None:
         user_ids = {notification.user_id for notification in batch.notifications}

@@ -3,12 +3,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 from fastapi import Request
-from sqlalchemy import update
+from sqlalchemy import any_, bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from crewmark.core.database import fetch_record, fetch_rows
+from crewmark.core.database import UUID_ARRAY, fetch_record, fetch_rows, mark_prepared
 from crewmark.core.errors import ConflictError, InvalidInputError
 from crewmark.core.principal import Principal
 from crewmark.media.file_types import detect_mime_type
@@ -17,6 +17,15 @@ from crewmark.media.models import Media, MediaKind
 from crewmark.media.multipart import MultipartUpload
 from crewmark.media.schemas import MediaOutput
 from crewmark.media.storage import EncryptedFile
+
+INSERT_MEDIA = mark_prepared(insert(Media).on_conflict_do_nothing().returning(col(Media.id)))
+ATTACH_MEDIA = mark_prepared(
+    update(Media)
+    .where(col(Media.id) == any_(bindparam("media_ids", type_=UUID_ARRAY)))
+    .where(col(Media.owner_id) == bindparam("user_id"), col(Media.uploaded))
+    .values(attached=True)
+    .returning(col(Media.id), col(Media.kind))
+)
 
 
 class MediaReference(NamedTuple):
@@ -30,8 +39,7 @@ def get_encrypted_file(media: Media) -> EncryptedFile:
 
 async def insert_media(db: AsyncSession, media: Media) -> Media:
     """Return `media`, or the stored row when this is a retry of the same upload."""
-    statement = insert(Media).values(media.model_dump()).on_conflict_do_nothing()
-    if await fetch_rows(db, statement.returning(col(Media.id))):
+    if await fetch_rows(db, INSERT_MEDIA, media.model_dump()):
         return media
     stored = await fetch_record(db, select(Media).where(Media.id == media.id))
     identity = {"owner_id", "kind", "byte_count"}
@@ -74,14 +82,8 @@ async def attach_media(
     """Mark `owner`'s uploads as used by a record. The keys are the field paths for errors."""
     if not references:
         return
-    statement = (
-        update(Media)
-        .where(col(Media.id).in_([reference.id for reference in references.values()]))
-        .where(col(Media.owner_id) == owner.id, col(Media.uploaded))
-        .values(attached=True)
-        .returning(col(Media.id), col(Media.kind))
-    )
-    available = {MediaReference(*row) for row in await fetch_rows(db, statement)}
+    parameters = {"media_ids": [item.id for item in references.values()], "user_id": owner.id}
+    available = {MediaReference(*row) for row in await fetch_rows(db, ATTACH_MEDIA, parameters)}
     missing = {path: item.id for path, item in references.items() if item not in available}
     if missing:
         raise InvalidInputError(

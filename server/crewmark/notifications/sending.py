@@ -2,19 +2,31 @@
 
 import time
 from collections.abc import Collection
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from functools import lru_cache
 from itertools import count
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, func, literal, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    and_,
+    bindparam,
+    false,
+    func,
+    null,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import SQLModel, col
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.accounts.models import User
 from crewmark.core.clock import get_now
-from crewmark.core.database import fetch_rows
+from crewmark.core.database import bind_columns, fetch_rows
 from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.principal import Role
 from crewmark.core.redis import get_redis, send_after_commit
@@ -76,6 +88,36 @@ async def request_push_delivery() -> None:
         )
 
 
+def build_notification_insert(recipients: ColumnElement[bool]) -> Executable:
+    """The statement for `send_notifications`. A frequent caller builds it once."""
+    columns: dict[str, Any] = bind_columns(Notification)
+    columns |= {"id": func.gen_random_uuid(), "user_id": col(User.id), "read_at": null()}
+    rows = select(*columns.values()).where(
+        col(User.org_id) == bindparam("org_id"), col(User.active), recipients
+    )
+    statement = insert(Notification).from_select(list(columns), rows).on_conflict_do_nothing()
+    return statement.returning(col(Notification.user_id))
+
+
+async def send_notifications(
+    db: AsyncSession,
+    org_id: UUID,
+    statement: Executable,
+    message: Message,
+    *,
+    push: bool = True,
+    **parameters: Any,
+) -> list[UUID]:
+    """`parameters` are the values of the named parameters in the recipients of `statement`."""
+    parameters |= {**vars(message), "org_id": org_id, "push_pending": push, "created_at": get_now()}
+    user_ids = [user_id for (user_id,) in await fetch_rows(db, statement, parameters)]
+    if user_ids:
+        announce_change(db, org_id, TargetType.NOTIFICATION, user_ids=user_ids)
+        if push:
+            send_after_commit(db, request_push_delivery)
+    return user_ids
+
+
 async def notify_users(
     db: AsyncSession,
     org_id: UUID,
@@ -88,18 +130,5 @@ async def notify_users(
 
     `recipients` is any condition on `User`. It must match only users who may read the target.
     """
-    table = SQLModel.metadata.tables["notifications"]
-    values = {**asdict(message), "push_pending": push, "created_at": get_now()}
-    rows = select(
-        func.gen_random_uuid(),
-        col(User.id),
-        *(literal(value, table.c[name].type) for name, value in values.items()),
-    ).where(col(User.org_id) == org_id, col(User.active), recipients)
-    statement = insert(table).from_select(["id", "user_id", *values], rows).on_conflict_do_nothing()
-    inserted = await fetch_rows(db, statement.returning(col(Notification.user_id)))
-    user_ids = [row.user_id for row in inserted]
-    if user_ids:
-        announce_change(db, org_id, TargetType.NOTIFICATION, user_ids=user_ids)
-        if push:
-            send_after_commit(db, request_push_delivery)
-    return user_ids
+    statement = build_notification_insert(recipients)
+    return await send_notifications(db, org_id, statement, message, push=push)

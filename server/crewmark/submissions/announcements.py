@@ -4,23 +4,36 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ARRAY, ColumnElement, Executable, String, all_, and_, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.accounts.models import User
+from crewmark.core.database import UUID_ARRAY, mark_prepared
 from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.principal import Principal, Role
 from crewmark.forms.definition import FormDefinition, Trigger, TriggerEvent
 from crewmark.forms.evaluation import AnswerEntry
 from crewmark.forms.queries import get_form_definition
 from crewmark.notifications.models import NotificationType
-from crewmark.notifications.sending import Message, notify_users
+from crewmark.notifications.sending import Message, build_notification_insert, send_notifications
 from crewmark.submissions.intake import Intake
 from crewmark.submissions.models import Submission, SubmissionDecision, SubmissionStatus
 from crewmark.submissions.visibility import match_submission_readers
 
 CHECKBOX_TEXTS = {True: ("true", "yes"), False: ("false", "no")}
+IS_OTHER_READER = and_(
+    col(User.id) != bindparam("actor_id"), match_submission_readers(bindparam("submission_id"))
+)
+NOTIFY_ROLES = mark_prepared(
+    build_notification_insert(
+        and_(
+            col(User.role) == any_(bindparam("roles", type_=ARRAY(String))),
+            col(User.id) != all_(bindparam("excluded_ids", type_=UUID_ARRAY)),
+            IS_OTHER_READER,
+        )
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -43,10 +56,9 @@ class SubmissionEvent:
             user_ids=[submission.user_id],
         )
 
-    async def notify_readers(
-        self, notification_type: NotificationType, recipients: ColumnElement[bool]
+    async def send_notifications(
+        self, notification_type: NotificationType, statement: Executable, **parameters: Any
     ) -> list[UUID]:
-        """Notifies the users that `recipients` matches, less the actor and any non-reader."""
         message = Message(
             type=notification_type,
             target_type=TargetType.SUBMISSION,
@@ -54,18 +66,29 @@ class SubmissionEvent:
             subject=self.definition.title,
             person_name=self.actor.name,
         )
-        readers = and_(
-            recipients, col(User.id) != self.actor.id, match_submission_readers(self.submission.id)
+        parameters |= {"actor_id": self.actor.id, "submission_id": self.submission.id}
+        return await send_notifications(
+            self.db, self.submission.org_id, statement, message, **parameters
         )
-        return await notify_users(self.db, self.submission.org_id, readers, message)
+
+    async def notify_readers(
+        self, notification_type: NotificationType, recipients: ColumnElement[bool]
+    ) -> list[UUID]:
+        """Notifies the users that `recipients` matches, less the actor and any non-reader."""
+        statement = build_notification_insert(and_(recipients, IS_OTHER_READER))
+        return await self.send_notifications(notification_type, statement)
 
     async def notify_roles(
         self, notification_type: NotificationType, roles: set[Role], excluded_ids: list[UUID]
     ) -> list[UUID]:
         if not roles:
             return []
-        recipients = and_(col(User.role).in_(roles), col(User.id).not_in(excluded_ids))
-        return await self.notify_readers(notification_type, recipients)
+        return await self.send_notifications(
+            notification_type,
+            NOTIFY_ROLES,
+            roles=[role.value for role in roles],
+            excluded_ids=excluded_ids,
+        )
 
     def get_trigger_roles(self, on_event: TriggerEvent) -> set[Role]:
         return {item.notify_role for item in self.definition.triggers if item.on_event is on_event}

@@ -1,31 +1,29 @@
 """Accepts submissions, idempotently on their id and revision."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.core.clock import get_now
-from crewmark.core.database import fetch_record, fetch_rows
-from crewmark.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from crewmark.core.database import add_record, fetch_rows
+from crewmark.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from crewmark.core.principal import Principal
 from crewmark.forms.definition import FieldType, FormDefinition
 from crewmark.forms.evaluation import AnswerEntry, Evaluation, evaluate_answers
 from crewmark.forms.queries import get_form_definition
 from crewmark.media.models import MediaKind
 from crewmark.media.service import MediaReference, attach_media
-from crewmark.organisations.models import Site
 from crewmark.submissions.models import (
     Submission,
-    SubmissionMedia,
     SubmissionRevision,
     SubmissionStatus,
 )
 from crewmark.submissions.schemas import SubmissionInput
+from crewmark.submissions.statements import INSERT_FIRST_REVISION, INSERT_MEDIA_LINKS
 
 CLOCK_SKEW_THRESHOLD = timedelta(minutes=10)
 MEDIA_KINDS = {
@@ -58,9 +56,9 @@ def collect_media_references(entries: list[AnswerEntry]) -> dict[str, MediaRefer
     return references
 
 
-def build_revision_columns(
-    body: SubmissionInput, evaluation: Evaluation, received_at: datetime
-) -> dict[str, Any]:
+def build_revision_columns(body: SubmissionInput, evaluation: Evaluation) -> dict[str, Any]:
+    """The columns of `SubmissionRevision`, and those of `Submission` that follow the revision."""
+    received_at = get_now()
     return {
         "status": SubmissionStatus.SUBMITTED,
         "revision": body.revision,
@@ -68,6 +66,11 @@ def build_revision_columns(
         "clock_skewed": abs(received_at - body.sent_at) > CLOCK_SKEW_THRESHOLD,
         "score": evaluation.score,
         "flag_count": len(evaluation.flagged_paths),
+        "submission_id": body.id,
+        "answers": evaluation.answers,
+        "started_at": body.started_at,
+        "sent_at": body.sent_at,
+        "received_at": received_at,
     }
 
 
@@ -90,26 +93,29 @@ async def insert_submission(
     submitter: Principal,
     body: SubmissionInput,
     definition: FormDefinition,
-    revision_columns: dict[str, Any],
+    columns: dict[str, Any],
 ) -> Submission | None:
-    """Return None when the id exists. A concurrent insert of the id blocks this until it ends."""
-    sites = select(Site).where(Site.id == body.site_id, Site.org_id == submitter.org_id)
-    site = await fetch_record(db, sites)
-    submission = Submission(
-        id=body.id,
-        org_id=submitter.org_id,
-        template_id=body.template_id,
-        template_version=body.template_version,
-        site_id=site.id,
-        user_id=submitter.id,
-        company_id=submitter.company_id,
-        client_id=site.client_id,
-        confidential=definition.confidential,
-        client_signoff=definition.client_signoff,
-        **revision_columns,
-    )
-    statement = insert(Submission).on_conflict_do_nothing().returning(col(Submission.id))
-    return submission if await fetch_rows(db, statement, submission.model_dump()) else None
+    """Stores the first revision too. Return None when the id exists.
+
+    A concurrent insert of the id blocks this until it ends.
+    """
+    columns = {
+        **columns,
+        "id": body.id,
+        "org_id": submitter.org_id,
+        "template_id": body.template_id,
+        "template_version": body.template_version,
+        "site_id": body.site_id,
+        "user_id": submitter.id,
+        "company_id": submitter.company_id,
+        "confidential": definition.confidential,
+        "client_signoff": definition.client_signoff,
+    }
+    rows = await fetch_rows(db, INSERT_FIRST_REVISION, columns)
+    if not rows:
+        raise NotFoundError("Site")
+    [(client_id, is_inserted)] = rows
+    return Submission(**columns, client_id=client_id) if is_inserted else None
 
 
 async def lock_own_submission(
@@ -137,22 +143,14 @@ async def check_same_content(
         raise build_conflict(body, "the stored revision has other content")
 
 
-async def insert_revision(
-    db: AsyncSession,
-    submitter: Principal,
-    body: SubmissionInput,
-    evaluation: Evaluation,
-    received_at: datetime,
+async def link_media(
+    db: AsyncSession, submitter: Principal, body: SubmissionInput, evaluation: Evaluation
 ) -> None:
-    references = collect_media_references(evaluation.entries)
-    await attach_media(db, submitter, references)
-    revision_key = {"submission_id": body.id, "revision": body.revision}
-    revision = body.model_dump(include={"started_at", "submitted_at", "sent_at"})
-    revision |= {**revision_key, "answers": evaluation.answers, "received_at": received_at}
-    await db.exec(insert(SubmissionRevision), params=revision)
-    if media_ids := {reference.id for reference in references.values()}:
-        rows = [{**revision_key, "media_id": media_id} for media_id in media_ids]
-        await db.exec(insert(SubmissionMedia), params=rows)
+    if references := collect_media_references(evaluation.entries):
+        await attach_media(db, submitter, references)
+        media_ids = list({reference.id for reference in references.values()})
+        parameters = {"media_ids": media_ids, "submission_id": body.id, "revision": body.revision}
+        await fetch_rows(db, INSERT_MEDIA_LINKS, parameters)
 
 
 async def accept_submission(
@@ -167,8 +165,7 @@ async def accept_submission(
         raise InvalidInputError(
             "invalid_answers", f"invalid answers: {', '.join(violations)}", fields=violations
         )
-    received_at = get_now()
-    revision_columns = build_revision_columns(body, evaluation, received_at)
+    revision_columns = build_revision_columns(body, evaluation)
     submission = None
     if body.revision == 1:
         submission = await insert_submission(db, submitter, body, definition, revision_columns)
@@ -181,7 +178,8 @@ async def accept_submission(
         if not is_rejected or body.revision != submission.revision + 1:
             raise build_conflict(body, "only the revision after a rejected one is accepted")
         submission.sqlmodel_update(revision_columns)
+        await add_record(db, SubmissionRevision(**revision_columns))
     # Checked after the retry case: a stored revision is confirmed even if access ended since.
     check_permission(submitter, definition, body.site_id)
-    await insert_revision(db, submitter, body, evaluation, received_at)
+    await link_media(db, submitter, body, evaluation)
     return Intake(submitter, submission, definition, evaluation, is_new=True)

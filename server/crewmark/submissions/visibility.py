@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Boolean, Exists, and_, any_, false, func, not_, or_
+from sqlalchemy import BindParameter, Boolean, Exists, and_, any_, false, func, not_, or_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -46,7 +46,7 @@ def select_visible_submissions(principal: Principal) -> SelectOfScalar[Submissio
             )
 
 
-def match_submission_readers(submission_id: UUID) -> Exists:
+def match_submission_readers(submission_id: UUID | BindParameter[UUID]) -> Exists:
     """The inverse of `select_visible_submissions`, as a condition on the organisation's users."""
     role, company_id = col(User.role), col(User.company_id)
     is_company_active = select(Company.id).where(Company.id == company_id, Company.active)
