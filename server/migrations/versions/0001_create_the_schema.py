@@ -241,7 +241,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
-    op.create_index(op.f("ix_users_org_id"), "users", ["org_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_org_id_name_id"), "users", ["org_id", "name", "id"], unique=False
+    )
+    op.create_index(op.f("ix_users_org_id_role"), "users", ["org_id", "role"], unique=False)
     op.create_table(
         "api_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1368,7 +1371,8 @@ def downgrade() -> None:
     op.drop_table("archives")
     op.drop_index(op.f("ix_api_keys_org_id_created_at_id"), table_name="api_keys")
     op.drop_table("api_keys")
-    op.drop_index(op.f("ix_users_org_id"), table_name="users")
+    op.drop_index(op.f("ix_users_org_id_role"), table_name="users")
+    op.drop_index(op.f("ix_users_org_id_name_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_sites_org_id"), table_name="sites")
     op.drop_index(op.f("ix_sites_client_id"), table_name="sites")
