@@ -8,6 +8,8 @@ import {
   STACK_ENVIRONMENT,
 } from "./e2e/support/stack";
 
+export const DEMO_PROJECT = { name: "demo", testMatch: "screens/demo.setup.ts" };
+
 export default defineConfig({
   testDir: "e2e",
   outputDir: ".cache/e2e-results",
@@ -17,6 +19,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
+  projects: [
+    DEMO_PROJECT,
+    { name: "flows", testIgnore: "screens/*" },
+    { name: "screens", testMatch: "screens/*.spec.ts", dependencies: [DEMO_PROJECT.name] },
+  ],
   use: {
     baseURL: APP_URL,
     actionTimeout: 20_000,

@@ -3,6 +3,7 @@ import {
   acceptInvite,
   createInvite,
   registerOrganisation,
+  signIn,
   type InviteInput,
   type RegisterInput,
   type SessionOutput,
@@ -23,6 +24,15 @@ function createApiUser(baseURL: string | undefined, { token, user }: SessionOutp
 export async function registerAdmin(apiUrl: string, body: RegisterInput): Promise<ApiUser> {
   const client = createClient({ baseURL: apiUrl, throwOnError: true });
   return createApiUser(apiUrl, (await registerOrganisation({ client, body })).data);
+}
+
+export async function signInUser(
+  apiUrl: string,
+  email: string,
+  password: string,
+): Promise<ApiUser> {
+  const client = createClient({ baseURL: apiUrl, throwOnError: true });
+  return createApiUser(apiUrl, (await signIn({ client, body: { email, password } })).data);
 }
 
 export async function addMember(

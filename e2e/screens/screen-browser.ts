@@ -1,0 +1,73 @@
+import { expect, type Page, type Request } from "@playwright/test";
+
+import { signInUser } from "~/dev/api-users";
+import { DEMO_PASSWORD, DEMO_USERS } from "~/dev/demo/logins";
+import type { Client } from "~/lib/api/generated/client";
+
+import { signIn } from "../support/fixtures";
+import { API_URL } from "../support/stack";
+import type { DemoUserName, ScreenRoute } from "./routes";
+
+export interface Display {
+  width: number;
+  height: number;
+  colorScheme: "light" | "dark";
+}
+
+/** Moves one page between screens without reloading the app. */
+export class ScreenBrowser {
+  private readonly pendingRequests = new Set<Request>();
+  private client?: Client;
+
+  constructor(
+    readonly page: Page,
+    /** False while API requests are held open on purpose. */
+    private readonly waitsForData = true,
+  ) {
+    page.on("request", (request) => this.pendingRequests.add(request));
+    page.on("requestfinished", (request) => this.pendingRequests.delete(request));
+    page.on("requestfailed", (request) => this.pendingRequests.delete(request));
+  }
+
+  async start(userName: string) {
+    await this.page.goto("/");
+    await this.page.getByRole("main").waitFor();
+    if (userName === "visitor") return;
+    const { email } = DEMO_USERS[userName as DemoUserName];
+    this.client = (await signInUser(API_URL, email, DEMO_PASSWORD)).client;
+    await signIn(this.page, email, DEMO_PASSWORD);
+    await this.waitUntilSettled();
+  }
+
+  async open({ path, openView }: ScreenRoute) {
+    const url = typeof path === "string" ? path : await path(this.client!);
+    await this.page.evaluate((target) => {
+      history.pushState(null, "", target);
+      dispatchEvent(new PopStateEvent("popstate"));
+    }, url);
+    await this.waitUntilSettled();
+    await openView?.(this.page);
+  }
+
+  async setDisplay({ colorScheme, ...viewport }: Display) {
+    await this.page.setViewportSize(viewport);
+    await this.page.emulateMedia({ colorScheme });
+    await this.waitUntilSettled();
+  }
+
+  /** Waits until no request, skeleton or finite animation remains after a rendered frame. */
+  async waitUntilSettled() {
+    await expect(async () => {
+      const animationCount = await this.page.evaluate(async () => {
+        for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+        return document.getAnimations().filter(({ playState, effect }) => {
+          return playState === "running" && effect?.getTiming().iterations !== Infinity;
+        }).length;
+      });
+      expect(animationCount).toBe(0);
+      if (!this.waitsForData) return;
+      expect([...this.pendingRequests].map((request) => request.url())).toEqual([]);
+      expect(await this.page.getByRole("progressbar", { name: "Loading" }).count()).toBe(0);
+    }).toPass({ intervals: [50], timeout: 20_000 });
+  }
+}
