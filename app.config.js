@@ -23,13 +23,14 @@ module.exports = {
       backgroundColor: light.primary,
     },
   },
+  locales: { es: require("./lib/locales/es.native.json") },
   web: { output: "single", favicon: resolveImage("favicon.png") },
   plugins: [
     "expo-router",
     "expo-background-task",
     path.join(__dirname, "plugins/with-async-storage-size.js"),
     "expo-font",
-    "expo-localization",
+    ["expo-localization", { supportedLocales: ["en", "es"] }],
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],
     [

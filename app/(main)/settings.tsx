@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LanguagePicker } from "~/components/settings/language-picker";
 import { formatTimezone, OrganisationSheet } from "~/components/settings/organisation-sheet";
 import { PasswordSheet } from "~/components/settings/password-sheet";
 import { ProfileSheet } from "~/components/settings/profile-sheet";
@@ -42,6 +43,7 @@ export default function SettingsRoute(): ReactElement {
           leading={<IconTile icon="lock-outline" />}
           onPress={() => setSheet("password")}
         />
+        <LanguagePicker variant="row" />
       </RowGroup>
       <Section title={t("account.organisationName")}>
         <RowGroup>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LanguagePicker } from "~/components/settings/language-picker";
 import { navigateBack } from "~/components/shell/navigation";
 import { IconButton } from "~/components/ui/icon-button";
 import { Logo } from "~/components/ui/logo";
@@ -44,6 +45,9 @@ export function AccountScreen({
                 />
               </View>
             )}
+            <View className="absolute right-4 top-2 z-10 lg:top-4">
+              <LanguagePicker variant="link" />
+            </View>
             <View
               className={`items-center gap-2 pb-4 lg:pt-0 ${hasBackButton ? "pt-10" : "pt-20"}`}
             >

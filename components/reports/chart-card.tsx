@@ -1,4 +1,3 @@
-import { format, parseISO } from "date-fns";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
@@ -8,7 +7,7 @@ import { Card } from "~/components/ui/card";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import type { ChartData, ChartPoint, ChartSettings, ReportColumn } from "~/lib/api/generated";
-import { formatDate } from "~/lib/format/dates";
+import { formatDate, formatWithPattern } from "~/lib/format/dates";
 import { formatNumber } from "~/lib/format/numbers";
 import { i18n } from "~/lib/i18n";
 
@@ -24,7 +23,7 @@ interface ChartCardProps {
 }
 
 function formatMeasure(value: number | null): string {
-  return value === null ? i18n.t("reports.blank") : formatNumber(Number(value.toFixed(2)));
+  return value === null ? i18n.t("reports.blank") : formatNumber(value, 2);
 }
 
 function getGroupLabel({ key, name }: ChartPoint, group: ReportColumn | undefined): string {
@@ -40,7 +39,7 @@ function buildPlotPoints({ points, interval }: ChartData, group?: ReportColumn):
       const label = getGroupLabel(point, group);
       return { label, axisLabel: label, value };
     }
-    const axisLabel = format(parseISO(key), interval === "month" ? "MMM yyyy" : "d MMM");
+    const axisLabel = formatWithPattern(key, interval === "month" ? "MMM yyyy" : "d MMM");
     const date = formatDate(key);
     const labels = { day: date, week: i18n.t("reports.chart.weekOf", { date }), month: axisLabel };
     return { label: labels[interval], axisLabel, value };

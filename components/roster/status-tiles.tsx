@@ -6,6 +6,7 @@ import { Icon } from "~/components/ui/icon";
 import { Text } from "~/components/ui/text";
 import { TONES } from "~/components/ui/tones";
 import type { ComplianceStatus, RosterSummary } from "~/lib/api/generated";
+import { formatNumber } from "~/lib/format/numbers";
 
 import { STATUS_APPEARANCES } from "./compliance-badge";
 
@@ -19,7 +20,7 @@ interface StatusTilesProps {
 
 /** The count of each badge. Pressing a tile filters by it, and pressing it again clears that. */
 export function StatusTiles({ summary, value, onChange }: StatusTilesProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   return (
     <View className="flex-row gap-2 lg:gap-3">
       {STATUSES.map((status) => {
@@ -37,7 +38,7 @@ export function StatusTiles({ summary, value, onChange }: StatusTilesProps): Rea
           >
             <View className="flex-row items-center justify-between">
               <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>
-                {summary?.[status]?.toLocaleString(i18n.language) ?? "–"}
+                {summary ? formatNumber(summary[status] ?? 0) : "–"}
               </Text>
               {isSelected && <Icon name="filter" size={18} color={color} />}
             </View>

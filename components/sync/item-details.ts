@@ -1,4 +1,5 @@
 import { formatDateTime } from "~/lib/format/dates";
+import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";
 import { i18n } from "~/lib/i18n";
 import type { ItemProgress } from "~/lib/sync/delivery";
@@ -31,9 +32,7 @@ export function describeContents(item: OutboxItem): string {
 /** "Video · 21 of 36 MB". */
 export function describeProgress({ kind, sentBytes, totalBytes }: ItemProgress): string {
   const formatMegabytes = (byteCount: number): string =>
-    (byteCount / MEBIBYTE).toLocaleString(undefined, {
-      maximumFractionDigits: totalBytes < 10 * MEBIBYTE ? 1 : 0,
-    });
+    formatNumber(byteCount / MEBIBYTE, totalBytes < 10 * MEBIBYTE ? 1 : 0);
   const sizes = {
     sent: formatMegabytes(sentBytes),
     total: formatMegabytes(Math.max(totalBytes, MEBIBYTE / 10)),

@@ -1,6 +1,7 @@
 import { isAxiosError, type AxiosResponse } from "axios";
 import { Platform } from "react-native";
 
+import { getActiveLanguage } from "~/lib/i18n";
 import { useSessionStore } from "~/lib/store/session";
 
 import { enableConditionalRequests } from "./conditional-requests";
@@ -28,6 +29,10 @@ export function configureApiClient(apiUrl: string, session: SessionManager): voi
   });
   client.instance.interceptors.request.clear();
   client.instance.interceptors.response.clear();
+  client.instance.interceptors.request.use((request) => {
+    request.headers.set("Accept-Language", getActiveLanguage());
+    return request;
+  });
   enableConditionalRequests(client.instance);
   client.instance.interceptors.response.use(rejectForeignResponse, async (error: unknown) => {
     // A late 401 for an earlier token must not end the session that replaced it.

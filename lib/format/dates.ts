@@ -1,12 +1,21 @@
 /** Instants are shown in the device's time zone. Calendar dates are never converted. */
 import { differenceInCalendarDays, format, isThisYear, parseISO } from "date-fns";
+import { enGB } from "date-fns/locale/en-GB";
+import { es } from "date-fns/locale/es";
 
 import type { DateMode } from "~/lib/api/generated";
-import { i18n } from "~/lib/i18n";
+import { getActiveLanguage, i18n } from "~/lib/i18n";
+
+const DATE_LOCALES = { en: enGB, es };
+
+/** `pattern` is a date-fns pattern, whose names are written in the active language. */
+export function formatWithPattern(value: string, pattern: string): string {
+  return format(parseISO(value), pattern, { locale: DATE_LOCALES[getActiveLanguage()] });
+}
 
 /** Formats `YYYY-MM-DD`, or the day of an instant, as "27 Dec 2026". */
 export function formatDate(value: string): string {
-  return format(parseISO(value), "d MMM yyyy");
+  return formatWithPattern(value, "d MMM yyyy");
 }
 
 export function formatTime(instant: string): string {
@@ -20,7 +29,7 @@ export function formatDay(value: string): string {
   if (dayOffset === 0) return i18n.t("dates.today");
   if (dayOffset === -1) return i18n.t("dates.yesterday");
   if (dayOffset === 1) return i18n.t("dates.tomorrow");
-  return isThisYear(date) ? format(date, "d MMM") : formatDate(value);
+  return isThisYear(date) ? formatWithPattern(value, "d MMM") : formatDate(value);
 }
 
 export function formatDateTime(instant: string): string {

@@ -1,5 +1,7 @@
-export function formatNumber(value: number): string {
-  return value.toLocaleString(undefined, { maximumFractionDigits: 10 });
+import { getActiveNumberLocale } from "~/lib/i18n";
+
+export function formatNumber(value: number, maximumFractionDigits = 10): string {
+  return value.toLocaleString(getActiveNumberLocale(), { maximumFractionDigits });
 }
 
 /** Only a perfect score shows as 100%. */

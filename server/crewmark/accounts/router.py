@@ -16,6 +16,7 @@ from crewmark.accounts.schemas import (
 from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLanguage
 
 router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(limit_auth_requests)])
 
@@ -64,10 +65,12 @@ async def sign_out(db: Database, response: Response, session_id: SessionId) -> N
 
 
 @router.post("/reset", status_code=204)
-async def send_reset_link(tasks: BackgroundTasks, body: ResetRequestInput) -> None:
+async def send_reset_link(
+    tasks: BackgroundTasks, language: RequestLanguage, body: ResetRequestInput
+) -> None:
     """The response is the same whether or not the address has an account."""
     await service.limit_reset_requests(body.email)
-    tasks.add_task(service.send_reset_link, body.email)
+    tasks.add_task(service.send_reset_link, body.email, language)
 
 
 @router.post("/reset/confirm")

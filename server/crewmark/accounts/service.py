@@ -23,7 +23,9 @@ from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, begin_transaction, fetch_rows
 from crewmark.core.errors import ConflictError, ForbiddenError, InvalidInputError, UnauthorizedError
+from crewmark.core.language import Language
 from crewmark.core.mail import send_mail
+from crewmark.core.mail_templates import RESET_TEMPLATES
 from crewmark.core.principal import Role
 from crewmark.core.rate_limit import consume_rate_limit, reset_rate_limit
 from crewmark.core.settings import get_settings
@@ -98,7 +100,7 @@ async def limit_reset_requests(email: str) -> None:
     await consume_rate_limit(RESETS_PER_EMAIL, email)
 
 
-async def send_reset_link(email: str) -> None:
+async def send_reset_link(email: str, language: Language) -> None:
     """Runs after the response, whose timing therefore does not reveal whether `email` exists."""
     code = generate_code()
     async with begin_transaction() as db:
@@ -107,13 +109,8 @@ async def send_reset_link(email: str) -> None:
             return
         expires_at = get_now() + RESET_LIFETIME
         db.add(PasswordReset(code_hash=hash_code(code), user_id=user.id, expires_at=expires_at))
-    await send_mail(
-        recipient=email,
-        subject="Reset your Crewmark password",
-        body=f"Hello {user.name},\n\nChoose a new password within the next hour:\n"
-        f"{get_settings().app_url}/reset-password?code={code}\n\n"
-        "If you did not ask for this, ignore this message. Your password stays the same.\n",
-    )
+    link = f"{get_settings().app_url}/reset-password?code={code}"
+    await send_mail(email, RESET_TEMPLATES[language], name=user.name, link=link)
 
 
 async def set_password(db: AsyncSession, user_id: UUID, password: str) -> None:

@@ -4,6 +4,7 @@ import logging
 
 from pydantic import NameEmail
 
+from crewmark.core.mail_templates import MailTemplate
 from crewmark.core.settings import get_settings
 
 SMTP_TIMEOUT_SECONDS = 15
@@ -11,7 +12,7 @@ SMTP_TIMEOUT_SECONDS = 15
 logger = logging.getLogger(__name__)
 
 
-async def send_mail(*, recipient: str, subject: str, body: str) -> None:
+async def send_mail(recipient: str, template: MailTemplate, **values: object) -> None:
     """Run as a background task. A delivery failure is logged and fails no request."""
     # Imported on first use: these take 7 MiB of each process that loads them.
     from aiosmtplib import SMTPException
@@ -32,7 +33,10 @@ async def send_mail(*, recipient: str, subject: str, body: str) -> None:
         TIMEOUT=SMTP_TIMEOUT_SECONDS,
     )
     message = MessageSchema(
-        recipients=[NameEmail("", recipient)], subject=subject, body=body, subtype=MessageType.plain
+        recipients=[NameEmail("", recipient)],
+        subject=template.subject.format(**values),
+        body=template.body.format(**values),
+        subtype=MessageType.plain,
     )
     try:
         await FastMail(connection).send_message(message)

@@ -10,6 +10,7 @@ from crewmark.accounts.sessions import create_session
 from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLanguage
 from crewmark.core.pagination import Page, Paging
 from crewmark.invites import service
 from crewmark.invites.schemas import InviteInput, InviteOutput, IssuedInvite
@@ -24,10 +25,14 @@ async def list_invites(db: Database, admin: CurrentAdmin, paging: Paging) -> Pag
 
 @router.post("/invites", status_code=201)
 async def create_invite(
-    db: Database, admin: CurrentAdmin, tasks: BackgroundTasks, body: InviteInput
+    db: Database,
+    admin: CurrentAdmin,
+    tasks: BackgroundTasks,
+    language: RequestLanguage,
+    body: InviteInput,
 ) -> IssuedInvite:
     invite = await service.create_invite(db, admin, body)
-    tasks.add_task(service.send_invite_mail, admin, invite)
+    tasks.add_task(service.send_invite_mail, admin, invite, language)
     record_audit_entry(
         db, admin, AuditResource.INVITE, AuditVerb.CREATED, invite.email, role=invite.role
     )
@@ -36,11 +41,11 @@ async def create_invite(
 
 @router.post("/invites/{id}/resend")
 async def resend_invite(
-    db: Database, admin: CurrentAdmin, tasks: BackgroundTasks, id: UUID
+    db: Database, admin: CurrentAdmin, tasks: BackgroundTasks, language: RequestLanguage, id: UUID
 ) -> IssuedInvite:
     """Issues a new code. The previous one stops working."""
     invite = await service.resend_invite(db, admin, id)
-    tasks.add_task(service.send_invite_mail, admin, invite)
+    tasks.add_task(service.send_invite_mail, admin, invite, language)
     record_audit_entry(
         db, admin, AuditResource.INVITE, AuditVerb.UPDATED, invite.email, role=invite.role
     )

@@ -16,7 +16,9 @@ from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record
+from crewmark.core.language import Language
 from crewmark.core.mail import send_mail
+from crewmark.core.mail_templates import INVITE_TEMPLATES
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import STAFF_ROLES, Principal
 from crewmark.core.schemas import Line
@@ -96,14 +98,16 @@ async def revoke_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> 
     record_audit_entry(db, admin, AuditResource.INVITE, AuditVerb.REVOKED, invite.email)
 
 
-async def send_invite_mail(admin: Principal, invite: IssuedInvite) -> None:
+async def send_invite_mail(admin: Principal, invite: IssuedInvite, language: Language) -> None:
     await send_mail(
-        recipient=invite.email,
-        subject=f"Join {admin.organisation_name} on Crewmark",
-        body=f"Hello {invite.name},\n\n{admin.name} has invited you to {admin.organisation_name}."
-        f"\n\nOpen this link to choose your password:\n{invite.link}\n\n"
-        f'Or tap "Join with an invite" in the Crewmark app and enter {invite.code}\n\n'
-        f"The invite works once, within {INVITE_LIFETIME.days} days.\n",
+        invite.email,
+        INVITE_TEMPLATES[language],
+        name=invite.name,
+        sender=admin.name,
+        organisation=admin.organisation_name,
+        link=invite.link,
+        code=invite.code,
+        day_count=INVITE_LIFETIME.days,
     )
 
 

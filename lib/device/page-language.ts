@@ -1,0 +1,2 @@
+/** Only the web has a page; a phone's screen reader takes its language from the system. */
+export function setPageLanguage(_language: string): void {}
