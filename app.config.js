@@ -6,6 +6,12 @@ function resolveImage(name) {
   return path.join(__dirname, "assets/images", name);
 }
 
+/** The links that e-mails and equipment labels hold. */
+const LINK_PATHS = ["/join", "/reset-password", "/equipment/"];
+// With the server's APP_URL set at build time, its links open the app and not the browser.
+const appUrl = process.env.APP_URL;
+const linkHosts = appUrl?.startsWith("https://") ? [new URL(appUrl).hostname] : [];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: "Crewmark",
@@ -14,10 +20,30 @@ module.exports = {
   version: "0.1.0",
   icon: resolveImage("icon.png"),
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.crewmark", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "app.crewmark",
+    supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: "app.crewmark",
     allowBackup: false,
+    // Declared by Expo's template and by libraries, for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: LINK_PATHS.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
     adaptiveIcon: {
       foregroundImage: resolveImage("adaptive-icon.png"),
       backgroundColor: light.primary,
@@ -27,6 +53,7 @@ module.exports = {
   web: { output: "single", favicon: resolveImage("favicon.png") },
   plugins: [
     "expo-router",
+    path.join(__dirname, "plugins/with-background-modes.js"),
     "expo-background-task",
     path.join(__dirname, "plugins/with-async-storage-size.js"),
     "expo-font",

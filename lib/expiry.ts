@@ -1,14 +1,14 @@
 /** Expiry is worked out on the device too, so that a cached record is right on any later day. */
-import { tz } from "@date-fns/tz";
-import { differenceInCalendarDays, format, parseISO } from "date-fns";
+import { differenceInCalendarDays, parseISO } from "date-fns";
 
 import type { ComplianceStatus } from "~/lib/api/generated";
+import { getDateInZone } from "~/lib/time-zones";
 
 const EXPIRY_WINDOW_DAYS = 30;
 
 /** Today in `timezone`, as `YYYY-MM-DD`. */
 export function getToday(timezone: string): string {
-  return format(new Date(), "yyyy-MM-dd", { in: tz(timezone) });
+  return getDateInZone(Date.now(), timezone);
 }
 
 /** Both dates are `YYYY-MM-DD`. The result is negative once `expiresOn` has passed. */

@@ -1,5 +1,4 @@
-import { focusManager } from "@tanstack/react-query";
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { focusManager, QueryClientProvider, type QueryClient } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import {
   createContext,
@@ -10,7 +9,9 @@ import {
 } from "react";
 
 import type { Role, SessionUser } from "~/lib/api/generated";
-import { createPersistOptions, createQueryClient } from "~/lib/api/query-cache";
+import { createQueryClient } from "~/lib/api/query-cache";
+import { QueryPersister } from "~/lib/api/query-persister";
+import { deleteTemporaryFiles } from "~/lib/device/temporary-files";
 import { useRequiredContext } from "~/lib/hooks/use-required-context";
 
 import { useDeviceServices } from "./device";
@@ -25,14 +26,37 @@ export function useHasRole(roles: Role[]): boolean {
   return roles.includes(useCurrentUser().role);
 }
 
+/** Null until the stored queries are restored, so that screens render once, with their data. */
+function usePersistedClient(userId: string): QueryClient | null {
+  const { cacheStorage } = useDeviceServices();
+  const [queryClient] = useState(createQueryClient);
+  const [persister] = useState(() => new QueryPersister(queryClient, cacheStorage, userId));
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void persister.restoreQueries().then(() => setIsRestored(true));
+  }, [persister]);
+
+  useEffect(() => {
+    if (!isRestored) return;
+    const subscriptions = [
+      persister.watchQueries(),
+      // The system may end a backgrounded app before the next write is due.
+      focusManager.subscribe((isFocused) => !isFocused && persister.writeChanges()),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [isRestored, persister]);
+
+  return isRestored ? queryClient : null;
+}
+
 /** Holds one user's cached data. Mount it with `key={user.id}`. */
 export function AccountProvider({
   user,
   children,
-}: PropsWithChildren<{ user: SessionUser }>): ReactElement {
-  const { cacheStorage, session } = useDeviceServices();
-  const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(cacheStorage, user.id));
+}: PropsWithChildren<{ user: SessionUser }>): ReactElement | null {
+  const { session } = useDeviceServices();
+  const queryClient = usePersistedClient(user.id);
 
   useEffect(() => {
     // A failed renewal changes nothing: the user keeps working offline.
@@ -42,14 +66,14 @@ export function AccountProvider({
     return () => {
       unsubscribe();
       void Image.clearMemoryCache();
+      deleteTemporaryFiles().catch(() => undefined);
     };
   }, [session]);
 
+  if (!queryClient) return null;
   return (
     <UserContext value={user}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        {children}
-      </PersistQueryClientProvider>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </UserContext>
   );
 }

@@ -3,6 +3,7 @@ import { fetch } from "expo/fetch";
 
 import { HttpError, UnexpectedResponseError } from "~/lib/api/errors";
 import { saveFile } from "~/lib/device/save-file";
+import { useSessionStore } from "~/lib/store/session";
 import { useCurrentUser } from "~/providers/account";
 import { useDeviceServices } from "~/providers/device";
 
@@ -33,10 +34,11 @@ export function useDownload() {
     const token = await session.getToken(userId);
     const response = await fetch(apiUrl + path, {
       method: body ? "POST" : "GET",
+      credentials: "omit",
       headers: { Authorization: `Bearer ${token}`, "Content-Type": "application/json" },
       body: body ? JSON.stringify(body) : undefined,
     }).catch(throwInterrupted);
-    if (response.status === 401) await session.endSession({ hasExpired: true });
+    if (response.status === 401) await session.expireToken(token);
     if (!response.ok) throw new HttpError(response.status, await response.json().catch(() => null));
     const mimeType = response.headers.get("Content-Type")?.split(";")[0] ?? "";
     if (!response.body || mimeType === "text/html") throwInterrupted(mimeType);
@@ -45,6 +47,8 @@ export function useDownload() {
     async function* readChunks(): AsyncGenerator<Uint8Array<ArrayBuffer>> {
       for (let receivedBytes = 0; ;) {
         const { done, value } = await reader.read().catch(throwInterrupted);
+        // The file must not be offered to whoever uses the device next.
+        if (useSessionStore.getState().user?.id !== userId) throwInterrupted(await reader.cancel());
         if (done) return;
         receivedBytes += value.length;
         onProgress?.(receivedBytes, response.headers);

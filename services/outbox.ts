@@ -14,7 +14,10 @@ import { useOutboxServices } from "~/providers/outbox";
 export function useOutboxItems(): OutboxItem[] {
   const items = useStore(useOutboxServices().outbox.store, (state) => state.items);
   return useMemo(
-    () => Object.values(items).sort((left, right) => right.updatedAt.localeCompare(left.updatedAt)),
+    () =>
+      Object.values(items).sort(
+        (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
+      ),
     [items],
   );
 }

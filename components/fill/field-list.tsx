@@ -4,8 +4,12 @@ import { View } from "react-native";
 import { FlaggedAnswerActions } from "~/components/actions/draft-actions";
 import type { FormField } from "~/lib/api/generated";
 import { splitIntoBlocks } from "~/lib/forms/pages";
+import { useIncrementalCount } from "~/lib/hooks/use-incremental-count";
 
 import { FieldView } from "./field-view";
+
+/** About one phone screen. */
+const BLOCK_BATCH_SIZE = 8;
 
 /** The state of the whole form that decides its layout. */
 export interface FormLayout {
@@ -38,6 +42,10 @@ export function FieldList({
 }: FieldListProps): ReactElement {
   const visiblePaths = new Set(layout.visiblePaths);
   const blocks = splitIntoBlocks(fields.filter(({ key }) => visiblePaths.has(prefix + key)));
+  const targetIndex = blocks.findIndex(({ field, followUps }) =>
+    [field, ...followUps].some(({ key }) => `${layout.targetPath}.`.startsWith(`${prefix}${key}.`)),
+  );
+  const blockCount = useIncrementalCount(blocks.length, BLOCK_BATCH_SIZE, targetIndex);
 
   function renderField(field: FormField): ReactElement {
     const path = prefix + field.key;
@@ -55,7 +63,7 @@ export function FieldList({
 
   return (
     <View className="gap-5">
-      {blocks.map(({ field, followUps }) => {
+      {blocks.slice(0, blockCount).map(({ field, followUps }) => {
         const path = prefix + field.key;
         const isFlagged = layout.flaggedPaths.includes(path);
         return (

@@ -57,6 +57,7 @@ export function FormPageView({ pages, pageIndex, targetPath }: FormPageViewProps
       )}
       {page && (
         <FieldList
+          key={pageIndex}
           fields={page.fields}
           layout={{ ...page.layout, targetPath }}
           GroupView={GroupView}

@@ -90,7 +90,9 @@ export function CameraModal({ ids, onCapture, onRemove, onClose }: CameraModalPr
           ? t("media.photoCount", { number: ids.length, total: MAX_PHOTO_COUNT })
           : t("media.camera")
       }
-      {...{ actions, footer, onClose }}
+      {...{ actions, footer }}
+      // Unmounting the camera would lose the photo that it is still taking.
+      onClose={() => !isRunning && onClose()}
     >
       <CameraView
         ref={camera}

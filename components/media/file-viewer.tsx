@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 
 import { EmptyState } from "~/components/ui/empty-state";
-import { IconButton } from "~/components/ui/icon-button";
 import { ProgressBar } from "~/components/ui/progress-bar";
 import { QueryState } from "~/components/ui/query-state";
 import { Text } from "~/components/ui/text";
@@ -13,6 +10,7 @@ import { useOpenedFile } from "~/services/document-files";
 
 import { ImageContent } from "./file-viewer-image";
 import { PdfContent } from "./file-viewer-pdf";
+import { MediaModal } from "./media-modal";
 
 interface FileViewerProps {
   mediaId: string;
@@ -86,28 +84,9 @@ export function FileViewerModal({
   title,
   onClose,
 }: Omit<FileViewerProps, "onLoad"> & { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      {/* On Android a Modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <View className="flex-1 bg-background" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <View className="flex-row items-center gap-3 border-b border-border px-4 py-2">
-            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-          </View>
-          <FileViewer mediaId={mediaId} title={title} />
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
+    <MediaModal title={title} onClose={onClose}>
+      <FileViewer mediaId={mediaId} title={title} />
+    </MediaModal>
   );
 }

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "~/components/ui/app-modal";
 import { IconButton } from "~/components/ui/icon-button";
 import { Text } from "~/components/ui/text";
 
@@ -25,36 +25,27 @@ export function MediaModal({
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <View
-          className="flex-1 bg-background"
-          style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
-        >
-          <View className="flex-row items-center gap-2 px-4 py-2">
-            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-            <Text
-              role="heading"
-              variant="label"
-              color="primary"
-              numberOfLines={2}
-              className="flex-1 px-1"
-            >
-              {title}
-            </Text>
-            {actions}
-          </View>
-          <View className="flex-1 overflow-hidden bg-black">{children}</View>
-          {footer ? <View className="w-full max-w-xl gap-3 self-center p-4">{footer}</View> : null}
+    <AppModal label={title} onClose={onClose}>
+      <View
+        className="flex-1 bg-background"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <View className="flex-row items-center gap-2 px-4 py-2">
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          <Text
+            role="heading"
+            variant="label"
+            color="primary"
+            numberOfLines={2}
+            className="flex-1 px-1"
+          >
+            {title}
+          </Text>
+          {actions}
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+        <View className="flex-1 overflow-hidden bg-black">{children}</View>
+        {footer ? <View className="w-full max-w-xl gap-3 self-center p-4">{footer}</View> : null}
+      </View>
+    </AppModal>
   );
 }

@@ -26,6 +26,8 @@ export function PhotoInput({ ids, onChange, onAddFile, ...field }: PhotoInputPro
   const importFile = useImportFile();
   const [, requestPermission] = useCameraPermissions({ get: false });
   const [cameraState, setCameraState] = useState<"closed" | "open" | "denied">("closed");
+  // By the id of a marked-up photo. The owner keeps a replaced file until the form is sent.
+  const [originalIds, setOriginalIds] = useState<Record<string, string>>({});
 
   async function openCamera(): Promise<void> {
     Keyboard.dismiss();
@@ -43,9 +45,19 @@ export function PhotoInput({ ids, onChange, onAddFile, ...field }: PhotoInputPro
     onChange([...ids, await storePhoto(uri)]);
   }
 
-  async function replacePhoto(replacedId: string, uri: string): Promise<void> {
-    const newId = await storePhoto(uri);
+  function replaceId(replacedId: string, newId: string): void {
     onChange(ids.map((id) => (id === replacedId ? newId : id)));
+  }
+
+  async function replacePhoto(id: string, uri: string): Promise<void> {
+    const newId = await storePhoto(uri);
+    setOriginalIds({ ...originalIds, [newId]: originalIds[id] ?? id });
+    replaceId(id, newId);
+  }
+
+  function getRestoreAction(id: string): (() => void) | undefined {
+    const originalId = originalIds[id];
+    return originalId ? () => replaceId(id, originalId) : undefined;
   }
 
   function removePhoto(removedId: string): void {
@@ -54,7 +66,12 @@ export function PhotoInput({ ids, onChange, onAddFile, ...field }: PhotoInputPro
 
   return (
     <FieldFrame {...field}>
-      <PhotoStrip ids={ids} onRemove={removePhoto} onReplace={replacePhoto}>
+      <PhotoStrip
+        ids={ids}
+        onRemove={removePhoto}
+        onReplace={replacePhoto}
+        getRestoreAction={getRestoreAction}
+      >
         {ids.length < MAX_PHOTO_COUNT && (
           <Pressable
             role="button"

@@ -16,6 +16,8 @@ export interface PhotoEditing {
   onRemove?: (id: string) => void;
   /** Receives the URI of a temporary file that takes the place of photo `id`. */
   onReplace?: (id: string, uri: string) => Promise<void>;
+  /** Returns the action that undoes `onReplace` for photo `id`, if there is one. */
+  getRestoreAction?: (id: string) => (() => void) | undefined;
 }
 
 interface PhotoViewerProps extends PhotoEditing {
@@ -31,6 +33,7 @@ export function PhotoViewer({
   onIndexChange,
   onRemove,
   onReplace,
+  getRestoreAction,
 }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const id = ids[index] ?? "";
@@ -39,6 +42,7 @@ export function PhotoViewer({
   const title = t("media.photoPosition", { number: index + 1, total: ids.length });
   // A photo of an earlier revision is on the server only, and stays as it was reviewed.
   const editableUri = onReplace && source && !source.headers ? source.uri : null;
+  const restoreOriginal = getRestoreAction?.(id);
 
   function turnPage(offset: number): void {
     if (ids[index + offset]) onIndexChange(index + offset);
@@ -79,14 +83,23 @@ export function PhotoViewer({
     <MediaModal
       title={title}
       actions={
-        onRemove && (
-          <RemoveButton
-            variant="filled"
-            label={t("media.removePhoto")}
-            question={t("media.removePhotoTitle")}
-            onRemove={removePhoto}
-          />
-        )
+        <>
+          {restoreOriginal && (
+            <IconButton
+              icon="restore"
+              label={t("media.restoreOriginal")}
+              onPress={restoreOriginal}
+            />
+          )}
+          {onRemove && (
+            <RemoveButton
+              variant="filled"
+              label={t("media.removePhoto")}
+              question={t("media.removePhotoTitle")}
+              onRemove={removePhoto}
+            />
+          )}
+        </>
       }
       footer={footer}
       onClose={() => onIndexChange(null)}

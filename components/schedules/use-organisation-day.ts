@@ -1,11 +1,12 @@
-import { TZDate } from "@date-fns/tz";
-import { addDays, format } from "date-fns";
+import { addDays, format, parseISO } from "date-fns";
 
+import { getDateInZone } from "~/lib/time-zones";
 import { useCurrentUser } from "~/providers/account";
 
 import { useNow } from "./use-now";
 
 /** The date `dayOffset` days from today in the organisation's time zone, as `YYYY-MM-DD`. */
 export function useOrganisationDay(dayOffset = 0): string {
-  return format(addDays(new TZDate(useNow(), useCurrentUser().timezone), dayOffset), "yyyy-MM-dd");
+  const today = getDateInZone(useNow(), useCurrentUser().timezone);
+  return format(addDays(parseISO(today), dayOffset), "yyyy-MM-dd");
 }

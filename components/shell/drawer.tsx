@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import Animated, { SlideInRight } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "~/components/ui/app-modal";
 import { IconButton } from "~/components/ui/icon-button";
 import { Backdrop } from "~/components/ui/sheet";
 
@@ -21,13 +22,7 @@ export function DrawerButton(): ReactElement {
     <>
       <IconButton icon="menu" label={t("shell.menu")} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={t("shell.menu")}
-          onRequestClose={closeDrawer}
-        >
+        <AppModal transparent label={t("shell.menu")} onClose={closeDrawer}>
           <Backdrop onPress={closeDrawer} />
           <Animated.View entering={SlideInRight.duration(180)} style={PANEL_STYLE}>
             <View
@@ -41,7 +36,7 @@ export function DrawerButton(): ReactElement {
               <Menu onNavigate={closeDrawer} />
             </View>
           </Animated.View>
-        </Modal>
+        </AppModal>
       )}
     </>
   );

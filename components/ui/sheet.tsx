@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "./app-modal";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -33,22 +34,15 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent animationType="fade" label={title} onClose={onClose}>
       <Backdrop onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
         <View
           pointerEvents="box-none"
           className="flex-1 items-center justify-end lg:justify-center lg:pb-8"
-          style={{ paddingTop: top + 32 }}
+          style={{ paddingTop: top + 32, paddingLeft: left, paddingRight: right }}
         >
           <View
             className="w-full max-w-xl shrink rounded-t-3xl bg-surface lg:rounded-3xl lg:px-2"
@@ -85,6 +79,6 @@ export function Sheet({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }

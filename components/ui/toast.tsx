@@ -1,7 +1,7 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
 
 import { describeError } from "~/lib/format/errors";
 
@@ -21,29 +21,42 @@ const RENDERERS: ToastConfig = {
     ),
 };
 
+let latestToast: { params: ToastShowParams; expiresAt: number } | null = null;
+
+/** The library shows it in the host that was mounted last. */
+function presentLatestToast(): void {
+  const visibilityTime = (latestToast?.expiresAt ?? 0) - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...latestToast?.params, visibilityTime });
+}
+
 export function showToast(message: string, tone: Tone = "success", action?: ButtonAction): void {
   const visibilityTime = action || tone === "danger" ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS;
   const closingAction = action && {
     ...action,
     onPress: (): void => {
+      latestToast = null;
       Toast.hide();
       action.onPress();
     },
   };
-  Toast.show({
-    type: "notice",
-    text1: message,
-    props: { tone, action: closingAction },
-    visibilityTime,
-  });
+  latestToast = {
+    params: { type: "notice", text1: message, props: { tone, action: closingAction } },
+    expiresAt: Date.now() + visibilityTime,
+  };
+  presentLatestToast();
 }
 
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), "danger");
 }
 
+/** The root and each modal have one. A toast that outlives its modal moves to the host below. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    const earlierToast = latestToast;
+    return () => void (latestToast !== earlierToast && presentLatestToast());
+  }, []);
   // Above a screen's bottom bar, clear of the header's buttons.
   return <Toast config={RENDERERS} position="bottom" bottomOffset={bottom + 96} />;
 }

@@ -35,14 +35,8 @@ export function configureApiClient(apiUrl: string, session: SessionManager): voi
   });
   enableConditionalRequests(client.instance);
   client.instance.interceptors.response.use(rejectForeignResponse, async (error: unknown) => {
-    // A late 401 for an earlier token must not end the session that replaced it.
-    const currentHeader = `Bearer ${useSessionStore.getState().token}`;
-    if (
-      isAxiosError(error) &&
-      error.response?.status === 401 &&
-      error.config?.headers.Authorization === currentHeader
-    ) {
-      await session.endSession({ hasExpired: true });
+    if (isAxiosError(error) && error.response?.status === 401) {
+      await session.expireToken(String(error.config?.headers.Authorization).replace("Bearer ", ""));
     }
     throw error;
   });

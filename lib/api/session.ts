@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { z } from "zod";
 
 import type { DeviceServices } from "~/lib/device/services";
@@ -6,6 +7,7 @@ import { useSessionStore } from "~/lib/store/session";
 
 import { parseFailure } from "./errors";
 import { refreshSession, signOut, type SessionOutput, type SessionUser } from "./generated";
+import { deleteStoredQueries } from "./query-persister";
 
 const USER_KEY = "session-user";
 
@@ -21,13 +23,10 @@ const storedUserSchema: z.ZodType<SessionUser> = z.object({
   timezone: z.string(),
 });
 
-export function getCacheKey(userId: string): string {
-  return `query-cache:${userId}`;
-}
-
 /** Starts, renews and ends the session. Ending it never touches drafts or the upload queue. */
 export class SessionManager {
   private renewal: Promise<void> | null = null;
+  private lastWrite: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly services: Pick<DeviceServices, "tokenStorage" | "cacheStorage">) {}
 
@@ -42,11 +41,9 @@ export class SessionManager {
     }
   }
 
-  async startSession({ token, user }: SessionOutput): Promise<void> {
-    // The user is written last: a stored user always has their own token.
-    await this.services.tokenStorage.writeToken(token);
-    await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
-    useSessionStore.setState({ user, token, hasExpired: false });
+  async startSession(session: SessionOutput): Promise<void> {
+    await this.storeSession(session);
+    useSessionStore.setState({ user: session.user, token: session.token, hasExpired: false });
   }
 
   /** Extends the token's lifetime and picks up changes to the user's role and sites. */
@@ -74,9 +71,33 @@ export class SessionManager {
     const { user } = useSessionStore.getState();
     if (!user) return;
     useSessionStore.setState({ user: null, token: null, hasExpired });
-    await AsyncStorage.removeItem(USER_KEY);
-    await this.services.tokenStorage.deleteToken();
-    await this.services.cacheStorage.removeItem(getCacheKey(user.id));
+    await this.runInOrder(() =>
+      Promise.allSettled([
+        AsyncStorage.removeItem(USER_KEY),
+        this.services.tokenStorage.deleteToken(),
+        deleteStoredQueries(this.services.cacheStorage),
+      ]),
+    );
+  }
+
+  /** A late 401 for an earlier token must not end the session that replaced it. */
+  async expireToken(token: string): Promise<void> {
+    if (token === useSessionStore.getState().token) await this.endSession({ hasExpired: true });
+  }
+
+  /** Keeps a renewal's write from landing after the deletions of a sign-out. */
+  private runInOrder(write: () => Promise<unknown>): Promise<unknown> {
+    const result = this.lastWrite.then(write);
+    this.lastWrite = result.catch(() => undefined);
+    return result;
+  }
+
+  private storeSession({ token, user }: SessionOutput): Promise<unknown> {
+    return this.runInOrder(async () => {
+      // The user is written last: a stored user always has their own token.
+      await this.services.tokenStorage.writeToken(token);
+      await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+    });
   }
 
   private async readToken(): Promise<string | null> {
@@ -95,8 +116,14 @@ export class SessionManager {
       const { data } = await refreshSession({ auth: (await this.readToken()) ?? undefined });
       if (!isCurrent()) return;
       // Another browser tab may have replaced the cookie with another user's.
-      if (data.user.id === userId) await this.startSession(data);
-      else await this.endSession({ hasExpired: true });
+      if (data.user.id !== userId) return await this.endSession({ hasExpired: true });
+      await this.storeSession(data);
+      if (!isCurrent()) return;
+      // An unchanged user keeps its identity, or every screen would render again.
+      useSessionStore.setState(({ user }) => ({
+        user: replaceEqualDeep(user, data.user),
+        token: data.token,
+      }));
     } catch (error) {
       if (parseFailure(error).status === 401 && isCurrent()) {
         await this.endSession({ hasExpired: true });

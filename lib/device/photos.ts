@@ -10,6 +10,7 @@ const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.75;
 const INLINE_JPEG_QUALITY = 0.9;
 const FIRST_FRAME_POLL_MS = 100;
+const EXPOSURE_SETTLE_MS = 300;
 const MAX_CAPTURE_ATTEMPTS = 50;
 
 /** Decoding applies the EXIF orientation, and encoding writes no EXIF data. */
@@ -49,14 +50,22 @@ export async function loadInlinePhoto(sourceUri: string): Promise<InlinePhoto> {
   return { dataUri: `data:image/jpeg;base64,${base64}`, width, height };
 }
 
+function wait(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 /** In a browser, `onCameraReady` fires before the first frame, so an early capture is retried. */
 export async function capturePhoto(camera: CameraView, attempt = 1): Promise<string> {
   try {
+    const { uri } = await camera.takePictureAsync();
+    if (attempt === 1) return await preparePhoto(uri);
+    // A retry gets the stream's first frame, which can be black.
+    await wait(EXPOSURE_SETTLE_MS);
     return await preparePhoto((await camera.takePictureAsync()).uri);
   } catch (error) {
     const isStarting = (error as { code?: string }).code === "ERR_CAMERA_NOT_READY";
     if (!isStarting || attempt === MAX_CAPTURE_ATTEMPTS) throw error;
-    await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_POLL_MS));
+    await wait(FIRST_FRAME_POLL_MS);
     return capturePhoto(camera, attempt + 1);
   }
 }

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { registerPushToken } from "~/lib/api/generated";
 import { i18n } from "~/lib/i18n";
+import { useSessionStore } from "~/lib/store/session";
 
 import type { PushService, PushTarget } from "./push";
 
@@ -53,6 +54,12 @@ export const pushService: PushService = {
     // A tap that launched the app came before this subscription.
     handleResponse(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // The next person to use the phone must not read this user's notifications.
+      if (useSessionStore.getState().user?.id !== userId) {
+        void Notifications.dismissAllNotificationsAsync();
+      }
+    };
   },
 };

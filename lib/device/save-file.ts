@@ -1,6 +1,8 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { SHARED_DIRECTORY_NAME } from "./temporary-files";
+
 /** Writes `chunks` to a temporary file and opens the share sheet, which can also save it. */
 export async function saveFile(
   fileName: string,
@@ -8,7 +10,7 @@ export async function saveFile(
   chunks: AsyncIterable<Uint8Array<ArrayBuffer>>,
 ): Promise<void> {
   // Emptied here and not after sharing, because the receiving app reads the file later.
-  const directory = new Directory(Paths.cache, "shared");
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
   directory.create();
   const file = new File(directory, fileName);

@@ -8,6 +8,7 @@ export interface TokenStorage {
 }
 
 export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null | undefined>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

@@ -11,10 +11,13 @@ export function getDecimalSeparator(): string {
  * Reads a number with either decimal separator. Returns null for other text, and for `1,500` or
  * `1.500` when that separator is not `decimalSeparator` and could therefore group thousands.
  */
-export function parseNumber(text: string, decimalSeparator = getDecimalSeparator()): number | null {
+export function parseNumber(text: string, decimalSeparator?: string): number | null {
   const trimmed = text.trim();
   if (!DECIMAL_PATTERN.test(trimmed)) return null;
-  if (THOUSANDS_PATTERN.test(trimmed) && !trimmed.includes(decimalSeparator)) return null;
+  const mayGroupThousands = THOUSANDS_PATTERN.test(trimmed);
+  // The device's separator is read only when needed, because that is a native call.
+  if (mayGroupThousands && !trimmed.includes(decimalSeparator ?? getDecimalSeparator()))
+    return null;
   return Number(trimmed.replace(",", "."));
 }
 

@@ -1,4 +1,5 @@
-import { isMatch } from "date-fns";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 import type { DateMode, FieldType, RowField } from "~/lib/api/generated";
@@ -61,7 +62,7 @@ const checkNumber: ValueCheck = ({ min, max }, value) => {
 
 const checkDate: ValueCheck = ({ dateMode = "date" }, value) => {
   if (typeof value !== "string" || !DATE_PATTERNS[dateMode].test(value)) return "invalid";
-  return dateMode === "time" || isMatch(value.slice(0, 10), "yyyy-MM-dd") ? null : "invalid";
+  return dateMode === "time" || isValid(parseISO(value.slice(0, 10))) ? null : "invalid";
 };
 
 const checkChoice: ValueCheck = ({ options, multiple }, value) => {

@@ -2,7 +2,7 @@
 import type { FormField } from "~/lib/api/generated";
 
 import { evaluateAnswers, isRowList, type Answers, type Evaluation } from "./evaluation";
-import { formatNumberInput, getDecimalSeparator, parseNumber } from "./numbers";
+import { formatNumberInput, parseNumber } from "./numbers";
 
 export type FormValues = Record<string, unknown>;
 
@@ -33,9 +33,8 @@ export function convertAnswersToValues(fields: FormField[], answers: Answers): F
 
 /** Text that is not a number is kept as text, so that it is reported and never dropped. */
 export function evaluateValues(fields: FormField[], values: FormValues): Evaluation {
-  const decimalSeparator = getDecimalSeparator();
   const answers = mapValues(fields, values, (value) =>
-    typeof value === "string" ? (parseNumber(value, decimalSeparator) ?? value) : value,
+    typeof value === "string" ? (parseNumber(value) ?? value) : value,
   );
   return evaluateAnswers(fields, answers);
 }

@@ -116,8 +116,9 @@ describe("typing in a form of 200 fields", () => {
   fields[101].visibleWhen = { fieldKey: "field100", operator: "isNotEmpty" };
 
   async function listRenderedLabels(label) {
-    await screen.findByLabelText(label);
-    await advanceTime(1000);
+    await screen.findByLabelText("Field 0");
+    // A page renders eight fields a frame.
+    for (let frame = 0; frame < 25; frame++) await advanceTime(40);
     TextField.mockClear();
     await enterText(label, "a");
     await advanceTime(1000);

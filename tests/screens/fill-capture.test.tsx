@@ -105,19 +105,34 @@ describe("photos", () => {
     expect(screen.getByText("1 of 10 photos")).toBeOnTheScreen();
   });
 
-  it("submits the marked copy in place of the original", async () => {
-    const { api, device } = await openForm([PHOTO]);
+  async function markUpNewPhoto() {
     await takePhotos(1);
     await pressButton("Done");
     await pressButton("Photo 1");
     await pressButton("Draw on photo");
     await drawStroke("Drawing area");
     await pressButton("Save");
+  }
+
+  it("submits the marked copy in place of the original", async () => {
+    const { api, device } = await openForm([PHOTO]);
+    await markUpNewPhoto();
     const [, markedId] = device.files.keys();
 
     const { photos } = await submitAndGetAnswers(api);
 
     expect(photos).toEqual([markedId]);
+  });
+
+  it("submits the original after the marks are undone", async () => {
+    const { api, device } = await openForm([PHOTO]);
+    await markUpNewPhoto();
+    await pressButton("Go back to the original photo");
+    const [originalId] = device.files.keys();
+
+    const { photos } = await submitAndGetAnswers(api);
+
+    expect(photos).toEqual([originalId]);
   });
 });
 

@@ -15,6 +15,7 @@ export function createFakeDevice() {
       deleteToken: async () => void secrets.delete("token"),
     },
     cacheStorage: {
+      getAllKeys: async () => [...cache.keys()],
       getItem: async (key) => cache.get(key),
       setItem: async (key, value) => void cache.set(key, value),
       removeItem: async (key) => void cache.delete(key),
