@@ -5,12 +5,20 @@ const globals = require("globals");
 // Each layer may import only from the layers after it.
 const LAYERS = ["dev", "app", "components", "services", "providers", "lib"];
 
+const WHOLE_LIBRARY_IMPORTS = ["date-fns", "date-fns/locale", "@expo/vector-icons"].map((name) => ({
+  name,
+  message: "Metro bundles everything in this index. Import the module's own path.",
+}));
+
 const layerRules = LAYERS.slice(1).map((layer, index) => ({
   files: [`${layer}/**`],
   rules: {
     "no-restricted-imports": [
       "error",
-      { patterns: LAYERS.slice(0, index + 1).map((upperLayer) => `~/${upperLayer}/*`) },
+      {
+        paths: WHOLE_LIBRARY_IMPORTS,
+        patterns: LAYERS.slice(0, index + 1).map((upperLayer) => `~/${upperLayer}/*`),
+      },
     ],
     "no-console": "error",
   },

@@ -1,5 +1,6 @@
 /** Expiry is worked out on the device too, so that a cached record is right on any later day. */
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
 
 import type { ComplianceStatus } from "~/lib/api/generated";
 import { getDateInZone } from "~/lib/time-zones";

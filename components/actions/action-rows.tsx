@@ -1,4 +1,7 @@
-import { isToday, isTomorrow, isYesterday, parseISO } from "date-fns";
+import { isToday } from "date-fns/isToday";
+import { isTomorrow } from "date-fns/isTomorrow";
+import { isYesterday } from "date-fns/isYesterday";
+import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
 import type { ComponentProps } from "react";
 

@@ -1,4 +1,4 @@
-import { isMatch } from "date-fns";
+import { isMatch } from "date-fns/isMatch";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";

@@ -1,4 +1,6 @@
-import { differenceInDays, differenceInHours, differenceInMinutes } from "date-fns";
+import { differenceInDays } from "date-fns/differenceInDays";
+import { differenceInHours } from "date-fns/differenceInHours";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import type { NewsOutput } from "~/lib/api/generated";
 import { formatDay } from "~/lib/format/dates";

@@ -1,4 +1,5 @@
-import { format, subMonths } from "date-fns";
+import { format } from "date-fns/format";
+import { subMonths } from "date-fns/subMonths";
 import { useEffect, type ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";

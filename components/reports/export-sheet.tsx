@@ -1,4 +1,4 @@
-import { format as formatDateAs } from "date-fns";
+import { format as formatDateAs } from "date-fns/format";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
 
 import type { Recurrence, ScheduleOutput } from "~/lib/api/generated";
 import { formatDay, formatTime } from "~/lib/format/dates";

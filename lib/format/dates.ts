@@ -1,5 +1,8 @@
 /** Instants are shown in the device's time zone. Calendar dates are never converted. */
-import { differenceInCalendarDays, format, isThisYear, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { parseISO } from "date-fns/parseISO";
 import { enGB } from "date-fns/locale/en-GB";
 import { es } from "date-fns/locale/es";
 
