@@ -17,6 +17,8 @@ from crewmark.core.settings import get_settings
 from crewmark.keys.registry import register_active_key
 
 PREFLIGHT_MAX_AGE_SECONDS = 7200
+# The default of 700 collects several times during one request.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 @asynccontextmanager
@@ -25,6 +27,7 @@ async def lifespan(_: FastAPI) -> AsyncIterator[None]:
     # A full collection would otherwise stop every request for about 200 ms to walk the modules.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
     await wait_for_pending_operations()
     await get_engine().dispose()

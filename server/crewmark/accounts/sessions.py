@@ -1,8 +1,9 @@
 """Revocable sessions and the JWTs that name them."""
 
+import time
 from datetime import timedelta
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -20,6 +21,7 @@ from crewmark.core.settings import get_settings
 
 SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
+MAX_CACHED_TOKENS = 10_000
 
 SELECT_SESSION_PRINCIPAL = mark_prepared(
     SELECT_ACTIVE_PRINCIPALS.join(AuthSession, col(AuthSession.user_id) == User.id).where(
@@ -45,12 +47,21 @@ def encode_token(session_id: UUID, audience: TokenAudience) -> str:
     return jwt.encode(claims, get_signing_key(), JWT_ALGORITHM)
 
 
-def decode_token(token: str | None, audience: TokenAudience) -> UUID:
+@lru_cache(maxsize=MAX_CACHED_TOKENS)
+def verify_token(token: str, audience: TokenAudience) -> tuple[UUID, int]:
+    """Return the session id and the expiry time. Revocation is checked on the session's row."""
     try:
-        claims = jwt.decode(token or "", get_signing_key(), [JWT_ALGORITHM], audience=audience)
+        claims = jwt.decode(token, get_signing_key(), [JWT_ALGORITHM], audience=audience)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("unauthorized", "token is missing, invalid or expired") from error
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), claims["exp"]
+
+
+def decode_token(token: str | None, audience: TokenAudience) -> UUID:
+    session_id, expires_at = verify_token(token or "", audience)
+    if expires_at <= time.time():
+        raise UnauthorizedError("unauthorized", "token has expired")
+    return session_id
 
 
 async def create_session(db: AsyncSession, user_id: UUID) -> UUID:

@@ -27,7 +27,7 @@ from crewmark.organisations.models import Site
 from crewmark.organisations.references import build_reference_error
 from crewmark.organisations.visibility import select_visible_sites
 from crewmark.submissions.intake import Intake
-from crewmark.submissions.models import Submission, SubmissionLink
+from crewmark.submissions.models import Submission, SubmissionColumns, SubmissionLink
 from crewmark.submissions.visibility import select_visible_submissions
 
 
@@ -57,7 +57,9 @@ def find_field_label(definition: FormDefinition, path: str) -> str:
     raise build_reference_error("answerPath")
 
 
-async def find_equipment_id(db: AsyncSession, submission: Submission, path: str) -> UUID | None:
+async def find_equipment_id(
+    db: AsyncSession, submission: SubmissionColumns, path: str
+) -> UUID | None:
     """Prefers the link in the group row of `path`, then a link outside any group."""
     statement = select(SubmissionLink.path, SubmissionLink.record_id).where(
         SubmissionLink.submission_id == submission.id,
@@ -70,7 +72,7 @@ async def find_equipment_id(db: AsyncSession, submission: Submission, path: str)
 
 
 async def build_source_columns(
-    db: AsyncSession, submission: Submission, path: str | None
+    db: AsyncSession, submission: SubmissionColumns, path: str | None
 ) -> dict[str, Any]:
     definition = await get_form_definition(
         db,

@@ -123,10 +123,10 @@ async def fetch_record(db: AsyncSession, statement: SelectOfScalar[RecordT]) -> 
     return record
 
 
-def bind_columns(model: type[SQLModel]) -> dict[str, BindParameter[Any]]:
-    """A typed parameter for each column of `model`, under the column's name."""
+def bind_columns(model: type[SQLModel], prefix: str = "") -> dict[str, BindParameter[Any]]:
+    """A typed parameter for each column of `model`, named `prefix` + the column's name."""
     columns = SQLModel.metadata.tables[str(model.__tablename__)].columns
-    return {column.name: bindparam(column.name, type_=column.type) for column in columns}
+    return {column.name: bindparam(prefix + column.name, type_=column.type) for column in columns}
 
 
 async def fetch_rows(
@@ -136,3 +136,9 @@ async def fetch_rows(
     await db.flush()
     connection = await db.connection()
     return (await connection.execute(statement, parameters)).all()
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Several times faster than `Row._asdict` on each row."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]

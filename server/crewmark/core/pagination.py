@@ -9,7 +9,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from crewmark.core.database import fetch_rows
+from crewmark.core.database import convert_to_dicts, fetch_rows
 from crewmark.core.errors import InvalidInputError
 from crewmark.core.schemas import ApiModel
 
@@ -84,5 +84,5 @@ async def fetch_page(
     if len(rows) > paging.limit:
         rows = rows[: paging.limit]
         next_cursor = keyset.encode_cursor(tuple(rows[-1][-len(sort_keys) :]))
-    items = [item_type.model_validate(row._asdict()) for row in rows]
+    items = [item_type.model_validate(row) for row in convert_to_dicts(rows)]
     return Page(items=items, next_cursor=next_cursor)

@@ -1,7 +1,7 @@
 """Decides which sockets hear of a change, with the same queries that guard the records."""
 
 from collections import defaultdict
-from collections.abc import Callable, Hashable
+from collections.abc import Callable
 from dataclasses import replace
 from typing import Any
 from uuid import UUID
@@ -24,6 +24,7 @@ from crewmark.roster.visibility import select_visible_employees
 from crewmark.submissions.visibility import select_visible_submissions
 
 NO_USER_ID = UUID(int=0)
+SiteGroups = dict[frozenset[UUID], list[Connection]]
 
 # A change of any other type is delivered without its record's id.
 VISIBILITY_QUERIES: dict[TargetType, Callable[[Principal], SelectOfScalar[Any]]] = {
@@ -49,9 +50,10 @@ def is_candidate(principal: Principal, change: Change) -> bool:
 
 def group_by_visibility(
     connections: list[Connection], change: Change
-) -> list[tuple[Principal, list[Connection]]]:
-    """Users with the same role, sites and company share one query, unless `change` names them."""
-    groups: dict[tuple[UUID, Hashable], list[Connection]] = defaultdict(list)
+) -> list[tuple[Principal, SiteGroups]]:
+    """Users with the same role and company differ only by site, unless `change` names them."""
+    groups: dict[tuple[UUID, Role, UUID | None], SiteGroups] = defaultdict(dict)
+    principals = {}
     for connection in connections:
         principal = connection.principal
         user_id = principal.id if principal.id in change.user_ids else NO_USER_ID
@@ -59,24 +61,47 @@ def group_by_visibility(
         if change.site_id:
             # The record belongs to one site, so the user's other sites make no difference.
             site_ids &= {change.site_id}
-        groups[user_id, (principal.role, site_ids, principal.company_id)].append(connection)
+        key = (user_id, principal.role, principal.company_id)
+        groups[key].setdefault(site_ids, []).append(connection)
+        principals[key] = principal
+    return [(replace(principals[key], id=key[0]), members) for key, members in groups.items()]
+
+
+async def can_read(
+    db: AsyncSession, principal: Principal, site_ids: frozenset[UUID], change: Change
+) -> bool:
+    statement = VISIBILITY_QUERIES[change.target_type](replace(principal, site_ids=[*site_ids]))
+    id_column = statement.column_descriptions[0]["entity"].id
+    statement = statement.where(id_column == change.target_id)
+    return bool(await fetch_rows(db, statement.with_only_columns(id_column)))
+
+
+async def find_group_readers(
+    db: AsyncSession, principal: Principal, groups: SiteGroups, change: Change
+) -> list[Connection]:
+    """Bisects `groups`. A further site never hides a record, so what their common sites show is
+    visible to all of them, and what all their sites together do not show is visible to none.
+    """
+    if await can_read(db, principal, frozenset.intersection(*groups), change):
+        return [connection for members in groups.values() for connection in members]
+    if len(groups) == 1 or not await can_read(db, principal, frozenset.union(*groups), change):
+        return []
+    items = list(groups.items())
     return [
-        (replace(members[0].principal, id=user_id), members)
-        for (user_id, _), members in groups.items()
+        reader
+        for half in (items[::2], items[1::2])
+        for reader in await find_group_readers(db, principal, dict(half), change)
     ]
 
 
 async def find_readers(
     db: AsyncSession, connections: list[Connection], change: Change
 ) -> list[Connection]:
-    readers = []
-    for principal, members in group_by_visibility(connections, change):
-        statement = VISIBILITY_QUERIES[change.target_type](principal)
-        id_column = statement.column_descriptions[0]["entity"].id
-        statement = statement.where(id_column == change.target_id)
-        if await fetch_rows(db, statement.with_only_columns(id_column)):
-            readers += members
-    return readers
+    return [
+        reader
+        for principal, groups in group_by_visibility(connections, change)
+        for reader in await find_group_readers(db, principal, groups, change)
+    ]
 
 
 async def deliver_change(db: AsyncSession, connections: set[Connection], change: Change) -> None:

@@ -9,7 +9,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.core.clock import get_today
-from crewmark.core.database import fetch_rows
+from crewmark.core.database import convert_to_dicts, fetch_rows
 from crewmark.core.principal import STAFF_ROLES, Principal, Role
 from crewmark.equipment.models import Equipment
 from crewmark.equipment.queries import select_equipment_outputs
@@ -62,7 +62,9 @@ async def list_employee_options(db: AsyncSession, principal: Principal) -> Emplo
     )
     rows = await fetch_rows(db, employees.order_by(Employee.name, col(Employee.id)))
     items = await to_thread.run_sync(
-        lambda: [EmployeeOption(**row._asdict(), qualifications=held[row.id]) for row in rows]
+        lambda: [
+            EmployeeOption(**row, qualifications=held[row["id"]]) for row in convert_to_dicts(rows)
+        ]
     )
     return EmployeeOptions(items=items, course_keys=course_keys)
 
@@ -91,5 +93,5 @@ async def list_equipment_options(db: AsyncSession, principal: Principal) -> Equi
     statement = select_equipment_outputs(principal).order_by(Equipment.name, Equipment.serial)
     rows = await fetch_rows(db, statement)
     return await to_thread.run_sync(
-        lambda: EquipmentOptions.model_validate({"items": [row._asdict() for row in rows]})
+        lambda: EquipmentOptions.model_validate({"items": convert_to_dicts(rows)})
     )

@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, literal, select, text, tuple_
+from sqlalchemy import func, literal, select, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -49,9 +49,7 @@ class Report:
 async def begin_snapshot(db: AsyncSession) -> None:
     """End `db`'s transaction and begin one in which counts and rows see the same data."""
     await db.commit()
-    connection = await db.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    # Compiling these statements takes longer than it saves.
-    await connection.execute(text("SET LOCAL jit = off"))
+    await db.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
 def count_batch_rows(batch: Batch) -> int:

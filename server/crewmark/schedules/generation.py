@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.core.database import UUID_ARRAY
 from crewmark.schedules.assignments import load_assignments
-from crewmark.schedules.completions import select_completion
+from crewmark.schedules.completions import select_completion, store_completions
 from crewmark.schedules.models import Occurrence, Schedule
 from crewmark.schedules.periods import Period, convert_to_utc, list_periods
 from crewmark.schedules.record_sets import build_record_set
@@ -51,6 +51,9 @@ async def insert_occurrences(
     }
     rows = select(*columns.values()).join_from(subject_set, period_set, true())
     await db.exec(insert(Occurrence).from_select(list(columns), rows).on_conflict_do_nothing())
+    since = min(period.starts_at for period in periods)
+    await store_completions(db, schedule.id, since)
+    schedule.recheck_since = min(since, schedule.recheck_since or since)
 
 
 async def delete_occurrences(
@@ -75,6 +78,9 @@ async def generate_occurrences(
 
     Until its due time, the current period follows the people who join and leave.
     """
+    if schedule.recheck_since:
+        await store_completions(db, schedule.id, schedule.recheck_since)
+        schedule.recheck_since = None
     recurrence = Recurrence.model_validate(schedule.recurrence)
     previous_run = schedule.generated_until
     since = previous_run or convert_to_utc(recurrence.starts_on, timezone)

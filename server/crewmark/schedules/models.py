@@ -29,6 +29,9 @@ class Schedule(SQLModel, table=True):
     recurrence: dict[str, Any] = Field(sa_type=JSONB)
     # Every period that began by this time has its occurrences.
     generated_until: datetime | None = None
+    # Occurrences that end after this time were inserted by the last run. A submission that was
+    # committing at that moment missed them, so the next run looks for their completions again.
+    recheck_since: datetime | None = None
     created_at: datetime = Field(default_factory=get_now)
     stopped_at: datetime | None = None
 
@@ -37,13 +40,14 @@ class Occurrence(SQLModel, table=True):
     """One form that a person or a site owes for one period.
 
     It is stored when the period begins, so that later changes to the schedule or the team leave
-    the history as it was. Its status is derived from the submissions, which can arrive late.
+    the history as it was. Its completion can change, because submissions can arrive late.
     """
 
     __tablename__ = "schedule_occurrences"
     __table_args__ = (
         UniqueConstraint("schedule_id", "ends_at", "starts_at", "subject_id", name="uq_occurrence"),
         Index(None, "org_id", "due_at", "id"),
+        Index(None, "subject_id", "ends_at"),
         Index("ix_occurrences_reminder", "due_at", postgresql_where=text("reminder_pending")),
     )
 
@@ -62,6 +66,10 @@ class Occurrence(SQLModel, table=True):
     due_at: datetime
     ends_at: datetime
     reminder_pending: bool
+    # The earliest submission that counts, with its site and the time of its first revision.
+    submission_id: UUID | None = None
+    filled_site_id: UUID | None = None
+    filled_at: datetime | None = None
 
 
 # Finds the few submissions whose `submitted_at` is no longer the time of their first filling.

@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, any_, case, false, func, select, true
+from sqlalchemy import Select, any_, case, false, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,7 +17,6 @@ from crewmark.core.principal import Principal, Role
 from crewmark.core.schemas import Timestamp
 from crewmark.forms.models import FormTemplate
 from crewmark.organisations.models import Company, Site
-from crewmark.schedules.completions import select_completion
 from crewmark.schedules.models import Occurrence
 from crewmark.schedules.periods import convert_to_utc
 from crewmark.schedules.schemas import OccurrenceCounts, OccurrenceOutput, OccurrenceStatus
@@ -45,8 +44,8 @@ def select_occurrences(
 
     Only periods that have begun have occurrences. Use `.subquery()` to group or filter further.
     """
-    completion = select_completion(Occurrence).lateral("completion")
-    is_visible_site = principal.match_sites(completion.c.site_id)
+    filled_at, filled_site_id = col(Occurrence.filled_at), col(Occurrence.filled_site_id)
+    is_visible_site = principal.match_sites(filled_site_id)
     first_site_id: Any = col(Occurrence.site_ids)[1]
     if filters.site_id:
         first_site_id = filters.site_id
@@ -54,10 +53,10 @@ def select_occurrences(
         candidate = func.unnest(Occurrence.site_ids).column_valued("candidate")
         candidates = select(candidate).where(candidate.in_(principal.site_ids))
         first_site_id = candidates.limit(1).correlate(Occurrence).scalar_subquery()
-    site_id = func.coalesce(case((is_visible_site, completion.c.site_id)), first_site_id)
+    site_id = func.coalesce(case((is_visible_site, filled_site_id)), first_site_id)
     status = case(
-        (completion.c.filled_at <= Occurrence.due_at, OccurrenceStatus.DONE.value),
-        (completion.c.id.is_not(None), OccurrenceStatus.DONE_LATE.value),
+        (filled_at <= Occurrence.due_at, OccurrenceStatus.DONE.value),
+        (filled_at.is_not(None), OccurrenceStatus.DONE_LATE.value),
         (col(Occurrence.ends_at) > (now or get_now()), OccurrenceStatus.DUE.value),
         else_=OccurrenceStatus.MISSED.value,
     )
@@ -76,12 +75,11 @@ def select_occurrences(
             col(Occurrence.due_at),
             col(Occurrence.ends_at),
             status.label("status"),
-            case((is_visible_site, completion.c.id)).label("submission_id"),
-            completion.c.filled_at,
+            case((is_visible_site, col(Occurrence.submission_id))).label("submission_id"),
+            filled_at,
         )
         .select_from(Occurrence)
         # Outer joins on a primary key cost nothing in a query that does not read their columns.
-        .outerjoin(completion, true())
         .outerjoin(FormTemplate, col(FormTemplate.id) == Occurrence.form_id)
         .outerjoin(Site, col(Site.id) == site_id)
         .outerjoin(User, col(User.id) == Occurrence.user_id)
@@ -101,11 +99,6 @@ def select_occurrences(
     return statement
 
 
-async def disable_jit(db: AsyncSession) -> None:
-    """PostgreSQL spends longer compiling the lateral lookups than running them."""
-    await fetch_rows(db, select(func.set_config("jit", "off", true())))
-
-
 async def list_occurrences(
     db: AsyncSession,
     manager: Principal,
@@ -115,7 +108,6 @@ async def list_occurrences(
 ) -> Page[OccurrenceOutput]:
     statement = select_occurrences(manager, filters)
     if statuses:
-        await disable_jit(db)
         values = [status.value for status in statuses]
         statement = statement.where(statement.selected_columns.status.in_(values))
     return await fetch_page(
@@ -126,7 +118,6 @@ async def list_occurrences(
 async def count_occurrences(
     db: AsyncSession, manager: Principal, filters: OccurrenceFilter
 ) -> OccurrenceCounts:
-    await disable_jit(db)
     status = select_occurrences(manager, filters).subquery().c.status
     rows = await fetch_rows(db, select(status, func.count()).group_by(status))
     return OccurrenceCounts.model_validate({row[0]: row[1] for row in rows})

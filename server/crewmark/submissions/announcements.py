@@ -18,7 +18,12 @@ from crewmark.forms.queries import get_form_definition
 from crewmark.notifications.models import NotificationType
 from crewmark.notifications.sending import Message, build_notification_insert, send_notifications
 from crewmark.submissions.intake import Intake
-from crewmark.submissions.models import Submission, SubmissionDecision, SubmissionStatus
+from crewmark.submissions.models import (
+    Submission,
+    SubmissionColumns,
+    SubmissionDecision,
+    SubmissionStatus,
+)
 from crewmark.submissions.visibility import match_submission_readers
 
 CHECKBOX_TEXTS = {True: ("true", "yes"), False: ("false", "no")}
@@ -42,7 +47,7 @@ class SubmissionEvent:
 
     db: AsyncSession
     actor: Principal
-    submission: Submission
+    submission: SubmissionColumns
     definition: FormDefinition
 
     def publish_change(self) -> None:

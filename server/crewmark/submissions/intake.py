@@ -5,6 +5,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Executable
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,11 +20,12 @@ from crewmark.media.models import MediaKind
 from crewmark.media.service import MediaReference, attach_media
 from crewmark.submissions.models import (
     Submission,
+    SubmissionColumns,
     SubmissionRevision,
     SubmissionStatus,
 )
 from crewmark.submissions.schemas import SubmissionInput
-from crewmark.submissions.statements import INSERT_FIRST_REVISION, INSERT_MEDIA_LINKS
+from crewmark.submissions.statements import INSERT_MEDIA_LINKS, PARAMETER_PREFIX
 
 CLOCK_SKEW_THRESHOLD = timedelta(minutes=10)
 MEDIA_KINDS = {
@@ -39,7 +41,7 @@ class Intake:
     """The outcome of one request. `is_new` is False for a retry of a stored revision."""
 
     submitter: Principal
-    submission: Submission
+    submission: SubmissionColumns
     definition: FormDefinition
     evaluation: Evaluation
     is_new: bool
@@ -90,11 +92,12 @@ def build_conflict(body: SubmissionInput, reason: str) -> ConflictError:
 
 async def insert_submission(
     db: AsyncSession,
+    statement: Executable,
     submitter: Principal,
     body: SubmissionInput,
     definition: FormDefinition,
     columns: dict[str, Any],
-) -> Submission | None:
+) -> SubmissionColumns | None:
     """Stores the first revision too. Return None when the id exists.
 
     A concurrent insert of the id blocks this until it ends.
@@ -111,11 +114,12 @@ async def insert_submission(
         "confidential": definition.confidential,
         "client_signoff": definition.client_signoff,
     }
-    rows = await fetch_rows(db, INSERT_FIRST_REVISION, columns)
+    parameters = {PARAMETER_PREFIX + name: value for name, value in columns.items()}
+    rows = await fetch_rows(db, statement, parameters)
     if not rows:
         raise NotFoundError("Site")
     [(client_id, is_inserted)] = rows
-    return Submission(**columns, client_id=client_id) if is_inserted else None
+    return SubmissionColumns(**columns, client_id=client_id) if is_inserted else None
 
 
 async def lock_own_submission(
@@ -154,9 +158,12 @@ async def link_media(
 
 
 async def accept_submission(
-    db: AsyncSession, submitter: Principal, body: SubmissionInput
+    db: AsyncSession, submitter: Principal, body: SubmissionInput, insert_statement: Executable
 ) -> Intake:
-    """Validates against the submission's own form version, even if the form is retired by now."""
+    """Validates against the submission's own form version, even if the form is retired by now.
+
+    `insert_statement` comes from `build_first_revision_insert`.
+    """
     definition = await get_form_definition(
         db, org_id=submitter.org_id, template_id=body.template_id, version=body.template_version
     )
@@ -168,7 +175,9 @@ async def accept_submission(
     revision_columns = build_revision_columns(body, evaluation)
     submission = None
     if body.revision == 1:
-        submission = await insert_submission(db, submitter, body, definition, revision_columns)
+        submission = await insert_submission(
+            db, insert_statement, submitter, body, definition, revision_columns
+        )
     if submission is None:
         submission = await lock_own_submission(db, submitter, body)
         if body.revision <= submission.revision:

@@ -23,25 +23,8 @@ def create_partial_index(name: str, leading_column: str, condition: str) -> Inde
     return Index(f"ix_submissions_{name}", *columns, postgresql_where=text(condition))
 
 
-class Submission(SQLModel, table=True):
+class SubmissionColumns(SQLModel):
     """A submission's identity, and the columns of its current revision that lists need."""
-
-    __tablename__ = "submissions"
-    __table_args__ = (
-        ForeignKeyConstraint(
-            ["template_id", "template_version"],
-            ["form_versions.template_id", "form_versions.version"],
-        ),
-        Index(None, "org_id", "submitted_at", "id"),
-        Index(None, "site_id", "submitted_at", "id"),
-        Index(None, "user_id", "submitted_at", "id"),
-        Index(None, "template_id", "submitted_at", "id"),
-        Index(None, "org_id", "status", "submitted_at", "id"),
-        create_partial_index("company", "company_id", "company_id IS NOT NULL"),
-        create_partial_index("client", "client_id", "client_id IS NOT NULL"),
-        create_partial_index("flagged", "org_id", "flag_count > 0"),
-        create_partial_index("unsigned", "client_id", "client_signoff AND status = 'approved'"),
-    )
 
     id: UUID = Field(primary_key=True)
     org_id: UUID = Field(foreign_key="organisations.id")
@@ -61,6 +44,25 @@ class Submission(SQLModel, table=True):
     clock_skewed: bool
     score: float | None
     flag_count: int
+
+
+class Submission(SubmissionColumns, table=True):
+    __tablename__ = "submissions"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["template_id", "template_version"],
+            ["form_versions.template_id", "form_versions.version"],
+        ),
+        Index(None, "org_id", "submitted_at", "id"),
+        Index(None, "site_id", "submitted_at", "id"),
+        Index(None, "user_id", "submitted_at", "id"),
+        Index(None, "template_id", "submitted_at", "id"),
+        Index(None, "org_id", "status", "submitted_at", "id"),
+        create_partial_index("company", "company_id", "company_id IS NOT NULL"),
+        create_partial_index("client", "client_id", "client_id IS NOT NULL"),
+        create_partial_index("flagged", "org_id", "flag_count > 0"),
+        create_partial_index("unsigned", "client_id", "client_signoff AND status = 'approved'"),
+    )
 
 
 class SubmissionRevision(SQLModel, table=True):
