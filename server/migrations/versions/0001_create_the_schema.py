@@ -184,6 +184,7 @@ def upgrade() -> None:
         ),
         sa.Column("recurrence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("generated_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recheck_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -650,6 +651,9 @@ def upgrade() -> None:
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reminder_pending", sa.Boolean(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=True),
+        sa.Column("filled_site_id", sa.Uuid(), nullable=True),
+        sa.Column("filled_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["schedule_id"], ["schedules.id"], name=op.f("fk_schedule_occurrences_schedule_id")
         ),
@@ -669,6 +673,12 @@ def upgrade() -> None:
         op.f("ix_schedule_occurrences_org_id_due_at_id"),
         "schedule_occurrences",
         ["org_id", "due_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_schedule_occurrences_subject_id_ends_at"),
+        "schedule_occurrences",
+        ["subject_id", "ends_at"],
         unique=False,
     )
     op.create_table(
@@ -1322,6 +1332,9 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
     op.drop_table("document_versions")
+    op.drop_index(
+        op.f("ix_schedule_occurrences_subject_id_ends_at"), table_name="schedule_occurrences"
+    )
     op.drop_index(
         op.f("ix_schedule_occurrences_org_id_due_at_id"), table_name="schedule_occurrences"
     )
