@@ -15,7 +15,7 @@ CODE_GROUP_LENGTH = 4
 
 password_hasher = PasswordHash.recommended()
 # Each argon2 hash takes 64 MiB and several threads, so a burst of sign-ins has to queue.
-hashing_limiter = CapacityLimiter(2)
+hashing_limiter = CapacityLimiter(1)
 
 
 async def hash_password(password: str) -> str:

@@ -26,6 +26,7 @@ class Action(SQLModel, table=True):
     __tablename__ = "actions"
     __table_args__ = (
         Index(None, "org_id", "status", "due_on", "id"),
+        Index(None, "org_id", "due_on", "id"),
         Index(None, "org_id", "closed_at", "id"),
         Index(None, "photo_ids", postgresql_using="gin"),
         Index(None, "closing_photo_ids", postgresql_using="gin"),

@@ -28,6 +28,9 @@ from crewmark.core.settings import get_settings
 
 # Overflow connections would be opened and closed over and over under sustained load.
 POOL_SIZE = 15
+# Compiling a plan takes longer than it saves on any statement here, and the default page cost
+# assumes a rotating disk, which makes the planner scan whole tables instead of using an index.
+PLANNER_OPTIONS = "-c jit=off -c random_page_cost=1.1"
 
 ExecutableT = TypeVar("ExecutableT", bound=Executable)
 RecordT = TypeVar("RecordT", bound=SQLModel)
@@ -77,8 +80,7 @@ def get_engine() -> AsyncEngine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         hide_parameters=True,
-        # Compiling a plan takes hundreds of milliseconds, more than any statement here gains.
-        connect_args={"options": "-c jit=off"},
+        connect_args={"options": PLANNER_OPTIONS},
     )
     event.listen(engine.sync_engine, "before_cursor_execute", set_prepare_threshold, named=True)
     return engine

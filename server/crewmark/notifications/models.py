@@ -50,7 +50,8 @@ class Notification(SQLModel, table=True):
     )
 
     id: UUID = Field(primary_key=True)
-    user_id: UUID = Field(foreign_key="users.id")
+    # No foreign key: rows are selected from `users`, and a key would lock every recipient's row.
+    user_id: UUID
     type: NotificationType = Field(sa_type=create_enum_type(NotificationType))
     target_type: TargetType = Field(sa_type=create_enum_type(TargetType))
     target_id: UUID

@@ -80,6 +80,8 @@ async def list_company_options(db: AsyncSession, principal: Principal) -> Compan
     held = await fetch_qualifications(
         db,
         get_today(principal.timezone),
+        # Lets the planner skip the employees' records, which are nearly all of them.
+        col(TrainingRecord.company_id).is_not(None),
         col(TrainingRecord.company_id).in_(companies.with_only_columns(col(Company.id))),
     )
     rows = await fetch_rows(db, companies.order_by(Company.name, col(Company.id)))

@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from uuid import UUID
 
 import pytest
@@ -7,6 +8,8 @@ from crewmark.core.live_events import TargetType, announce_change
 from crewmark.live import hub
 from crewmark.notifications.jobs import deliver_pushes
 from tests.support.clients import create_member
+from tests.support.documents import create_document
+from tests.support.factories import create_site
 from tests.support.live import connect_socket, open_socket
 from tests.support.notifications import send_notification
 
@@ -90,3 +93,26 @@ async def test_push_is_delivered_once(employee):
         events = await socket.collect_events()
 
     assert [event["notification"]["subject"] for event in events] == ["Gate closed"]
+
+
+async def test_document_reaches_only_its_sites_among_many_sockets(admin):
+    sites = [await create_site(admin, name=f"Site {index}") for index in range(5)]
+    members = [await create_member(admin, "employee", sites=[site]) for site in sites]
+    async with AsyncExitStack() as stack:
+        sockets = [await stack.enter_async_context(open_socket(member)) for member in members]
+
+        document = await create_document(admin, audienceSiteIds=[sites[1]["id"], sites[4]["id"]])
+
+        event = {"type": "change", "targetType": "document", "targetId": document["id"]}
+        deliveries = [event in await socket.collect_events() for socket in sockets]
+    assert deliveries == [False, True, False, False, True]
+
+
+async def test_burst_of_changes_is_delivered_whole(employee):
+    user_id, org_id = UUID(employee.user["id"]), UUID(employee.user["orgId"])
+    async with open_socket(employee) as socket:
+        async with begin_transaction() as db:
+            for _ in range(300):
+                announce_change(db, org_id, TargetType.SCHEDULE, user_ids=[user_id])
+
+        assert len(await socket.collect_events()) == 300

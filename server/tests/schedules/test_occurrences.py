@@ -1,8 +1,16 @@
-import pytest
+from uuid import UUID
 
+import pytest
+from sqlmodel import col
+
+from crewmark.accounts.models import User
+from crewmark.accounts.principals import SELECT_ACTIVE_PRINCIPALS, build_principal
+from crewmark.core.database import begin_transaction, fetch_rows
+from crewmark.intake.router import create_submission
+from crewmark.intake.schemas import SubmissionInput
 from crewmark.schedules.jobs import advance_schedules
 from tests.support.clients import create_member
-from tests.support.factories import get_json, post_json, publish_form, submit_form
+from tests.support.factories import build_submission, get_json, post_json, publish_form, submit_form
 from tests.support.schedules import (
     build_schedule,
     create_schedule,
@@ -184,3 +192,40 @@ async def test_retired_form_gets_no_new_occurrences(admin, employee, form, site)
     await advance_schedules({}, get_instant(2, 1))
 
     assert await list_occurrences(admin, dateFrom=format_day(1)) == []
+
+
+async def test_backdated_schedule_counts_stored_submissions(supervisor, employee, form, site):
+    await submit_at(employee, form, site, -1, 8)
+
+    await create_schedule(supervisor, form, site, start_offset=-2)
+
+    assert await list_statuses(supervisor) == ["due", "done", "missed"]
+
+
+@pytest.mark.parametrize("hours", [(8, 11), (11, 8)])
+async def test_earliest_filling_counts_in_any_order_of_arrival(
+    supervisor, employee, form, site, hours
+):
+    await create_schedule(supervisor, form, site, start_offset=-1)
+
+    for hour in hours:
+        await submit_at(employee, form, site, -1, hour)
+
+    assert await list_statuses(supervisor) == ["due", "done"]
+
+
+async def test_next_run_counts_a_submission_that_committed_during_generation(
+    supervisor, employee, form, site
+):
+    filled_at = get_instant(-1, 8).isoformat()
+    body = build_submission(form, site, startedAt=filled_at, submittedAt=filled_at)
+    async with begin_transaction() as db:
+        [row] = await fetch_rows(
+            db, SELECT_ACTIVE_PRINCIPALS.where(col(User.id) == UUID(employee.user["id"]))
+        )
+        await create_submission(db, build_principal(row), SubmissionInput.model_validate(body))
+        await create_schedule(supervisor, form, site, start_offset=-1)
+
+    await advance_schedules({})
+
+    assert await list_statuses(supervisor) == ["due", "done"]
