@@ -10,6 +10,99 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "reviewRequested",
+                "submissionApproved",
+                "submissionRejected",
+                "signoffRequested",
+                "submissionSignedOff",
+                "commentAdded",
+                "triggerSubmitted",
+                "triggerRejected",
+                "triggerAnswer",
+                "actionAssigned",
+                "actionOverdue",
+                "actionClosed",
+                "formOverdue",
+                "certificationExpiring",
+                "certificationExpired",
+                "documentPublished",
+                "documentReminder",
+                "newsPosted",
+                "equipmentOutOfService",
+                "archiveReady",
+                "archiveFailed",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "action",
+                "archive",
+                "company",
+                "document",
+                "employee",
+                "equipment",
+                "form",
+                "news",
+                "notification",
+                "schedule",
+                "site",
+                "submission",
+                "user",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("person_name", sa.String(), nullable=True),
+        sa.Column("day_count", sa.Integer(), nullable=True),
+        sa.Column("deduplication_key", sa.String(), nullable=True),
+        sa.Column("push_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_push",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("push_pending"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_notifications_deduplication",
+        "notifications",
+        ["user_id", "deduplication_key"],
+        unique=True,
+        postgresql_where=sa.text("deduplication_key IS NOT NULL"),
+    )
+    op.create_table(
         "organisations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
@@ -533,100 +626,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "reviewRequested",
-                "submissionApproved",
-                "submissionRejected",
-                "signoffRequested",
-                "submissionSignedOff",
-                "commentAdded",
-                "triggerSubmitted",
-                "triggerRejected",
-                "triggerAnswer",
-                "actionAssigned",
-                "actionOverdue",
-                "actionClosed",
-                "formOverdue",
-                "certificationExpiring",
-                "certificationExpired",
-                "documentPublished",
-                "documentReminder",
-                "newsPosted",
-                "equipmentOutOfService",
-                "archiveReady",
-                "archiveFailed",
-                name="notificationtype",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "target_type",
-            sa.Enum(
-                "action",
-                "archive",
-                "company",
-                "document",
-                "employee",
-                "equipment",
-                "form",
-                "news",
-                "notification",
-                "schedule",
-                "site",
-                "submission",
-                "user",
-                name="targettype",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("target_id", sa.Uuid(), nullable=False),
-        sa.Column("subject", sa.String(), nullable=False),
-        sa.Column("person_name", sa.String(), nullable=True),
-        sa.Column("day_count", sa.Integer(), nullable=True),
-        sa.Column("deduplication_key", sa.String(), nullable=True),
-        sa.Column("push_pending", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
-    )
-    op.create_index(
-        "ix_notifications_push",
-        "notifications",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("push_pending"),
-    )
-    op.create_index(
-        "ix_notifications_unread",
-        "notifications",
-        ["user_id"],
-        unique=False,
-        postgresql_where=sa.text("read_at IS NULL"),
-    )
-    op.create_index(
-        op.f("ix_notifications_user_id_created_at_id"),
-        "notifications",
-        ["user_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        "uq_notifications_deduplication",
-        "notifications",
-        ["user_id", "deduplication_key"],
-        unique=True,
-        postgresql_where=sa.text("deduplication_key IS NOT NULL"),
-    )
-    op.create_table(
         "password_resets",
         sa.Column("code_hash", sa.String(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1075,6 +1074,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_actions_org_id_due_on_id"), "actions", ["org_id", "due_on", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_actions_org_id_status_due_on_id"),
         "actions",
         ["org_id", "status", "due_on", "id"],
@@ -1270,6 +1272,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_actions_photo_ids"), table_name="actions", postgresql_using="gin")
     op.drop_index(op.f("ix_actions_org_id_status_due_on_id"), table_name="actions")
+    op.drop_index(op.f("ix_actions_org_id_due_on_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_org_id_closed_at_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_equipment_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_creator_id"), table_name="actions")
@@ -1346,23 +1349,6 @@ def downgrade() -> None:
     op.drop_table("schedule_occurrences")
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
-    op.drop_index(
-        "uq_notifications_deduplication",
-        table_name="notifications",
-        postgresql_where=sa.text("deduplication_key IS NOT NULL"),
-    )
-    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
-    op.drop_index(
-        "ix_notifications_unread",
-        table_name="notifications",
-        postgresql_where=sa.text("read_at IS NULL"),
-    )
-    op.drop_index(
-        "ix_notifications_push",
-        table_name="notifications",
-        postgresql_where=sa.text("push_pending"),
-    )
-    op.drop_table("notifications")
     op.drop_index(op.f("ix_news_posts_org_id_posted_at_id"), table_name="news_posts")
     op.drop_table("news_posts")
     op.drop_index("ix_media_unused", table_name="media", postgresql_where=sa.text("NOT attached"))
@@ -1406,3 +1392,20 @@ def downgrade() -> None:
     op.drop_table("companies")
     op.drop_table("used_keys")
     op.drop_table("organisations")
+    op.drop_index(
+        "uq_notifications_deduplication",
+        table_name="notifications",
+        postgresql_where=sa.text("deduplication_key IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_notifications_push",
+        table_name="notifications",
+        postgresql_where=sa.text("push_pending"),
+    )
+    op.drop_table("notifications")
