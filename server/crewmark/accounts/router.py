@@ -36,7 +36,7 @@ async def register_organisation(
 async def sign_in(
     db: Database, response: Response, address: ClientAddress, body: LoginInput
 ) -> SessionOutput:
-    user_id = await service.verify_credentials(body, address)
+    user_id = await service.verify_credentials(db, body, address)
     output = await build_session_output(db, response, await sessions.create_session(db, user_id))
     record_audit_entry(db, output.user, AuditResource.SESSION, AuditVerb.SIGNED_IN, address)
     return output

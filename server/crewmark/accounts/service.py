@@ -47,6 +47,10 @@ def build_code_error() -> InvalidInputError:
     )
 
 
+def build_credentials_error() -> UnauthorizedError:
+    return UnauthorizedError("invalid_credentials", "email or password is incorrect")
+
+
 async def add_user(db: AsyncSession, user: User) -> User:
     try:
         return await add_record(db, user)
@@ -78,22 +82,31 @@ async def register_organisation(db: AsyncSession, body: RegisterInput) -> User:
     return await add_user(db, admin)
 
 
-async def verify_credentials(body: LoginInput, client_address: str) -> UUID:
+async def lock_unchanged_user(db: AsyncSession, user_id: UUID, password_hash: str) -> UUID:
+    """A reset or deactivation either precedes the lock, or waits and revokes the new session."""
+    statement = select(User.id).where(
+        User.id == user_id, User.password_hash == password_hash, User.active
+    )
+    if (await db.exec(statement.with_for_update(read=True))).first() is None:
+        raise build_credentials_error()
+    return user_id
+
+
+async def verify_credentials(db: AsyncSession, body: LoginInput, client_address: str) -> UUID:
     """Return the user's id. No database connection is held while the hash is computed."""
     await consume_rate_limit(LOGINS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
     await consume_rate_limit(LOGINS_PER_EMAIL, body.email)
     statement = SELECT_ACTIVE_PRINCIPALS.add_columns(col(User.password_hash))
-    async with begin_transaction() as db:
-        rows = await fetch_rows(db, statement.where(col(User.email) == body.email))
+    async with begin_transaction() as lookup_db:
+        rows = await fetch_rows(lookup_db, statement.where(col(User.email) == body.email))
     if not await verify_password(body.password, rows[0].password_hash if rows else None):
         if rows:
-            async with begin_transaction() as db:
+            async with begin_transaction() as audit_db:
                 verb = AuditVerb.SIGN_IN_FAILED
-                record_audit_entry(db, rows[0], AuditResource.SESSION, verb, client_address)
-        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
+                record_audit_entry(audit_db, rows[0], AuditResource.SESSION, verb, client_address)
+        raise build_credentials_error()
     await reset_rate_limit(LOGINS_PER_EMAIL_AND_ADDRESS, body.email, client_address)
-    user_id: UUID = rows[0].id
-    return user_id
+    return await lock_unchanged_user(db, rows[0].id, rows[0].password_hash)
 
 
 async def limit_reset_requests(email: str) -> None:

@@ -14,6 +14,7 @@ from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import Line
+from crewmark.organisations.departures import record_departures
 from crewmark.organisations.models import Company, CompanyKind, Site
 from crewmark.organisations.references import COMPANY_SITE_IDS, check_site_ids
 from crewmark.organisations.visibility import select_visible_companies
@@ -63,10 +64,17 @@ async def assign_sites(db: AsyncSession, company: Company, site_ids: list[UUID])
     await check_site_ids(db, company.org_id, site_ids)
     affected_ids: set[UUID | None] = {company.id}
     if company.kind is CompanyKind.VENDOR:
+        left_site_ids = set(company.vendor_site_ids) - set(site_ids)
+        await record_departures(db, [(company.id, site_id) for site_id in left_site_ids])
         company.vendor_site_ids = site_ids
     else:
         is_assigned = col(Site.id).in_(site_ids)
         affected_ids.update(await db.exec(select(Site.client_id).where(is_assigned)))
+        is_changing = is_assigned != (col(Site.client_id) == company.id)
+        changes = await db.exec(
+            select(Site.client_id, Site.id).where(Site.org_id == company.org_id, is_changing)
+        )
+        await record_departures(db, [(client, site) for client, site in changes if client])
         await db.exec(update(Site).where(col(Site.client_id) == company.id).values(client_id=None))
         await db.exec(update(Site).where(is_assigned).values(client_id=company.id))
     announce_change(db, company.org_id, TargetType.SITE)

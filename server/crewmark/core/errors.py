@@ -117,5 +117,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
+        # The name of status 413 differs between Python versions.
+        is_too_large = error.status_code == TooLargeError.status_code
+        code = "too_large" if is_too_large else HTTPStatus(error.status_code).name.lower()
+        body = ErrorBody(code=code, message=error.detail)
         return build_error_response(error.status_code, body, dict(error.headers or {}))

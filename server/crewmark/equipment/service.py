@@ -18,6 +18,7 @@ from crewmark.forms.models import FormTemplate
 from crewmark.forms.queries import get_form_definition, select_organisation_forms
 from crewmark.notifications.models import NotificationType
 from crewmark.notifications.sending import Message, match_recipients, notify_users
+from crewmark.organisations.departures import record_departures
 from crewmark.organisations.references import build_reference_error, check_site_ids
 from crewmark.tags.service import assign_tag
 
@@ -77,6 +78,7 @@ async def update_equipment(
     if body.site_id != item.site_id:
         # The former site's users can no longer read the item, so this event names no record.
         announce_change(db, item.org_id, TargetType.EQUIPMENT, site_id=item.site_id)
+        await record_departures(db, [(item.id, item.site_id)])
     await save_equipment(db, admin, body, item)
 
 

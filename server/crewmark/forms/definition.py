@@ -19,7 +19,8 @@ MAX_TRIGGER_COUNT = 100
 MAX_COURSE_COUNT = 20
 
 FieldKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z][A-Za-z0-9_-]{0,63}$")]
-Options = Annotated[list[Line], Field(max_length=MAX_OPTION_COUNT)]
+# Inner lists stop at their first error: a million errors would exhaust the process's memory.
+Options = Annotated[list[Line], Field(max_length=MAX_OPTION_COUNT, fail_fast=True)]
 
 
 class FieldType(StrEnum):
@@ -89,7 +90,9 @@ class RowField(ApiModel):
 
 
 class FormField(RowField):
-    fields: Annotated[list[RowField], Field(max_length=MAX_FIELD_COUNT)] | None = None
+    fields: Annotated[list[RowField], Field(max_length=MAX_FIELD_COUNT, fail_fast=True)] | None = (
+        None
+    )
 
 
 def iterate_fields(fields: list[FormField]) -> Iterator[RowField]:

@@ -20,6 +20,7 @@ from crewmark.imports.rows import ImportRow
 from crewmark.imports.schemas import ImportField, ImportKind
 from crewmark.imports.site_records import SiteRecordPlanner
 from crewmark.imports.training import build_training_plan
+from crewmark.organisations.departures import record_departures
 from crewmark.organisations.models import Site
 from crewmark.roster.models import Employee, TrainingRecord
 from crewmark.tags.models import Tag
@@ -99,6 +100,9 @@ async def write_plan(db: AsyncSession, org_id: UUID, kind: ImportKind, plan: Pla
     model, target_type, columns, tag_owner = DESTINATIONS[kind]
     if plan.inserts:
         await db.exec(insert(model.__table__).values(org_id=org_id), params=plan.inserts)
+    if moved_ids := [record["id"] for record in plan.updates if "site_id" in record]:
+        is_moved = model.id == any_(literal(moved_ids, UUID_ARRAY))
+        await record_departures(db, await db.exec(select(model.id, model.site_id).where(is_moved)))
     if plan.updates:
         await db.exec(update(model), params=plan.updates)
     if tag_owner:

@@ -22,5 +22,7 @@ class Invite(SQLModel, table=True):
     company_id: UUID | None = Field(foreign_key="companies.id")
     # The roster entry that the new user is linked to.
     employee_id: UUID | None = Field(default=None, foreign_key="employees.id")
+    # The admin who was shown the current code.
+    issuer_id: UUID | None = Field(default=None, foreign_key="users.id")
     code_hash: str = Field(unique=True)
     expires_at: datetime

@@ -65,16 +65,17 @@ async def create_invite(db: AsyncSession, admin: Principal, body: InviteInput) -
         {"company_id": None} if is_staff else {"site_ids": [], "employee_id": None}
     )
     invite = Invite(org_id=admin.org_id, **body.model_dump() | scope)
-    return await issue_code(db, invite)
+    return await issue_code(db, admin, invite)
 
 
 def render_qr_code(link: str) -> str:
     return segno.make_qr(link).png_data_uri(scale=QR_MODULE_PIXELS)
 
 
-async def issue_code(db: AsyncSession, invite: Invite) -> IssuedInvite:
+async def issue_code(db: AsyncSession, admin: Principal, invite: Invite) -> IssuedInvite:
     """Store `invite` with a new code and lifetime. Its previous code stops working."""
     code = generate_code()
+    invite.issuer_id = admin.id
     invite.code_hash = hash_code(code)
     invite.expires_at = get_now() + INVITE_LIFETIME
     await add_record(db, invite)
@@ -89,7 +90,7 @@ async def lock_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> In
 
 
 async def resend_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> IssuedInvite:
-    return await issue_code(db, await lock_invite(db, admin, invite_id))
+    return await issue_code(db, admin, await lock_invite(db, admin, invite_id))
 
 
 async def revoke_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> None:

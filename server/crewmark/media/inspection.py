@@ -1,19 +1,31 @@
 """Checks a complete file's content before its upload is confirmed."""
 
+from contextlib import AbstractContextManager, closing, nullcontext
 from io import BufferedReader
+from threading import Lock
 
 from anyio import CapacityLimiter, to_thread
 from PIL import Image
 
 from crewmark.core.errors import TooLargeError
-from crewmark.media.file_types import IMAGE_TYPES, VIDEO_TYPES, build_content_error
+from crewmark.media.file_types import IMAGE_TYPES, MEBIBYTE, VIDEO_TYPES, build_content_error
 from crewmark.media.storage import EncryptedFile
 
 IMAGE_FORMATS = ("JPEG", "PNG")
 MAX_IMAGE_PIXELS = 50_000_000
+LARGE_IMAGE_PIXELS = 8_000_000
 
-# A decoded image takes up to 4 bytes per pixel, so this bounds the memory of a process.
+# Decoding and scaling take up to 8 bytes per pixel, so these bound the memory of a process.
 decoder_limiter = CapacityLimiter(4)
+large_image_lock = Lock()
+# malloc keeps Pillow's default blocks of 16 MiB in each thread's arena after they are freed.
+# One block for a whole image is mapped by itself, and goes back to the system.
+Image.core.set_block_size(256 * MEBIBYTE)
+
+
+def reserve_image_memory(image: Image.Image) -> AbstractContextManager[object]:
+    """Large images are decoded one at a time. Close `image` before the block ends."""
+    return large_image_lock if image.width * image.height > LARGE_IMAGE_PIXELS else nullcontext()
 
 
 def check_image(source: BufferedReader) -> None:
@@ -22,9 +34,10 @@ def check_image(source: BufferedReader) -> None:
         with Image.open(source, formats=IMAGE_FORMATS) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise too_large
-            # Decodes a JPEG at an eighth of its size.
-            image.draft(None, (1, 1))
-            image.load()
+            with reserve_image_memory(image), closing(image):
+                # Decodes a JPEG at an eighth of its size.
+                image.draft(None, (1, 1))
+                image.load()
     except Image.DecompressionBombError as error:
         raise too_large from error
     except (OSError, SyntaxError, ValueError) as error:

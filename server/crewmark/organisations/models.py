@@ -53,3 +53,12 @@ class Site(SQLModel, table=True):
     lng: float | None = None
     client_id: UUID | None = Field(default=None, foreign_key="companies.id", index=True)
     active: bool = True
+
+
+class SiteDeparture(SQLModel, table=True):
+    """An employee, equipment item or company has left a site, whose queued forms may link it."""
+
+    __tablename__ = "site_departures"
+
+    record_id: UUID = Field(primary_key=True)
+    site_id: UUID = Field(foreign_key="sites.id", primary_key=True)

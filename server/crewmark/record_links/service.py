@@ -15,7 +15,11 @@ from crewmark.core.principal import STAFF_ROLES, Principal, Role
 from crewmark.equipment.inspections import record_inspections
 from crewmark.forms.definition import FieldType, LinkEntity
 from crewmark.forms.evaluation import AnswerEntry, Evaluation, get_selected_options, is_flagged
-from crewmark.record_links.names import fetch_record_names, select_linkable_records
+from crewmark.record_links.names import (
+    fetch_record_names,
+    match_present_or_departed,
+    select_linkable_records,
+)
 from crewmark.record_links.qualifications import (
     compute_training_warnings,
     fetch_equipment_warnings,
@@ -28,13 +32,16 @@ from crewmark.submissions.models import Submission, SubmissionLink
 
 
 async def check_links(db: AsyncSession, submitter: Principal, links: list[AnswerEntry]) -> None:
-    """Staff may link any record of the organisation: it may have moved or been deactivated since
-    the form was filled in. A vendor or client may link only their own company.
+    """Staff may link a record of their sites, even if it has moved or been deactivated since the
+    form was filled in. A vendor or client may link only their own company.
     """
     record_ids = {UUID(link.value) for link in links}
     if submitter.role not in STAFF_ROLES:
         record_ids &= {submitter.company_id}
-    rows = await fetch_rows(db, select_linkable_records(submitter.org_id, record_ids))
+    statement = select_linkable_records(submitter.org_id, record_ids)
+    if submitter.role in (Role.SUPERVISOR, Role.EMPLOYEE):
+        statement = statement.where(match_present_or_departed(submitter.site_ids))
+    rows = await fetch_rows(db, statement)
     known = {(row.entity, row.id) for row in rows}
     if violations := {
         link.path: "unknown_reference"

@@ -16,6 +16,7 @@ from crewmark.core.errors import NotFoundError
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import Line
+from crewmark.organisations.departures import record_departures
 from crewmark.organisations.references import check_site_ids
 from crewmark.roster.announcements import announce_employee_change
 from crewmark.roster.compliance import (
@@ -108,6 +109,8 @@ async def save_employee(
     db: AsyncSession, admin: Principal, employee: Employee, body: EmployeeInput
 ) -> EmployeeOutput:
     await check_site_ids(db, admin.org_id, [body.site_id], field="siteId")
+    if body.site_id != employee.site_id:
+        await record_departures(db, [(employee.id, employee.site_id)])
     await add_record(db, employee.sqlmodel_update(body.model_dump(exclude={"user_id"})))
     await assign_tag(db, admin.org_id, body.badge_tag, owner="employee_id", owner_id=employee.id)
     announce_employee_change(db, employee)

@@ -8,6 +8,7 @@ from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import Line
+from crewmark.organisations.departures import record_departures
 from crewmark.organisations.models import CompanyKind, Site
 from crewmark.organisations.references import check_company_id
 from crewmark.organisations.visibility import select_visible_sites
@@ -51,5 +52,7 @@ async def update_site(
 ) -> SiteOutput:
     site = await fetch_record(db, select_visible_sites(admin).where(Site.id == site_id))
     await check_client(db, admin, body)
+    if site.client_id and site.client_id != body.client_id:
+        await record_departures(db, [(site.client_id, site.id)])
     await announce_site_change(db, admin, {site.client_id} ^ {body.client_id})
     return SiteOutput.model_validate(site.sqlmodel_update(body.model_dump()))

@@ -1,7 +1,7 @@
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Response
-from fastapi.concurrency import run_in_threadpool
 
 from crewmark.accounts.dependencies import CurrentUploader
 from crewmark.core.database import begin_transaction
@@ -10,6 +10,8 @@ from crewmark.submission_pdfs.document import render_document
 from crewmark.submission_pdfs.service import load_pdf_content
 
 router = APIRouter(tags=["submission_pdfs"])
+# Bounds memory, and leaves the shared threads to uploads.
+pdf_limiter = CapacityLimiter(2)
 
 
 @router.get("/submissions/{id}/pdf", response_class=Response, responses=FILE_RESPONSES)
@@ -18,5 +20,5 @@ async def get_submission_pdf(principal: CurrentUploader, id: UUID) -> Response:
     async with begin_transaction() as db:
         content = await load_pdf_content(db, principal, id)
     headers = {**FILE_HEADERS, "Content-Disposition": f'attachment; filename="submission-{id}.pdf"'}
-    document = await run_in_threadpool(render_document, content)
+    document = await to_thread.run_sync(render_document, content, limiter=pdf_limiter)
     return Response(document, media_type="application/pdf", headers=headers)

@@ -169,6 +169,8 @@ async def accept_submission(
     )
     evaluation = evaluate_answers(definition.fields, body.answers)
     if violations := evaluation.violations:
+        # The violations name the form's fields.
+        check_permission(submitter, definition, body.site_id)
         raise InvalidInputError(
             "invalid_answers", f"invalid answers: {', '.join(violations)}", fields=violations
         )

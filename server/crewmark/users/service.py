@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import column, func, or_, table, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -9,6 +9,7 @@ from crewmark.accounts.models import User
 from crewmark.accounts.sessions import revoke_user_sessions
 from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
+from crewmark.core.clock import get_now
 from crewmark.core.database import fetch_record
 from crewmark.core.errors import ConflictError, InvalidInputError
 from crewmark.core.name_search import match_name
@@ -21,6 +22,8 @@ from crewmark.roster.logins import link_roster_entry
 from crewmark.users.announcements import announce_user_change
 from crewmark.users.schemas import Colleague, UserInput, UserOutput
 
+# The invites domain imports this one, so its table is named without its model.
+INVITES = table("invites", column("issuer_id"), column("expires_at"))
 BY_NAME = Keyset(User.name, User.id, value_types=tuple[Line, UUID])
 
 
@@ -61,6 +64,12 @@ async def check_admin_remains(db: AsyncSession, user: User) -> None:
         raise ConflictError("last_admin", f"user id={user.id} is the only active admin")
 
 
+async def expire_issued_invites(db: AsyncSession, issuer_id: UUID) -> None:
+    """A former admin knows these codes and could join with one. Another admin can resend them."""
+    statement = update(INVITES).where(INVITES.c.issuer_id == issuer_id)
+    await db.exec(statement.values(expires_at=func.least(INVITES.c.expires_at, get_now())))
+
+
 async def update_user(
     db: AsyncSession, admin: Principal, user_id: UUID, body: UserInput
 ) -> UserOutput:
@@ -75,6 +84,7 @@ async def update_user(
         raise InvalidInputError("role_fixed", message, fields={"role": "role_fixed"})
     if user.role is Role.ADMIN and not (body.role is Role.ADMIN and body.active):
         await check_admin_remains(db, user)
+        await expire_issued_invites(db, user.id)
     await check_site_ids(db, admin.org_id, body.site_ids)
     user.sqlmodel_update(body.model_dump(), update={"site_ids": body.site_ids if is_staff else []})
     if user.active:

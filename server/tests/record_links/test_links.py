@@ -87,8 +87,8 @@ async def test_course_is_checked_as_of_the_day_of_filling(
     assert await submit_link("operator", worker) == expected
 
 
-async def test_vendor_with_an_expired_certificate_warns(admin, submit_link):
-    vendor = await create_company(admin, "vendor")
+async def test_vendor_with_an_expired_certificate_warns(admin, site, submit_link):
+    vendor = await create_company(admin, "vendor", siteIds=[site["id"]])
     await create_training_record(
         admin, companyId=vendor["id"], courseName="Insurance", expiresOn="2024-03-01"
     )
@@ -121,8 +121,10 @@ async def test_overdue_warns_although_the_item_was_inspected_since(admin, site, 
     ]
 
 
-async def test_record_moved_and_retired_since_is_accepted(admin, other_site, submit_link):
-    item = await create_equipment(admin, other_site, active=False)
+async def test_record_moved_and_retired_since_is_accepted(admin, site, other_site, submit_link):
+    item = await create_equipment(admin, site)
+    changes = {"siteId": other_site["id"], "active": False}
+    (await admin.put(f"/equipment/{item['id']}", json=item | changes)).raise_for_status()
 
     assert await submit_link("machine", item) == []
 

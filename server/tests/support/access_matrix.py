@@ -122,6 +122,7 @@ ROWS = [
     Row("POST /documents/{new_document}/archive", ADMIN),
     Row("POST /documents/{new_document}/restore", ADMIN),
     Row("GET /documents/{document}/versions", ADMIN),
+    Row("GET /documents/{document}/versions/1/acknowledgements", ADMIN),
     Row("POST /documents/{new_document}/versions", ADMIN, VERSION),
     Row("GET /documents/{document}/audience", SITE_MANAGERS),
     Row("GET /documents/{document}/progress", SITE_MANAGERS),
