@@ -681,6 +681,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "site_departures",
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_site_departures_site_id")),
+        sa.PrimaryKeyConstraint("record_id", "site_id", name=op.f("pk_site_departures")),
+    )
+    op.create_table(
         "document_versions",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -727,6 +734,7 @@ def upgrade() -> None:
         sa.Column("site_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=True),
         sa.Column("employee_id", sa.Uuid(), nullable=True),
+        sa.Column("issuer_id", sa.Uuid(), nullable=True),
         sa.Column("code_hash", sa.String(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -735,6 +743,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["employee_id"], ["employees.id"], name=op.f("fk_invites_employee_id")
         ),
+        sa.ForeignKeyConstraint(["issuer_id"], ["users.id"], name=op.f("fk_invites_issuer_id")),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_invites_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
         sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
@@ -1335,6 +1344,7 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_document_versions_media_id"), table_name="document_versions")
     op.drop_table("document_versions")
+    op.drop_table("site_departures")
     op.drop_index(
         op.f("ix_schedule_occurrences_subject_id_ends_at"), table_name="schedule_occurrences"
     )
