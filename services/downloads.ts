@@ -3,6 +3,7 @@ import { fetch } from "expo/fetch";
 
 import { HttpError, UnexpectedResponseError } from "~/lib/api/errors";
 import { saveFile } from "~/lib/device/save-file";
+import { getActiveLanguage } from "~/lib/i18n";
 import { useSessionStore } from "~/lib/store/session";
 import { useCurrentUser } from "~/providers/account";
 import { useDeviceServices } from "~/providers/device";
@@ -35,7 +36,11 @@ export function useDownload() {
     const response = await fetch(apiUrl + path, {
       method: body ? "POST" : "GET",
       credentials: "omit",
-      headers: { Authorization: `Bearer ${token}`, "Content-Type": "application/json" },
+      headers: {
+        Authorization: `Bearer ${token}`,
+        "Accept-Language": getActiveLanguage(),
+        "Content-Type": "application/json",
+      },
       body: body ? JSON.stringify(body) : undefined,
     }).catch(throwInterrupted);
     if (response.status === 401) await session.expireToken(token);

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { getForm, listFormSummaries, listFormVersions } from "~/lib/api/generated";
 import {
@@ -27,7 +28,11 @@ export const useFormSummariesQuery = () =>
     queryFn: () => fetchAllPages(listFormSummaries),
   });
 
-export const useStarterFormsQuery = () => useQuery(listStarterFormsOptions());
+/** The server translates the forms; naming the header puts the language in the query key. */
+export function useStarterFormsQuery() {
+  const { i18n } = useTranslation();
+  return useQuery(listStarterFormsOptions({ headers: { "Accept-Language": i18n.language } }));
+}
 
 /** Fetched once for each visit and never refetched, because the editor then owns the draft. */
 export function useFormDraftQuery(id: string) {

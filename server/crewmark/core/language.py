@@ -1,7 +1,10 @@
 """The language of text that the server words itself, from the request's Accept-Language."""
 
+import json
 import re
 from enum import StrEnum
+from functools import cache
+from pathlib import Path
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -30,3 +33,16 @@ async def get_request_language(request: Request) -> Language:
 
 
 RequestLanguage = Annotated[Language, Depends(get_request_language)]
+
+
+@cache
+def load_catalogue(directory: Path, language: Language) -> dict[str, str]:
+    """`<language>.json` in `directory` maps each English text to its translation."""
+    if language is Language.ENGLISH:
+        return {}
+    catalogue: dict[str, str] = json.loads((directory / f"{language}.json").read_bytes())
+    return catalogue
+
+
+def translate_text(english_text: str, language: Language, directory: Path) -> str:
+    return load_catalogue(directory, language).get(english_text, english_text)

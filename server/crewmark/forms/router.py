@@ -7,6 +7,7 @@ from crewmark.accounts.dependencies import CurrentAdmin, CurrentUser
 from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLanguage
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.schemas import Ordinal
 from crewmark.forms import queries, service
@@ -21,6 +22,7 @@ from crewmark.forms.schemas import (
     StarterForm,
 )
 from crewmark.forms.starters.library import STARTER_FORMS
+from crewmark.forms.starters.translation import translate_starter_form
 
 router = APIRouter(prefix="/forms", tags=["forms"])
 
@@ -45,9 +47,10 @@ async def list_form_summaries(
 
 
 @router.get("/starters")
-async def list_starter_forms(_: CurrentAdmin) -> Page[StarterForm]:
+async def list_starter_forms(_: CurrentAdmin, language: RequestLanguage) -> Page[StarterForm]:
     """Ready-made definitions, each a body that `POST /forms` accepts."""
-    return Page(items=STARTER_FORMS, next_cursor=None)
+    forms = [translate_starter_form(form, language) for form in STARTER_FORMS]
+    return Page(items=forms, next_cursor=None)
 
 
 @router.post("", status_code=201)

@@ -15,12 +15,7 @@ from crewmark.forms.value_rules import GpsFix
 from crewmark.media.thumbnails import render_jpeg
 from crewmark.printing.style import CANVAS, DANGER_TINT
 from crewmark.submission_pdfs import layout
-from crewmark.submission_pdfs.content import (
-    PdfContent,
-    format_date_answer,
-    format_number_answer,
-    format_warning,
-)
+from crewmark.submission_pdfs.content import PdfContent, format_number_answer
 from crewmark.submission_pdfs.layout import create_heading, create_paragraph, create_row
 
 MAX_PHOTO_COUNT = 200
@@ -33,13 +28,16 @@ SIGNATURE_SIZE = (180, 70)
 class AnswerPrinter:
     def __init__(self, content: PdfContent) -> None:
         self.content = content
+        self.translate_text = content.translate_text
         self.photo_count = 0
 
     def load_image(self, media_id: UUID, max_width: float, max_height: float) -> Flowable:
         try:
             jpeg = render_jpeg(self.content.media[media_id], IMAGE_EDGE_PIXELS)
         except (OSError, InvalidTag):
-            return create_paragraph("This image could not be read.", layout.CAUTION)
+            return create_paragraph(
+                self.translate_text("This image could not be read."), layout.CAUTION
+            )
         return layout.create_image(jpeg, max_width, max_height)
 
     def create_signature(self, media_id: UUID) -> Flowable:
@@ -55,7 +53,9 @@ class AnswerPrinter:
         for index in range(0, len(photos), 2):
             yield Table([photos[index : index + 2]], PHOTO_COLUMN_WIDTH, style=style, hAlign="LEFT")
         if omitted_count := len(media_ids) - len(shown_ids):
-            text = f"Photos left out: {omitted_count}. See them in Crewmark."
+            text = self.translate_text(
+                "Photos left out: {count}. See them in Crewmark.", count=omitted_count
+            )
             yield create_paragraph(text, layout.CAUTION)
 
     def format_value(self, field: RowField, value: Any) -> str:
@@ -63,9 +63,9 @@ class AnswerPrinter:
             case FieldType.NUMBER:
                 return format_number_answer(field, value)
             case FieldType.DATE:
-                return format_date_answer(field, value)
+                return self.content.format_date_answer(field, value)
             case FieldType.CHECKBOX:
-                return "Yes" if value else "No"
+                return self.translate_text("Yes") if value else self.translate_text("No")
             case FieldType.CHOICE:
                 return ", ".join(value) if field.multiple else value
             case FieldType.GPS:
@@ -73,9 +73,9 @@ class AnswerPrinter:
                 position = f"{fix.lat:.5f}, {fix.lng:.5f} (±{fix.accuracy_m:.0f} m)"
                 return f"{position}\n{self.content.format_instant(fix.at)}"
             case FieldType.VIDEO:
-                return "Video recorded. Watch it in Crewmark."
+                return self.translate_text("Video recorded. Watch it in Crewmark.")
             case FieldType.FILE:
-                return "File attached. Open it in Crewmark."
+                return self.translate_text("File attached. Open it in Crewmark.")
             case _:
                 return str(value)
 
@@ -89,8 +89,10 @@ class AnswerPrinter:
             case FieldType.RECORD_LINK:
                 link = self.content.links.get(path)
                 if link is None:
-                    return [create_paragraph("Record not available", layout.LABEL)]
-                warnings = [f"Warning: {format_warning(warning)}" for warning in link.warnings]
+                    return [
+                        create_paragraph(self.translate_text("Record not available"), layout.LABEL)
+                    ]
+                warnings = [self.content.format_warning(warning) for warning in link.warnings]
                 return [
                     create_paragraph(link.name),
                     *(create_paragraph(text, layout.CAUTION) for text in warnings),
@@ -104,14 +106,17 @@ class AnswerPrinter:
 
     def create_answer_row(self, entry: AnswerEntry, label: str) -> Flowable:
         if entry.value is None:
-            return create_row(label, [create_paragraph("Not answered", layout.LABEL)])
+            return create_row(
+                label, [create_paragraph(self.translate_text("Not answered"), layout.LABEL)]
+            )
         background = DANGER_TINT if is_flagged(entry) else None
         return create_row(label, self.create_value_cells(entry), background)
 
     def create_group_rows(self, group: FormField, outer: Mapping[str, Any]) -> Iterator[Flowable]:
         rows = outer[group.key]
         for index, row in enumerate(rows):
-            position = create_paragraph(f"{index + 1} of {len(rows)}", layout.LABEL)
+            text = self.translate_text("{number} of {total}", number=index + 1, total=len(rows))
+            position = create_paragraph(text, layout.LABEL)
             yield create_row(group.label, [position], CANVAS, layout.STRONG)
             prefix = f"{group.key}.{index}."
             yield from self.create_rows(group.fields or [], ChainMap(row, dict(outer)), prefix)
@@ -131,7 +136,10 @@ class AnswerPrinter:
             if field.type is FieldType.PAGE:
                 yield from create_heading(field.label)
             elif field.type is FieldType.INSTRUCTION:
-                yield create_row("Instruction", [create_paragraph(field.label, layout.LABEL)])
+                yield create_row(
+                    self.translate_text("Instruction"),
+                    [create_paragraph(field.label, layout.LABEL)],
+                )
             elif isinstance(field, FormField) and field.type is FieldType.GROUP and value:
                 yield from self.create_group_rows(field, answers)
             else:

@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from pathlib import Path
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from crewmark.core.language import Language, translate_text
 from crewmark.forms.definition import DateMode, RowField
 from crewmark.media.models import Media
 from crewmark.record_links.schemas import LinkedRecord, QualificationWarning, WarningCode
@@ -13,6 +15,8 @@ from crewmark.submissions.location import Location
 from crewmark.submissions.models import SubmissionStatus
 from crewmark.submissions.schemas import SubmissionDetail
 
+CATALOGUE_DIRECTORY = Path(__file__).parent
+MONTH_NAMES = ("Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec")
 STATUS_LABELS = {
     SubmissionStatus.SUBMITTED: "Submitted",
     SubmissionStatus.APPROVED: "Approved",
@@ -39,21 +43,31 @@ class PdfContent:
     links: dict[str, LinkedRecord]
     """By answer path."""
     media: dict[UUID, Media]
+    language: Language
+
+    def translate_text(self, template: str, **values: object) -> str:
+        """`template` is fixed English wording in `str.format` syntax, never a user's text."""
+        return translate_text(template, self.language, CATALOGUE_DIRECTORY).format(**values)
 
     def format_instant(self, instant: datetime) -> str:
         local = instant.astimezone(ZoneInfo(self.timezone))
-        return f"{format_date(local)}, {local:%H:%M %Z}"
+        return f"{self.format_date(local)}, {local:%H:%M %Z}"
 
+    def format_date(self, day: date) -> str:
+        return f"{day.day} {self.translate_text(MONTH_NAMES[day.month - 1])} {day:%Y}"
 
-def format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"
+    def format_date_answer(self, field: RowField, value: str) -> str:
+        if field.date_mode is DateMode.TIME:
+            return value
+        day, _, time = value.partition("T")
+        return ", ".join(filter(None, [self.format_date(date.fromisoformat(day)), time]))
 
-
-def format_date_answer(field: RowField, value: str) -> str:
-    if field.date_mode is DateMode.TIME:
-        return value
-    day, _, time = value.partition("T")
-    return ", ".join(filter(None, [format_date(date.fromisoformat(day)), time]))
+    def format_warning(self, warning: QualificationWarning) -> str:
+        course = warning.course_name or self.translate_text("Certificate")
+        text = self.translate_text(WARNING_TEMPLATES[warning.code], course=course)
+        if warning.since:
+            text = f"{text} ({self.format_date(warning.since)})"
+        return self.translate_text("Warning: {text}", text=text)
 
 
 def format_number_answer(field: RowField, value: float) -> str:
@@ -63,8 +77,3 @@ def format_number_answer(field: RowField, value: float) -> str:
 def format_score(score: float) -> str:
     """Rounds as the app does: half up, and only a perfect score shows as 100%."""
     return f"{min(int(score + 0.5), 99) if score < 100 else 100}%"
-
-
-def format_warning(warning: QualificationWarning) -> str:
-    text = WARNING_TEMPLATES[warning.code].format(course=warning.course_name or "Certificate")
-    return f"{text} ({format_date(warning.since)})" if warning.since else text

@@ -31,6 +31,7 @@ from crewmark.printing.style import (
     WARNING,
 )
 from crewmark.printing.text import CODE_POINT_PATTERN, escape_markup, replace_missing_glyphs
+from crewmark.submission_pdfs.content import PdfContent
 
 PAGE_WIDTH, PAGE_HEIGHT = A4
 MARGIN = 48
@@ -42,7 +43,6 @@ CELL_PADDING = 6
 VALUE_WIDTH = CONTENT_WIDTH - LABEL_WIDTH - 2 * CELL_PADDING
 MIN_SECTION_HEIGHT = 110
 MAX_CELL_LINE_COUNT = 25
-MISSING_GLYPH_NOTE = "[U+…] is the Unicode number of a character that this document's font lacks."
 
 BODY = ParagraphStyle(
     "body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=HexColor(TEXT)
@@ -117,9 +117,13 @@ def create_row(
 class PageFrame:
     """Draws each page's header and footer. The page count is a form, defined after the last one."""
 
-    def __init__(self, header: str, footer: str, has_missing_glyphs: bool) -> None:
-        self.header = replace_missing_glyphs(header)
-        self.footer = footer
+    def __init__(self, content: PdfContent, has_missing_glyphs: bool) -> None:
+        submission = content.submission
+        self.translate_text = content.translate_text
+        self.header = replace_missing_glyphs(f"{content.organisation_name} · {submission.title}")
+        self.footer = content.translate_text(
+            "Reference {id} · Times are in {timezone}", id=submission.id, timezone=content.timezone
+        )
         self.has_missing_glyphs = has_missing_glyphs
 
     def draw_page(self, canvas: Canvas, _: object) -> None:
@@ -137,9 +141,13 @@ class PageFrame:
         canvas.setFont(REGULAR_FONT, 8)
         canvas.drawString(MARGIN, 32, self.footer)
         if self.has_missing_glyphs:
-            canvas.drawString(MARGIN, 21, MISSING_GLYPH_NOTE)
+            note = self.translate_text(
+                "[U+…] is the Unicode number of a character that this document's font lacks."
+            )
+            canvas.drawString(MARGIN, 21, note)
         canvas.translate(PAGE_WIDTH - MARGIN - 14, 32)
-        canvas.drawRightString(0, 0, f"Page {canvas.getPageNumber()} of ")
+        page_label = self.translate_text("Page {number} of ", number=canvas.getPageNumber())
+        canvas.drawRightString(0, 0, page_label)
         canvas.doForm("page_count")
         canvas.restoreState()
 
@@ -155,9 +163,7 @@ class CountingCanvas(Canvas):
         super().save()
 
 
-def build_document(
-    story: list[Flowable], *, title: str, author: str, footer: str, source_text: str
-) -> bytes:
+def build_document(story: list[Flowable], content: PdfContent, *, source_text: str) -> bytes:
     """`source_text` is the users' text in `story`, which decides whether to explain `[U+…]`."""
     output = BytesIO()
     side_margin = MARGIN - FRAME_PADDING
@@ -168,12 +174,12 @@ def build_document(
         rightMargin=side_margin,
         topMargin=MARGIN,
         bottomMargin=MARGIN,
-        title=title,
-        author=author,
+        title=content.submission.title,
+        author=content.organisation_name,
         creator="Crewmark",
-        lang="en",
+        lang=content.language.value,
     )
     has_missing_glyphs = CODE_POINT_PATTERN.search(replace_missing_glyphs(source_text)) is not None
-    frame = PageFrame(f"{author} · {title}", footer, has_missing_glyphs)
+    frame = PageFrame(content, has_missing_glyphs)
     document.build(story, frame.draw_page, frame.draw_page, canvasmaker=CountingCanvas)
     return output.getvalue()

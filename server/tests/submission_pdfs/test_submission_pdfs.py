@@ -61,6 +61,13 @@ async def test_pdf_identifies_the_submission(employee, submission, read_pdf_text
     assert expected in await read_pdf_text(employee, submission)
 
 
+@pytest.mark.parametrize("expected", ["Llenado por", "Enviado por Sam Okafor", "Página 1 de"])
+async def test_pdf_is_in_the_language_of_the_request(employee, submission, read_pdf_text, expected):
+    employee.headers["Accept-Language"] = "es"
+
+    assert expected in await read_pdf_text(employee, submission)
+
+
 async def test_markup_in_an_answer_stays_text(employee, form, site, read_pdf_text):
     submission = await submit_form(employee, form, site, answers={"notes": "<b>José</i> & co"})
 

@@ -1,0 +1,35 @@
+import pytest
+
+from crewmark.core.language import Language, load_catalogue
+from crewmark.forms.starters import translation
+from crewmark.forms.starters.library import STARTER_FORMS
+from tests.support.factories import get_json, post_json
+
+
+@pytest.fixture
+async def spanish_starters(admin):
+    admin.headers["Accept-Language"] = "es"
+    return {form["id"]: form for form in (await get_json(admin, "/forms/starters"))["items"]}
+
+
+def test_catalogue_holds_exactly_the_texts_of_the_starter_forms(monkeypatch):
+    texts = set()
+    monkeypatch.setattr(translation, "translate_text", lambda text, *_: texts.add(text) or text)
+
+    for form in STARTER_FORMS:
+        translation.translate_starter_form(form, Language.SPANISH)
+
+    assert set(load_catalogue(translation.CATALOGUE_DIRECTORY, Language.SPANISH)) == texts
+
+
+async def test_starter_forms_are_in_the_language_of_the_request(spanish_starters):
+    assert spanish_starters["toolboxTalk"]["title"] == "Charla de seguridad"
+
+
+@pytest.mark.parametrize("starter", STARTER_FORMS, ids=lambda form: form.id)
+async def test_spanish_starter_form_can_be_published(admin, spanish_starters, starter):
+    draft = await post_json(admin, "/forms", spanish_starters[starter.id])
+
+    form = await post_json(admin, f"/forms/{draft['id']}/publish")
+
+    assert form["version"] == 1
