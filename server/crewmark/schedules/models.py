@@ -48,6 +48,7 @@ class Occurrence(SQLModel, table=True):
         UniqueConstraint("schedule_id", "ends_at", "starts_at", "subject_id", name="uq_occurrence"),
         Index(None, "org_id", "due_at", "id"),
         Index(None, "subject_id", "ends_at"),
+        Index(None, "site_ids", postgresql_using="gin"),
         Index("ix_occurrences_reminder", "due_at", postgresql_where=text("reminder_pending")),
     )
 

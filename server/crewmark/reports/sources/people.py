@@ -29,14 +29,13 @@ from crewmark.roster.compliance import (
     match_current_records,
 )
 from crewmark.roster.models import Employee, TrainingRecord
+from crewmark.roster.service import EARLIEST_EXPIRY, join_statuses
 from crewmark.roster.visibility import select_visible_employees, select_visible_training
 
 RENEWED_STATUS = "renewed"
 
 
-def build_compliance_columns(reader: Reader, is_holder: Any) -> list[Column]:
-    earliest_expiry = build_earliest_expiry(is_holder)
-    status = build_status_expression(earliest_expiry, get_today(reader.principal.timezone))
+def build_compliance_columns(status: Any, earliest_expiry: Any) -> list[Column]:
     return [
         build_enum_column("compliance", status, ComplianceStatus),
         Column("earliestExpiry", ColumnType.DATE, earliest_expiry),
@@ -44,15 +43,17 @@ def build_compliance_columns(reader: Reader, is_holder: Any) -> list[Column]:
 
 
 def build_employees_source(reader: Reader) -> Source:
+    principal = reader.principal
+    employees, status = join_statuses(
+        select_visible_employees(principal), principal.org_id, get_today(principal.timezone)
+    )
     return Source(
-        statement=select_visible_employees(reader.principal).outerjoin(
-            Site, col(Site.id) == Employee.site_id
-        ),
+        statement=employees.outerjoin(Site, col(Site.id) == Employee.site_id),
         columns=[
             Column("name", ColumnType.TEXT, Employee.name),
             Column("jobTitle", ColumnType.TEXT, Employee.job_title),
             build_site_column(Employee.site_id),
-            *build_compliance_columns(reader, col(TrainingRecord.employee_id) == Employee.id),
+            *build_compliance_columns(status, EARLIEST_EXPIRY),
             Column("hiredOn", ColumnType.DATE, Employee.hired_on),
             Column("tag", ColumnType.TEXT, Employee.badge_tag),
             Column("active", ColumnType.BOOLEAN, Employee.active),
@@ -65,6 +66,8 @@ def build_employees_source(reader: Reader) -> Source:
 
 
 def build_companies_source(reader: Reader) -> Source:
+    earliest_expiry = build_earliest_expiry(col(TrainingRecord.company_id) == Company.id)
+    status = build_status_expression(earliest_expiry, get_today(reader.principal.timezone))
     return Source(
         statement=select_visible_companies(reader.principal),
         columns=[
@@ -72,7 +75,7 @@ def build_companies_source(reader: Reader) -> Source:
             build_enum_column("kind", Company.kind, CompanyKind),
             Column("email", ColumnType.TEXT, Company.contact_email),
             Column("sites", ColumnType.TEXT, join_site_names(reader.principal, COMPANY_SITE_IDS)),
-            *build_compliance_columns(reader, col(TrainingRecord.company_id) == Company.id),
+            *build_compliance_columns(status, earliest_expiry),
             Column("active", ColumnType.BOOLEAN, Company.active),
         ],
         keyset=Keyset(Company.name, Company.id, value_types=tuple[Line, UUID]),
