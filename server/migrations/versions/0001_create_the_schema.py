@@ -675,6 +675,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_schedule_occurrences_site_ids"),
+        "schedule_occurrences",
+        ["site_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
         op.f("ix_schedule_occurrences_subject_id_ends_at"),
         "schedule_occurrences",
         ["subject_id", "ends_at"],
@@ -1347,6 +1354,11 @@ def downgrade() -> None:
     op.drop_table("site_departures")
     op.drop_index(
         op.f("ix_schedule_occurrences_subject_id_ends_at"), table_name="schedule_occurrences"
+    )
+    op.drop_index(
+        op.f("ix_schedule_occurrences_site_ids"),
+        table_name="schedule_occurrences",
+        postgresql_using="gin",
     )
     op.drop_index(
         op.f("ix_schedule_occurrences_org_id_due_at_id"), table_name="schedule_occurrences"
