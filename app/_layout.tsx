@@ -1,5 +1,5 @@
 import { useFonts } from "expo-font";
-import { SplashScreen, Stack } from "expo-router";
+import { SplashScreen, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -8,6 +8,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ToastHost } from "~/components/ui/toast";
 import { useSessionStore } from "~/lib/store/session";
 import { FONT_ASSETS } from "~/lib/theme/fonts";
+import { useNavigationTheme } from "~/lib/theme/navigation-theme";
+import { preloadFonts } from "~/lib/theme/web-document";
 
 export { CrashScreen as ErrorBoundary } from "~/components/shell/crash-screen";
 
@@ -17,10 +19,13 @@ export default function RootLayout(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useSessionStore((state) => state.isRestored);
   const isSignedIn = useSessionStore((state) => state.user !== null);
+  const theme = useNavigationTheme();
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (!isReady) return;
+    SplashScreen.hide();
+    preloadFonts();
   }, [isReady]);
 
   if (!isReady) return null;
@@ -28,14 +33,16 @@ export default function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(main)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(account)" />
-          </Stack.Protected>
-        </Stack>
+        <ThemeProvider value={theme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(main)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(account)" />
+            </Stack.Protected>
+          </Stack>
+        </ThemeProvider>
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -9,6 +9,7 @@ import { navigateBack } from "~/components/shell/navigation";
 import { IconButton } from "~/components/ui/icon-button";
 import { Logo } from "~/components/ui/logo";
 import { Text } from "~/components/ui/text";
+import { useDocumentTitle } from "~/lib/theme/web-document";
 
 const KEYBOARD_CLEARANCE = 100;
 
@@ -27,6 +28,7 @@ export function AccountScreen({
 }: PropsWithChildren<AccountScreenProps>): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useDocumentTitle(title);
   return (
     <View role="main" className="flex-1 bg-background lg:bg-canvas" style={{ paddingTop: top }}>
       <KeyboardAwareScrollView

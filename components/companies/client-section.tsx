@@ -11,11 +11,6 @@ export function ClientSection(): ReactElement {
   return (
     <>
       <SubmissionSection
-        title={t("companies.awaitingSignoff")}
-        emptyMessage={t("companies.noneAwaiting")}
-        filter={{ awaitingMe: true }}
-      />
-      <SubmissionSection
         title={t("companies.recentWork")}
         emptyMessage={t("companies.noRecentWork")}
         filter={{ siteId }}

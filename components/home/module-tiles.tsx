@@ -11,15 +11,18 @@ import { useReportsCaption } from "~/components/reports/use-tile-caption";
 import { useRosterCaption } from "~/components/roster/use-tile-caption";
 import { useDestinations, type Destination } from "~/components/shell/destinations";
 import { Icon } from "~/components/ui/icon";
+import { buildKeyActivationProps } from "~/components/ui/key-activation";
 import { Text } from "~/components/ui/text";
+import { useHasRole } from "~/providers/account";
 import { useSiteFormsQuery } from "~/services/forms";
 
 /** Live figures, where a module has one, in place of its fixed description. */
 function useTileCaptions(): Partial<Record<Destination["name"], string>> {
   const { t } = useTranslation();
   const forms = useSiteFormsQuery().data;
+  const clientCaption = useHasRole(["client"]) ? t("home.tiles.clientForms") : undefined;
   return {
-    forms: forms && t("forms.availableCount", { count: forms.length }),
+    forms: forms?.length ? t("forms.availableCount", { count: forms.length }) : clientCaption,
     actions: useActionsCaption(),
     documents: useDocumentsCaption(),
     news: useNewsCaption(),
@@ -32,15 +35,18 @@ function useTileCaptions(): Partial<Record<Destination["name"], string>> {
 export function ModuleTiles(): ReactElement {
   const { t } = useTranslation();
   const captions = useTileCaptions();
-  const modules = useDestinations().filter((destination) => destination.name !== "home");
+  const modules = useDestinations("work", "records").filter(
+    (destination) => destination.name !== "home",
+  );
   return (
-    <View className="-m-1.5 flex-row flex-wrap pt-1">
+    <View className="-m-1.5 flex-row flex-wrap pt-1 lg:pt-0">
       {modules.map(({ name, href, icon }) => (
-        <View key={name} className="w-1/2 p-1.5">
+        <View key={name} className="min-w-[50%] grow basis-1/2 p-1.5">
           <Pressable
             role="link"
             onPress={() => router.push(href)}
-            className="min-h-16 grow flex-row items-center gap-2.5 rounded-2xl border border-primary-border bg-primary-tint px-3.5 py-2.5 active:opacity-70"
+            {...buildKeyActivationProps("Enter", () => router.push(href))}
+            className="min-h-16 grow flex-row items-center gap-2.5 rounded-2xl border border-primary-border bg-primary-tint px-3 py-2.5 active:opacity-70 lg:border-border lg:bg-surface web:hover:border-outline"
           >
             <Icon name={icon} />
             <View className="flex-1">

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Pressable, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Button } from "~/components/ui/button";
+import { ChoicePressable } from "~/components/ui/choice-pressable";
 import { Icon } from "~/components/ui/icon";
 import { IconButton } from "~/components/ui/icon-button";
 import { toggleValue } from "~/components/ui/option";
@@ -51,7 +52,7 @@ export function ColumnsSheet({ source, value, onApply, onClose }: ColumnsSheetPr
     const isSelected = selectedKeys.includes(item.key);
     return (
       <View className="flex-row items-center">
-        <Pressable
+        <ChoicePressable
           role="checkbox"
           aria-checked={isSelected}
           onPress={() => setSelectedKeys(toggleValue(selectedKeys, item.key))}
@@ -64,7 +65,7 @@ export function ColumnsSheet({ source, value, onApply, onClose }: ColumnsSheetPr
           <Text variant="value" numberOfLines={2} className="flex-1">
             {name}
           </Text>
-        </Pressable>
+        </ChoicePressable>
         <IconButton
           variant="plain"
           icon="arrow-up"

@@ -1,52 +1,22 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Badge } from "~/components/ui/badge";
 import { RowGroup } from "~/components/ui/card";
 import { Chip, ChipRow } from "~/components/ui/chip";
-import { Icon } from "~/components/ui/icon";
 import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
 import { OptionSheet } from "~/components/ui/option-sheet";
 import { QueryState } from "~/components/ui/query-state";
 import { Section } from "~/components/ui/section";
-import { Text } from "~/components/ui/text";
 import type { DatePreset, FailedItem } from "~/lib/api/generated";
 import { useOverviewQuery } from "~/services/reports";
 import { useActiveSites } from "~/services/sites";
 
-import { ChartCard } from "./chart-card";
-import { buildStatistics, type Statistic } from "./overview-figures";
+import { StatisticCards, SubmissionsChart } from "./overview-cards";
 import { DATE_PRESETS, openReport } from "./query-param";
 import { SiteComparison } from "./site-comparison";
-
-function StatisticCard({ label, icon, value, detail, query }: Statistic): ReactElement {
-  return (
-    <View className="w-1/2 p-1.5 lg:w-1/4">
-      <Pressable
-        role="button"
-        onPress={() => openReport(query)}
-        className="grow gap-1 rounded-2xl border border-primary-border bg-primary-tint p-3.5 active:opacity-70 lg:border-border lg:bg-surface"
-      >
-        <View className="flex-row items-center gap-2">
-          <Text variant="captionStrong" color="muted" className="flex-1">
-            {label}
-          </Text>
-          <Icon name={icon} size={20} color="accent" />
-        </View>
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="title" color="primary">
-            {value}
-          </Text>
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        </View>
-      </Pressable>
-    </View>
-  );
-}
 
 function FailedItems({ items }: { items: FailedItem[] }): ReactElement {
   const { t } = useTranslation();
@@ -103,16 +73,8 @@ export function Overview(): ReactElement {
       <QueryState query={query}>
         {(overview) => (
           <View className="gap-3" style={{ opacity: query.isPlaceholderData ? 0.4 : 1 }}>
-            <View className="-m-1.5 flex-row flex-wrap">
-              {buildStatistics(overview).map((statistic) => (
-                <StatisticCard key={statistic.label} {...statistic} />
-              ))}
-            </View>
-            <ChartCard
-              title={t("reports.chart.titles.day", { what: t("reports.entities.submissions") })}
-              settings={{ type: "bar" }}
-              data={overview.submissionsChart}
-            />
+            <StatisticCards overview={overview} />
+            <SubmissionsChart overview={overview} />
             <View className="gap-3 lg:flex-row">
               <View className="lg:flex-1">
                 <FailedItems items={overview.failedItems} />

@@ -6,12 +6,13 @@ import { Pressable, ScrollView, View } from "react-native";
 import { Avatar } from "~/components/ui/avatar";
 import type { ButtonAction } from "~/components/ui/button";
 import { Icon, type IconName } from "~/components/ui/icon";
+import { buildKeyActivationProps } from "~/components/ui/key-activation";
 import { Text } from "~/components/ui/text";
 import { joinDetails } from "~/lib/format/text";
 import { mergeClasses } from "~/lib/theme/class-names";
 import { useCurrentUser } from "~/providers/account";
 
-import { useDestinations } from "./destinations";
+import { useDestinations, type DestinationGroup } from "./destinations";
 import { openModule } from "./navigation";
 import { SignOutSheet } from "./sign-out-sheet";
 
@@ -27,13 +28,14 @@ function MenuItem({ label, icon, color, onPress }: MenuItemProps): ReactElement 
       role="link"
       aria-current={isCurrent ? "page" : undefined}
       onPress={onPress}
+      {...buildKeyActivationProps("Enter", onPress)}
       className={mergeClasses(
-        "min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:bg-control lg:min-h-[42px]",
+        "min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:bg-control web:hover:bg-control web:lg:min-h-9",
         isCurrent && "bg-primary-tint",
       )}
     >
       <Icon name={icon} color={color ?? "muted"} />
-      <Text variant={isCurrent ? "label" : "value"} color={color} className="flex-1">
+      <Text variant={isCurrent ? "label" : "value"} color={color} className="flex-1 lg:text-[15px]">
         {label}
       </Text>
     </Pressable>
@@ -58,13 +60,26 @@ export function AccountSummary(): ReactElement {
   );
 }
 
-export function Menu({ onNavigate }: { onNavigate?: () => void }): ReactElement {
+interface MenuProps {
+  onNavigate?: () => void;
+}
+
+function MenuGroup({
+  group,
+  title,
+  onNavigate,
+}: MenuProps & { group: DestinationGroup; title?: string }): ReactElement {
   const { t } = useTranslation();
   const currentModule = `/${usePathname().split("/")[1]}`;
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const destinations = useDestinations(group);
   return (
-    <ScrollView role="navigation" contentContainerClassName="py-2">
-      {useDestinations().map(({ name, href, icon }) => (
+    <>
+      {title && destinations.length > 0 ? (
+        <Text variant="smallStrong" color="muted" className="px-3 pb-1 pt-3">
+          {title}
+        </Text>
+      ) : null}
+      {destinations.map(({ name, href, icon }) => (
         <MenuItem
           key={name}
           label={t(`modules.${name}`)}
@@ -76,7 +91,20 @@ export function Menu({ onNavigate }: { onNavigate?: () => void }): ReactElement 
           }}
         />
       ))}
-      <View className="h-3" />
+    </>
+  );
+}
+
+export function Menu({ onNavigate }: MenuProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <ScrollView role="navigation" contentContainerClassName="py-2">
+      <MenuGroup group="work" onNavigate={onNavigate} />
+      <MenuGroup group="records" title={t("shell.records")} onNavigate={onNavigate} />
+      <MenuGroup group="administration" title={t("shell.administration")} onNavigate={onNavigate} />
+      <View className="mx-3 my-2 border-t border-border" />
+      <MenuGroup group="account" onNavigate={onNavigate} />
       <MenuItem
         label={t("shell.signOut")}
         icon="logout"

@@ -27,7 +27,10 @@ export function BackButton(): ReactElement {
 export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2 px-4 pb-3 pt-2">
-      <View className="min-w-12 grow basis-0 flex-row">{leading ?? <BackButton />}</View>
+      {/* Both sides are two buttons wide, which centres the title; a long one takes from the left. */}
+      <View className="min-w-12 shrink-[100] grow basis-[104px] flex-row">
+        {leading ?? <BackButton />}
+      </View>
       {title !== "" && (
         <Text
           role="heading"
@@ -35,12 +38,12 @@ export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElem
           color="primary"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          className="max-w-[48%] text-center text-[17px]"
+          className="shrink text-center text-[17px]"
         >
           {title}
         </Text>
       )}
-      <View className="grow basis-0 flex-row items-center justify-end gap-2">
+      <View className="min-w-[104px] grow flex-row items-center justify-end gap-2">
         {actions ?? (
           <>
             <BellButton />

@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, type ButtonAction } from "~/components/ui/button";
 import { IconButton } from "~/components/ui/icon-button";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
+import { useDocumentTitle } from "~/lib/theme/web-document";
 
 import { BackButton, PhoneHeader, WideHeader, type HeaderProps } from "./screen-header";
 
@@ -30,6 +31,8 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** `reading` scrolls a narrow column, `scroll` the full width; `list` leaves it to a child. */
   layout?: "reading" | "scroll" | "list";
+  /** Names the browser's tab in place of `title`. */
+  documentTitle?: string;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
@@ -41,6 +44,7 @@ export function Screen({
   layout = "reading",
   onRefresh,
   scrollRef,
+  documentTitle,
   children,
   ...header
 }: PropsWithChildren<ScreenProps>): ReactElement {
@@ -48,6 +52,7 @@ export function Screen({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [isNested] = useState(usePathname().split("/").length > 2);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useDocumentTitle(documentTitle ?? header.title);
   const columnClasses = `w-full px-4 lg:px-8 ${layout === "reading" ? "lg:max-w-[820px]" : ""}`;
   const bottomClearance = (footer ? 16 : bottom + 24) + (primaryAction && !isWide ? 72 : 0);
 

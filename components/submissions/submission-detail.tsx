@@ -96,18 +96,21 @@ function Notices({
 
 function WideView({ submission }: SubmissionProps): ReactElement {
   const { t } = useTranslation();
+  const hasFlags = submission.flagCount > 0;
   return (
     <View className="max-w-[1280px] gap-3">
       <Heading submission={submission} />
       <Notices submission={submission} />
       <View className="flex-row items-start gap-6">
         <View className="flex-[3] gap-3">
-          <SubmissionAnswers submission={submission} />
+          <SubmissionAnswers submission={submission}>
+            {hasFlags && <SubmissionActions submission={submission} />}
+          </SubmissionAnswers>
         </View>
         <View className="flex-[2] gap-3">
           <ScoreCard score={submission.score} flagCount={submission.flagCount} />
           <LocationCard submission={submission} />
-          <SubmissionActions submission={submission} />
+          {!hasFlags && <SubmissionActions submission={submission} />}
           <Section title={t("submissions.tabs.comments")}>
             <CommentList submission={submission} />
           </Section>
@@ -125,6 +128,7 @@ function PhoneView({ submission }: SubmissionProps): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<Tab>("answers");
   const commentCount = useCommentsQuery(submission.id).data?.length ?? 0;
+  const hasFlags = submission.flagCount > 0;
   const hasLocation = submission.gpsLat !== null;
 
   function describeTab(name: Tab): string {
@@ -148,11 +152,12 @@ function PhoneView({ submission }: SubmissionProps): ReactElement {
       {tab === "answers" && (
         <>
           <SubmissionAnswers submission={submission}>
+            {hasFlags && <SubmissionActions submission={submission} />}
             <ScoreCard score={submission.score} flagCount={submission.flagCount} />
             {hasLocation && <LocationCard submission={submission} />}
           </SubmissionAnswers>
           {!hasLocation && <LocationCard submission={submission} />}
-          <SubmissionActions submission={submission} />
+          {!hasFlags && <SubmissionActions submission={submission} />}
         </>
       )}
       {tab === "history" && (

@@ -21,10 +21,11 @@ const buttonVariants = cva(
   {
     variants: {
       variant: {
-        primary: "bg-primary px-5",
-        danger: "bg-danger px-5",
-        outline: "border border-outline bg-surface px-5",
-        dangerOutline: "border border-danger-border bg-surface px-5",
+        primary: "bg-primary px-4 web:hover:opacity-90 lg:px-5",
+        danger: "bg-danger px-4 web:hover:opacity-90 lg:px-5",
+        outline: "border border-outline bg-surface px-4 web:hover:bg-control lg:px-5",
+        dangerOutline:
+          "border border-danger-border bg-surface px-4 web:hover:bg-danger-tint lg:px-5",
         link: "px-1",
       },
       size: { regular: "min-h-[54px]", compact: "min-h-12" },

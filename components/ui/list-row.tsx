@@ -26,7 +26,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
@@ -43,7 +43,7 @@ export function ListRow({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`${ROW_CLASSES} active:bg-control`}
+      className={`${ROW_CLASSES} active:bg-control web:hover:bg-canvas`}
     >
       {content}
     </Pressable>

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Pressable, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { matchesSearch } from "~/lib/format/text";
 
 import { Button } from "./button";
+import { ChoicePressable } from "./choice-pressable";
 import { Icon } from "./icon";
 import type { Option } from "./option";
 import { SearchField } from "./search-field";
@@ -42,7 +43,7 @@ export function OptionSheet<Value extends string>({
   function renderOption({ item }: { item: Option<Value> }): ReactElement {
     const isSelected = selectedValues.includes(item.value);
     return (
-      <Pressable
+      <ChoicePressable
         role={role}
         aria-checked={isSelected}
         onPress={() => {
@@ -63,7 +64,7 @@ export function OptionSheet<Value extends string>({
             </Text>
           ) : null}
         </View>
-      </Pressable>
+      </ChoicePressable>
     );
   }
 

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,6 +22,7 @@ export function UnavailableState({ reason }: { reason: "notFound" | "forbidden" 
       icon={reason === "forbidden" ? "lock-outline" : "file-search-outline"}
       title={t(`states.${reason}Title`)}
       message={t(`states.${reason}Message`)}
+      action={{ label: t("shell.goHome"), onPress: () => router.dismissTo("/") }}
     />
   );
 }

@@ -19,7 +19,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
   const { t } = useTranslation();
   const colors = useThemeColors();
   return (
-    <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-control pl-3.5 lg:border lg:border-border lg:bg-surface">
+    <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-control pl-3.5 lg:border lg:border-border lg:bg-surface web:focus-within:ring-2 web:focus-within:ring-inset web:focus-within:ring-primary">
       <Icon name="magnify" color="muted" />
       <TextInput
         role="searchbox"

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { mergeClasses } from "~/lib/theme/class-names";
 
+import { ChoicePressable } from "./choice-pressable";
 import type { Option } from "./option";
 import { Text } from "./text";
 
@@ -18,9 +19,12 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row rounded-full bg-control p-1 lg:self-start">
+    <View
+      role="tablist"
+      className="flex-row rounded-full bg-control p-1 lg:self-start lg:border lg:border-border lg:bg-surface"
+    >
       {options.map((option) => (
-        <Pressable
+        <ChoicePressable
           key={option.value}
           role="tab"
           aria-selected={option.value === value}
@@ -38,7 +42,7 @@ export function SegmentedControl<Value extends string>({
           >
             {option.label}
           </Text>
-        </Pressable>
+        </ChoicePressable>
       ))}
     </View>
   );

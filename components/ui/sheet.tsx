@@ -2,11 +2,26 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsWide } from "~/lib/hooks/use-is-wide";
+import { useFocusRestoration } from "~/lib/theme/web-document";
 
 import { AppModal } from "./app-modal";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
+
+const PANEL_STYLE = { width: "100%", maxWidth: 576, flexShrink: 1 } as const;
+// A transform, not a layout animation, so that the keyboard can move the sheet meanwhile.
+const SLIDE_STYLE = {
+  animationName: {
+    from: { transform: [{ translateY: 240 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 220,
+  animationTimingFunction: "ease-out",
+} as const;
 
 export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
   return (
@@ -35,6 +50,9 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isMotionReduced = useReducedMotion();
+  useFocusRestoration();
   return (
     <AppModal transparent animationType="fade" label={title} onClose={onClose}>
       <Backdrop onPress={onClose} />
@@ -44,39 +62,41 @@ export function Sheet({
           className="flex-1 items-center justify-end lg:justify-center lg:pb-8"
           style={{ paddingTop: top + 32, paddingLeft: left, paddingRight: right }}
         >
-          <View
-            className="w-full max-w-xl shrink rounded-t-3xl bg-surface lg:rounded-3xl lg:px-2"
-            style={{ paddingBottom: Math.max(bottom, 16) }}
-          >
-            <View className="flex-row items-center pl-4 pr-1 pt-3">
-              <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-                {title}
-              </Text>
-              <IconButton
-                variant="plain"
-                icon="close"
-                label={t("common.close")}
-                onPress={onClose}
-              />
+          <Animated.View style={[PANEL_STYLE, !isWide && !isMotionReduced && SLIDE_STYLE]}>
+            <View
+              className="shrink rounded-t-3xl bg-surface lg:rounded-3xl lg:px-2"
+              style={{ paddingBottom: Math.max(bottom, 16) }}
+            >
+              <View className="flex-row items-center pl-4 pr-1 pt-3">
+                <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  variant="plain"
+                  icon="close"
+                  label={t("common.close")}
+                  onPress={onClose}
+                />
+              </View>
+              {description ? (
+                <Text variant="caption" color="muted" className="px-4 pb-2">
+                  {description}
+                </Text>
+              ) : null}
+              {isScrollable ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  className="grow-0"
+                  contentContainerClassName="gap-4 px-4 py-1"
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="shrink gap-3 px-4 py-1">{children}</View>
+              )}
+              {footer ? <View className="flex-row gap-3 px-4 pt-3">{footer}</View> : null}
             </View>
-            {description ? (
-              <Text variant="caption" color="muted" className="px-4 pb-2">
-                {description}
-              </Text>
-            ) : null}
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="gap-4 px-4 py-1"
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View className="shrink gap-3 px-4 py-1">{children}</View>
-            )}
-            {footer ? <View className="flex-row gap-3 px-4 pt-3">{footer}</View> : null}
-          </View>
+          </Animated.View>
         </View>
       </KeyboardAvoidingView>
     </AppModal>

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
 
+import { playOutcomeHaptic } from "~/lib/device/haptics";
 import { describeError } from "~/lib/format/errors";
 
 import type { ButtonAction } from "./button";
@@ -39,6 +40,8 @@ export function showToast(message: string, tone: Tone = "success", action?: Butt
       action.onPress();
     },
   };
+  if (tone === "success") playOutcomeHaptic("success");
+  if (tone === "danger") playOutcomeHaptic("error");
   latestToast = {
     params: { type: "notice", text1: message, props: { tone, action: closingAction } },
     expiresAt: Date.now() + visibilityTime,

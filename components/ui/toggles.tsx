@@ -3,10 +3,12 @@ import * as Switch from "@rn-primitives/switch";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
+import { playSelectionHaptic } from "~/lib/device/haptics";
 import { mergeClasses } from "~/lib/theme/class-names";
 
 import { FieldError, type FieldProps } from "./field-frame";
 import { Icon } from "./icon";
+import { buildKeyActivationProps } from "./key-activation";
 import { Text } from "./text";
 
 interface ToggleProps extends FieldProps {
@@ -30,11 +32,16 @@ function ToggleLabel({ label, helpText, isRequired }: FieldProps): ReactElement 
   );
 }
 
+function buildToggleProps({ value, onChange }: Pick<ToggleProps, "value" | "onChange">): object {
+  return { onPress: playSelectionHaptic, ...buildKeyActivationProps(" ", () => onChange(!value)) };
+}
+
 export function CheckboxField({ value, onChange, error, ...field }: ToggleProps): ReactElement {
   return (
     <View className="gap-2">
       <Checkbox.Root asChild checked={value} onCheckedChange={onChange} aria-label={field.label}>
         <Pressable
+          {...buildToggleProps({ value, onChange })}
           className={mergeClasses(
             "min-h-[54px] flex-row items-center gap-3 rounded-xl border px-3.5 py-3 active:opacity-70",
             value ? "border-primary bg-primary-tint" : "border-outline bg-surface",
@@ -58,7 +65,10 @@ export function SwitchField({ value, onChange, error, ...field }: ToggleProps): 
   return (
     <View>
       <Switch.Root asChild checked={value} onCheckedChange={onChange} aria-label={field.label}>
-        <Pressable className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70">
+        <Pressable
+          {...buildToggleProps({ value, onChange })}
+          className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
+        >
           <ToggleLabel {...field} />
           <View
             className={mergeClasses(

@@ -4,12 +4,13 @@
  */
 import type { Page, Route } from "@playwright/test";
 
-import { signIn, test } from "../support/fixtures";
-import { API_URL } from "../support/stack";
 import { SCREEN_ROUTES, type ScreenRoute } from "./routes";
 import { ScreenBrowser, type Display } from "./screen-browser";
+import { signIn, test } from "../support/fixtures";
+import { API_URL } from "../support/stack";
 
 const OUTPUT_DIRECTORY = ".cache/screenshots";
+const HIDE_DEV_OVERLAY = ".__expo_fast_refresh { display: none !important }";
 const DISPLAYS: Record<string, Display & { hasLargeText?: boolean }> = {
   "320": { width: 320, height: 640, colorScheme: "light" },
   "390": { width: 390, height: 844, colorScheme: "light" },
@@ -39,7 +40,10 @@ async function captureDisplays(browser: ScreenBrowser, stateName: string, fileNa
     const { hasLargeText, ...display } = DISPLAYS[name]!;
     await browser.setDisplay(display);
     if (hasLargeText) await page.evaluate(doubleTextSize);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${stateName}/${name}/${fileName}.png` });
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${stateName}/${name}/${fileName}.png`,
+      style: HIDE_DEV_OVERLAY,
+    });
     await page.evaluate(() => document.getElementById("large-text")?.remove());
   }
 }

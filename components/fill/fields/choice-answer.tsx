@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { getOptionAppearance } from "~/components/answers/option-tone";
+import { ChoicePressable } from "~/components/ui/choice-pressable";
 import { FieldFrame } from "~/components/ui/field-frame";
 import { Icon } from "~/components/ui/icon";
 import { toggleValue } from "~/components/ui/option";
@@ -54,7 +55,7 @@ export function ChoiceAnswer({
           const { tone, icon } = getOptionAppearance(field, option);
           const { background, color } = TONES[tone];
           return (
-            <Pressable
+            <ChoicePressable
               key={option}
               role={field.multiple ? "checkbox" : "radio"}
               aria-label={option}
@@ -70,7 +71,7 @@ export function ChoiceAnswer({
               <Text variant="label" color={isSelected ? color : "foreground"} className="shrink">
                 {option}
               </Text>
-            </Pressable>
+            </ChoicePressable>
           );
         })}
       </View>

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "~/components/ui/icon";
+import { Text } from "~/components/ui/text";
+import type { ReportOverview } from "~/lib/api/generated";
+
+import { ChartCard } from "./chart-card";
+import { buildStatistics, type Statistic } from "./overview-figures";
+import { openReport } from "./query-param";
+
+function StatisticCard({ label, icon, value, detail, query }: Statistic): ReactElement {
+  return (
+    <View className="w-1/2 p-1.5 lg:w-1/4">
+      <Pressable
+        role="button"
+        onPress={() => openReport(query)}
+        className="grow gap-1 rounded-2xl border border-primary-border bg-primary-tint p-3.5 active:opacity-70 lg:border-border lg:bg-surface"
+      >
+        <View className="flex-row items-center gap-2">
+          <Text variant="captionStrong" color="muted" className="flex-1">
+            {label}
+          </Text>
+          <Icon name={icon} size={20} color="accent" />
+        </View>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="title" color="primary">
+            {value}
+          </Text>
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+export function StatisticCards({ overview }: { overview: ReportOverview }): ReactElement {
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {buildStatistics(overview).map((statistic) => (
+        <StatisticCard key={statistic.label} {...statistic} />
+      ))}
+    </View>
+  );
+}
+
+export function SubmissionsChart({ overview }: { overview: ReportOverview }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChartCard
+      title={t("reports.chart.titles.day", { what: t("reports.entities.submissions") })}
+      settings={{ type: "bar" }}
+      data={overview.submissionsChart}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { DarkTheme, DefaultTheme } from "expo-router";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo } from "react";
+import { useColorScheme } from "react-native";
+
+import { useThemeColors } from "./colors";
+
+/** Colours the navigator and the root view, which show during transitions and rotation. */
+export function useNavigationTheme(): typeof DefaultTheme {
+  const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const { background } = useThemeColors();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+
+  return useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),
+    [baseTheme, background],
+  );
+}
