@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useActionsCaption } from "~/components/actions/use-tile-caption";
 import { useDocumentsCaption } from "~/components/documents/use-tile-caption";
@@ -11,7 +11,7 @@ import { useReportsCaption } from "~/components/reports/use-tile-caption";
 import { useRosterCaption } from "~/components/roster/use-tile-caption";
 import { useDestinations, type Destination } from "~/components/shell/destinations";
 import { Icon } from "~/components/ui/icon";
-import { buildKeyActivationProps } from "~/components/ui/key-activation";
+import { LinkPressable } from "~/components/ui/link-pressable";
 import { Text } from "~/components/ui/text";
 import { useHasRole } from "~/providers/account";
 import { useSiteFormsQuery } from "~/services/forms";
@@ -42,10 +42,8 @@ export function ModuleTiles(): ReactElement {
     <View className="-m-1.5 flex-row flex-wrap pt-1 lg:pt-0">
       {modules.map(({ name, href, icon }) => (
         <View key={name} className="min-w-[50%] grow basis-1/2 p-1.5">
-          <Pressable
-            role="link"
+          <LinkPressable
             onPress={() => router.push(href)}
-            {...buildKeyActivationProps("Enter", () => router.push(href))}
             className="min-h-16 grow flex-row items-center gap-2.5 rounded-2xl border border-primary-border bg-primary-tint px-3 py-2.5 active:opacity-70 lg:border-border lg:bg-surface web:hover:border-outline"
           >
             <Icon name={icon} />
@@ -55,7 +53,7 @@ export function ModuleTiles(): ReactElement {
                 {captions[name] ?? t(`home.tiles.${name}`)}
               </Text>
             </View>
-          </Pressable>
+          </LinkPressable>
         </View>
       ))}
     </View>

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import { use, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "~/components/ui/icon";
+import { LinkPressable } from "~/components/ui/link-pressable";
 import { Text } from "~/components/ui/text";
 import type { LinkEntity, Role, RowField } from "~/lib/api/generated";
 import type { AnswerEntry } from "~/lib/forms/evaluation";
@@ -47,8 +48,7 @@ export function RecordLinkValue({
   return (
     <View className="gap-1.5">
       {isSubmitted && screen.roles.includes(role) ? (
-        <Pressable
-          role="link"
+        <LinkPressable
           onPress={() => router.push(`${screen.path}/${link.recordId}`)}
           className="-my-3 min-h-12 flex-row items-center gap-2 py-3 active:opacity-70"
         >
@@ -56,7 +56,7 @@ export function RecordLinkValue({
             {link.name}
           </Text>
           <Icon name="chevron-right" color="input" />
-        </Pressable>
+        </LinkPressable>
       ) : (
         <Text variant="value">{link.name}</Text>
       )}

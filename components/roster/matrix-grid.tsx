@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, Pressable, ScrollView, View } from "react-native";
 
 import { Icon } from "~/components/ui/icon";
+import { LinkPressable } from "~/components/ui/link-pressable";
 import { Text } from "~/components/ui/text";
 import { TONES } from "~/components/ui/tones";
 import type { CourseOutput, MatrixCell, MatrixRow } from "~/lib/api/generated";
@@ -70,8 +71,7 @@ export function MatrixGrid({
   function renderRow({ item: row }: { item: MatrixRow }): ReactElement {
     return (
       <View className="flex-row border-b border-border">
-        <Pressable
-          role="link"
+        <LinkPressable
           onPress={() => onPressRow(row)}
           style={{ width: NAME_WIDTH }}
           className="justify-center px-4 py-2 active:bg-control"
@@ -82,7 +82,7 @@ export function MatrixGrid({
           <Text variant="small" color="muted" numberOfLines={1}>
             {row.jobTitle}
           </Text>
-        </Pressable>
+        </LinkPressable>
         {courses.map(({ key }) => {
           const cell = row.cells?.find(({ courseKey }) => courseKey === key);
           return (

@@ -52,7 +52,7 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
   const { t } = useTranslation();
   const counts = useOccurrenceCountsQuery(filters).data;
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2 lg:gap-3">
       {GROUP_NAMES.map((name) => {
         const { background, color } = TONES[STATUS_TONES[name]];
         const total = GROUP_STATUSES[name].reduce(
@@ -68,7 +68,7 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
             accessibilityState={{ selected: isSelected }}
             onPress={() => onSelect(isSelected ? null : name)}
             className={mergeClasses(
-              "flex-1 rounded-2xl border-2 px-3.5 py-2.5 active:opacity-70",
+              "flex-1 rounded-2xl border-2 px-3 py-2 active:opacity-70",
               background,
               isSelected ? "border-primary" : "border-transparent",
             )}
@@ -76,7 +76,7 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
             <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {counts ? formatNumber(total) : "–"}
             </Text>
-            <Text variant="captionStrong" color={color}>
+            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.3}>
               {t(`schedules.statuses.${name}`)}
             </Text>
           </Pressable>

@@ -1,19 +1,19 @@
 import { usePathname } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Avatar } from "~/components/ui/avatar";
 import type { ButtonAction } from "~/components/ui/button";
 import { Icon, type IconName } from "~/components/ui/icon";
-import { buildKeyActivationProps } from "~/components/ui/key-activation";
+import { LinkPressable } from "~/components/ui/link-pressable";
 import { Text } from "~/components/ui/text";
 import { joinDetails } from "~/lib/format/text";
 import { mergeClasses } from "~/lib/theme/class-names";
 import { useCurrentUser } from "~/providers/account";
 
 import { useDestinations, type DestinationGroup } from "./destinations";
-import { openModule } from "./navigation";
+import { getModulePath, openModule } from "./navigation";
 import { SignOutSheet } from "./sign-out-sheet";
 
 interface MenuItemProps extends ButtonAction {
@@ -24,11 +24,9 @@ interface MenuItemProps extends ButtonAction {
 function MenuItem({ label, icon, color, onPress }: MenuItemProps): ReactElement {
   const isCurrent = color === "primary";
   return (
-    <Pressable
-      role="link"
+    <LinkPressable
       aria-current={isCurrent ? "page" : undefined}
       onPress={onPress}
-      {...buildKeyActivationProps("Enter", onPress)}
       className={mergeClasses(
         "min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:bg-control web:hover:bg-control web:lg:min-h-9",
         isCurrent && "bg-primary-tint",
@@ -38,7 +36,7 @@ function MenuItem({ label, icon, color, onPress }: MenuItemProps): ReactElement 
       <Text variant={isCurrent ? "label" : "value"} color={color} className="flex-1 lg:text-[15px]">
         {label}
       </Text>
-    </Pressable>
+    </LinkPressable>
   );
 }
 
@@ -70,7 +68,7 @@ function MenuGroup({
   onNavigate,
 }: MenuProps & { group: DestinationGroup; title?: string }): ReactElement {
   const { t } = useTranslation();
-  const currentModule = `/${usePathname().split("/")[1]}`;
+  const currentModule = getModulePath(usePathname());
   const destinations = useDestinations(group);
   return (
     <>

@@ -11,3 +11,9 @@ export function openModule(href: Href): void {
   router.dismissTo("/");
   if (href !== "/") router.push(href);
 }
+
+/** The path of the menu item that `pathname` belongs to. */
+export function getModulePath(pathname: string): string {
+  const [, segment = ""] = pathname.split("/");
+  return ["fill", "submissions"].includes(segment) ? "/forms" : `/${segment}`;
+}

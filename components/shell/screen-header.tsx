@@ -38,12 +38,12 @@ export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElem
           color="primary"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          className="shrink text-center text-[17px]"
+          className="min-w-0 shrink text-center text-[17px]"
         >
           {title}
         </Text>
       )}
-      <View className="min-w-[104px] grow flex-row items-center justify-end gap-2">
+      <View className="min-w-[104px] max-w-[45%] grow flex-row items-center justify-end gap-2">
         {actions ?? (
           <>
             <BellButton />

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
 
+// `trailing` moves below the text when it would leave the text less than this.
+const MIN_TEXT_WIDTH = 136;
+const MAX_WIDTH_SCALE = 1.5;
 const ROW_CLASSES = "min-h-[68px] flex-row items-center gap-3 px-3.5 py-3";
 
 interface ListRowProps {
@@ -22,20 +25,24 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={3}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow" style={{ flexBasis }}>
+          <Text variant="label" numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" color="input" />)}
+      {!trailing && onPress && <Icon name="chevron-right" color="input" />}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="tablist"
-      className="flex-row rounded-full bg-control p-1 lg:self-start lg:border lg:border-border lg:bg-surface"
+      className="flex-row flex-wrap rounded-3xl bg-control p-1 lg:self-start lg:border lg:border-border lg:bg-surface"
     >
       {options.map((option) => (
         <ChoicePressable
@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
           hitSlop={{ top: 4, bottom: 4 }}
           onPress={() => onChange(option.value)}
           className={mergeClasses(
-            "min-h-10 shrink grow items-center justify-center rounded-full px-2 active:opacity-70 lg:px-5",
+            "min-h-10 max-w-full grow items-center justify-center rounded-full px-1.5 active:opacity-70 lg:px-5",
             option.value === value && "bg-primary",
           )}
         >

@@ -90,7 +90,10 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
     { name: "review-queue", path: "/forms?tab=review" },
     { name: "submission", path: flaggedSubmissionPath, formButtons: ["Reject", "Reject"] },
     { name: "actions", path: "/actions", formButtons: ["Add an action", /^(Add|Save)/] },
-    { name: "action", path: buildRecordPath("/actions/:id", api.listActions) },
+    {
+      name: "action",
+      path: buildRecordPath("/actions/:id", api.listActions, (item) => item.isOverdue),
+    },
     { name: "schedule-progress", path: "/schedules" },
     { name: "schedules", path: "/schedules", openView: selectTab("Schedules") },
     { name: "roster", path: "/roster", hasSearch: true },
@@ -105,6 +108,15 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
     { name: "form-library", path: "/builder", formButtons: ["New form", "Create"] },
     { name: "starter-forms", path: "/builder", openView: selectTab(/^Starter/) },
     { name: "builder", path: builderPath },
+    {
+      name: "builder-field",
+      path: builderPath,
+      openView: (page) =>
+        page
+          .getByRole("button", { name: /^Hydraulic hoses/ })
+          .first()
+          .click(),
+    },
     { name: "builder-settings", path: builderPath, openView: selectTab("Settings") },
     { name: "reports", path: "/reports" },
     { name: "new-report", path: "/reports", openView: (page) => pressButton(page, "New report") },

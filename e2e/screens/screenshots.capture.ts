@@ -21,7 +21,10 @@ const DISPLAYS: Record<string, Display & { hasLargeText?: boolean }> = {
 };
 const displayNames = process.env.DISPLAYS?.split(",") ?? Object.keys(DISPLAYS);
 
-/** Doubles text and nothing else, as a phone's font setting does. Icons keep their size. */
+/**
+ * Doubles text and nothing else, as a phone's font setting does. Icons keep their size.
+ * It ignores `maxFontSizeMultiplier`, so titles and counts come out larger than on a phone.
+ */
 function doubleTextSize() {
   const elements = document.querySelectorAll<HTMLElement>("[class*=font-inter]");
   const sizes = [...elements].map((element) => {
