@@ -2,9 +2,9 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
-import { parseISO } from "date-fns/parseISO";
 import { enGB } from "date-fns/locale/en-GB";
 import { es } from "date-fns/locale/es";
+import { parseISO } from "date-fns/parseISO";
 
 import type { DateMode } from "~/lib/api/generated";
 import { getActiveLanguage, i18n } from "~/lib/i18n";
