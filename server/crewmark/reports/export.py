@@ -3,7 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, aclosing
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.responses import StreamingResponse
@@ -24,6 +24,14 @@ MAX_CONCURRENT_EXPORTS = 4
 QUEUE_TIMEOUT_SECONDS = 15
 ENCODERS = {ExportFormat.CSV: stream_csv, ExportFormat.JSON: stream_json}
 MEDIA_TYPES = {ExportFormat.CSV: "text/csv", ExportFormat.JSON: "application/json"}
+EXPORT_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {
+        "content": {
+            "text/csv": {"schema": {"type": "string"}},
+            "application/json": {"schema": {"type": "array", "items": {"type": "object"}}},
+        }
+    }
+}
 
 export_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EXPORTS)
 

@@ -10,11 +10,10 @@ from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
-from crewmark.core.responses import FILE_RESPONSES
 from crewmark.core.schemas import MAX_LINE_LENGTH
 from crewmark.reports import saved_reports, service
 from crewmark.reports.archives.router import router as archives_router
-from crewmark.reports.export import ResponseStack, stream_export
+from crewmark.reports.export import EXPORT_RESPONSES, ResponseStack, stream_export
 from crewmark.reports.overview import OverviewBuilder
 from crewmark.reports.rows import begin_snapshot
 from crewmark.reports.schemas import (
@@ -76,7 +75,7 @@ async def run_report(
     return await service.run_report(db, reader, body, paging)
 
 
-@router.post("/export", response_class=StreamingResponse, responses=FILE_RESPONSES)
+@router.post("/export", response_class=StreamingResponse, responses=EXPORT_RESPONSES)
 async def export_report(
     db: Database,
     stack: ResponseStack,
@@ -122,7 +121,7 @@ async def delete_report(db: Database, admin: CurrentAdmin, id: UUID) -> None:
     await saved_reports.delete_report(db, admin, id)
 
 
-@router.get("/{id}/export", response_class=StreamingResponse, responses=FILE_RESPONSES)
+@router.get("/{id}/export", response_class=StreamingResponse, responses=EXPORT_RESPONSES)
 async def export_saved_report(
     db: Database,
     stack: ResponseStack,

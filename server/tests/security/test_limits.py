@@ -17,6 +17,7 @@ from tests.support.factories import (
     post_media,
     submit_form,
 )
+from tests.support.videos import create_video
 
 MEBIBYTE = 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -147,6 +148,12 @@ async def test_largest_images_are_rendered_concurrently(
     responses = await asyncio.gather(*(client.get(path) for path in paths * 3))
 
     assert [response.status_code for response in responses] == [200] * 6
+
+
+async def test_video_past_20000_frames_returns_413(client):
+    response = await post_media(client, create_video(21, frame_rate=1000), kind="video")
+
+    assert response.json()["code"] == "video_too_long"
 
 
 async def test_crew_of_200_signs_in_from_one_address(api_process, admin):

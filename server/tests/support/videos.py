@@ -6,13 +6,13 @@ import av
 CODECS = {"mp4": "mpeg4", "webm": "libvpx"}
 
 
-def create_video(seconds=2, container_format="mp4", **options):
-    """A silent video of one frame per second."""
+def create_video(seconds=2, container_format="mp4", frame_rate=1, **options):
+    """A silent video of `frame_rate` frames per second."""
     output = BytesIO()
     with av.open(output, "w", format=container_format, options=options) as container:
-        stream = container.add_stream(CODECS[container_format], rate=1)
+        stream = container.add_stream(CODECS[container_format], rate=frame_rate)
         stream.cctx.width = stream.cctx.height = 32
-        for _ in range(seconds):
+        for _ in range(seconds * frame_rate):
             container.mux(stream.encode(av.VideoFrame(32, 32, "yuv420p")))
         container.mux(stream.encode())
     return output.getvalue()
