@@ -5,6 +5,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { SiteField } from "~/components/sites/sites-field";
 import { DateField } from "~/components/ui/date-field";
 import { FieldFrame } from "~/components/ui/field-frame";
 import { FormSheet } from "~/components/ui/form-sheet";
@@ -16,7 +17,6 @@ import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { textSchema } from "~/lib/input-schemas";
 import { useCurrentUser } from "~/providers/account";
 import { useAssigneesQuery } from "~/services/actions";
-import { useActiveSites } from "~/services/sites";
 
 import { PhotosField } from "./photos-field";
 
@@ -60,7 +60,6 @@ export function ActionSheet({
 }: PropsWithChildren<ActionSheetProps>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const sites = useActiveSites();
   const colleagues = useAssigneesQuery().data ?? [user];
   const form = useSubmitForm({
     schema,
@@ -113,9 +112,7 @@ export function ActionSheet({
           control={control}
           name="siteId"
           render={({ field: { value, onChange } }) => (
-            <SelectField
-              label={t("sites.site")}
-              options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+            <SiteField
               value={value}
               onChange={(chosenId) => {
                 onChange(chosenId);

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, RowGroup } from "~/components/ui/card";
+import { EmptyNote } from "~/components/roster/empty-note";
+import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
 import { QueryState } from "~/components/ui/query-state";
 import { Section } from "~/components/ui/section";
-import { Text } from "~/components/ui/text";
 import type { DocumentOutput } from "~/lib/api/generated";
 import { useDocumentsQuery } from "~/services/documents";
 
@@ -19,13 +19,7 @@ export function CompanyDocuments({ companyId }: { companyId: string }): ReactEle
     const documents = library.filter(
       ({ archived, audienceCompanyIds }) => !archived && audienceCompanyIds.includes(companyId),
     );
-    if (documents.length === 0) {
-      return (
-        <Card variant="muted">
-          <Text color="muted">{t("documents.emptyCompany")}</Text>
-        </Card>
-      );
-    }
+    if (documents.length === 0) return <EmptyNote message={t("documents.emptyCompany")} />;
     return (
       <RowGroup>
         {documents.map((document) => (

@@ -3,17 +3,18 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { SiteField } from "~/components/sites/sites-field";
+import { BoundField } from "~/components/ui/bound-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { SelectField } from "~/components/ui/select-field";
 import { showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { EquipmentOutput } from "~/lib/api/generated";
-import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema, optionalLineSchema, optionalNumberSchema } from "~/lib/input-schemas";
 import { useCreateEquipment, useInspectionForms, useUpdateEquipment } from "~/services/equipment";
-import { useSiteSelection, useSitesQuery } from "~/services/sites";
+import { useSiteSelection } from "~/services/sites";
 
 const MAX_INTERVAL_DAYS = 3650;
 const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false } as const;
@@ -42,7 +43,6 @@ export function EquipmentSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { selectedSite } = useSiteSelection();
-  const sites = useSitesQuery().data?.filter((site) => site.active || site.id === item?.siteId);
   const inspectionForms = useInspectionForms();
   const createEquipment = useCreateEquipment();
   const updateEquipment = useUpdateEquipment();
@@ -65,23 +65,10 @@ export function EquipmentSheet({
     },
   });
   const { control } = form;
-  const selects = [
-    {
-      name: "siteId",
-      label: t("equipment.site"),
-      isRequired: true,
-      options: sites?.map((site) => ({ value: site.id, label: site.name })) ?? [],
-    },
-    {
-      name: "inspectionFormId",
-      label: t("equipment.inspectionForm"),
-      helpText: t("equipment.inspectionFormHint"),
-      options: [
-        { value: "", label: t("equipment.noForm") },
-        ...inspectionForms.map(({ id, title }) => ({ value: id, label: title })),
-      ],
-    },
-  ] satisfies { name: keyof typeof schema.shape; [prop: string]: unknown }[];
+  const formOptions = [
+    { value: "", label: t("equipment.noForm") },
+    ...inspectionForms.map(({ id, title }) => ({ value: id, label: title })),
+  ];
 
   return (
     <FormSheet
@@ -105,21 +92,23 @@ export function EquipmentSheet({
         helpText={t("equipment.tagHint")}
         {...CODE_INPUT_PROPS}
       />
-      {selects.map(({ name, ...select }) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <SelectField
-              {...select}
-              value={value}
-              onChange={onChange}
-              error={error?.message && describeFieldCode(error.message)}
-            />
-          )}
-        />
-      ))}
+      <BoundField
+        control={control}
+        name="siteId"
+        render={(field) => <SiteField isRequired {...field} />}
+      />
+      <BoundField
+        control={control}
+        name="inspectionFormId"
+        render={(field) => (
+          <SelectField
+            label={t("equipment.inspectionForm")}
+            helpText={t("equipment.inspectionFormHint")}
+            options={formOptions}
+            {...field}
+          />
+        )}
+      />
       <FormTextField
         control={control}
         name="inspectionIntervalDays"

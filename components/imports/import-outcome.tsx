@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge } from "~/components/ui/badge";
+import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
@@ -13,6 +14,7 @@ import type { ImportChange, ImportPreview } from "~/lib/api/generated";
 import { formatDate } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
 
+const MAX_OFFERED_SITES = 5;
 const DATE_FIELDS = ["hiredOn", "completedOn", "expiresOn"];
 
 function describeValues({ label, values }: ImportChange): string {
@@ -32,11 +34,32 @@ function RemainderNote({ count }: { count: number }): ReactElement | null {
   );
 }
 
-export function ImportProblems({ preview }: { preview: ImportPreview }): ReactElement {
+export function ImportProblems({
+  preview,
+  onAddSite,
+}: {
+  preview: ImportPreview;
+  onAddSite: (name: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
+  const unknownSiteNames = new Map(
+    preview.problems.flatMap(({ code, value }) =>
+      code === "unknownSite" && value ? [[value.toLowerCase(), value] as const] : [],
+    ),
+  );
   return (
     <Section title={t("imports.problemCount", { count: preview.problemCount })}>
       <Notice message={t("imports.fixProblems")} />
+      {[...unknownSiteNames.values()].slice(0, MAX_OFFERED_SITES).map((name) => (
+        <Button
+          key={name}
+          variant="outline"
+          size="compact"
+          icon="plus"
+          label={t("imports.addSite", { name })}
+          onPress={() => onAddSite(name)}
+        />
+      ))}
       <RowGroup variant="danger">
         {preview.problems.map(({ row, field, code, value, otherRow }, index) => (
           <ListRow

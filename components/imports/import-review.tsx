@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { navigateBack } from "~/components/shell/navigation";
 import { Screen } from "~/components/shell/screen";
+import { SiteSheet } from "~/components/sites/site-sheet";
 import { Button, type ButtonAction } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
@@ -30,6 +31,7 @@ interface ImportReviewProps {
 export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): ReactElement {
   const { t } = useTranslation();
   const [options, setOptions] = useState<ImportRequest["options"]>({});
+  const [newSiteName, setNewSiteName] = useState<string | null>(null);
   const request = { kind, uri: file.uri, options };
   const { data: preview, error, isFetching, refetch } = useImportPreviewQuery(request);
   const applyImport = useApplyImport();
@@ -41,6 +43,11 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
       showToast(t("imports.done", { addedCount, updatedCount }));
       navigateBack(kind === "equipment" ? "/equipment" : "/roster");
     }, showErrorToast);
+  }
+
+  function closeSiteSheet(): void {
+    setNewSiteName(null);
+    void refetch();
   }
 
   const footer = (
@@ -89,10 +96,13 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
               onChange={(dateOrder) => setOptions({ ...options, dateOrder })}
             />
           )}
-          {preview.problemCount > 0 && <ImportProblems preview={preview} />}
+          {preview.problemCount > 0 && (
+            <ImportProblems preview={preview} onAddSite={setNewSiteName} />
+          )}
           {preview.canApply && <ImportChanges preview={preview} />}
         </>
       )}
+      {newSiteName && <SiteSheet initialName={newSiteName} onClose={closeSiteSheet} />}
     </Screen>
   );
 }

@@ -26,9 +26,11 @@ const schema = z.object({
 /** Adds a site, or edits `site`. */
 export function SiteSheet({
   site,
+  initialName = "",
   onClose,
 }: {
   site?: SiteOutput;
+  initialName?: string;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export function SiteSheet({
   const form = useSubmitForm({
     schema,
     defaultValues: {
-      name: site?.name ?? "",
+      name: site?.name ?? initialName,
       coordinates: site ? formatCoordinates(site) : "",
       clientId: site?.clientId ?? "",
       active: site?.active ?? true,

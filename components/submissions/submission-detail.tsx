@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { SubmissionActions } from "~/components/actions/submission-actions";
 import { ScoreCard } from "~/components/answers/score-card";
+import { WarningSummary } from "~/components/record-links/warnings";
 import { Notice } from "~/components/ui/notice";
 import { Section } from "~/components/ui/section";
 import { SegmentedControl } from "~/components/ui/segmented-control";
@@ -76,6 +77,7 @@ function Notices({
     <>
       <Notice title={t("submissions.rejectedTitle")} message={submission.rejectReason} />
       {submission.clockSkewed && <Notice tone="warning" message={t("submissions.clockSkewed")} />}
+      <WarningSummary submission={submission} />
       {changes && (
         <Notice
           tone="primary"

@@ -76,3 +76,17 @@ it("marks a wrong current password", async () => {
 
   expect(await screen.findByText("That isn't your current password")).toBeOnTheScreen();
 });
+
+it("adds the first site from an invite and keeps what was typed", async () => {
+  const api = await openAsAdmin("/team", { "GET /sites": createPage([]), "POST /sites": SITE });
+  await pressButton("Invite someone");
+  await enterText("Name", "Lee Tran");
+  await pressButton("Add a site");
+  await enterText("Site name", SITE.name);
+  api.setRoute("GET /sites", createPage([SITE]));
+
+  await pressButton("Save");
+
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Add a site" })).toBeNull());
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lee Tran");
+});

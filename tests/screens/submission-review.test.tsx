@@ -192,3 +192,20 @@ it("shows the not-found state for a submission that is not shared", async () => 
 
   expect(await screen.findByText("Not found")).toBeOnTheScreen();
 });
+
+it("lists qualification warnings above the answers", async () => {
+  const { api, device } = await createSignedInPhone(buildUser({ role: "supervisor" }));
+  const fields = [
+    { key: "operator", type: "recordLink", label: "Operator", linkEntity: "employee" },
+  ];
+  const warnings = [{ code: "courseMissing", courseName: "Forklift licence", since: null }];
+  api
+    .setRoute("GET /submissions/a", buildSubmission("a", { fields, answers: { operator: "nia" } }))
+    .setRoute("GET /submissions/a/links", [
+      { path: "operator", entity: "employee", recordId: "nia", name: "Nia Cole", warnings },
+    ]);
+
+  launchApp(device, "/submissions/a");
+
+  expect(await screen.findByText("Nia Cole · No record of Forklift licence")).toBeOnTheScreen();
+});
