@@ -48,8 +48,8 @@ async def create_post(db: AsyncSession, author: Principal, body: NewsInput) -> N
     recipients = match_recipients(
         roles=STAFF_ROLES, site_ids=[post.site_id] if post.site_id else [], excluded_id=author.id
     )
-    await notify_users(db, post.org_id, recipients, message, push=post.push)
     announce_change(db, post.org_id, TargetType.NEWS, post.id, site_id=post.site_id)
+    await notify_users(db, post.org_id, recipients, message, push=post.push)
     return await get_post(db, author, post.id)
 
 
