@@ -20,7 +20,7 @@ decoder_limiter = CapacityLimiter(4)
 large_image_lock = Lock()
 # malloc keeps Pillow's default blocks of 16 MiB in each thread's arena after they are freed.
 # One block for a whole image is mapped by itself, and goes back to the system.
-Image.core.set_block_size(256 * MEBIBYTE)
+Image.core.set_block_size(256 * MEBIBYTE)  # type: ignore[attr-defined]
 
 
 def reserve_image_memory(image: Image.Image) -> AbstractContextManager[object]:
