@@ -38,3 +38,13 @@ test("a problem is shown by row and blocks the import", async ({ admin, openApp 
   await expect(findText(page, "Row 2 · Site")).toBeVisible();
   await expect(page.getByRole("button", { name: "Import", exact: true })).toBeDisabled();
 });
+
+test("adding an unknown site from the preview unblocks the import", async ({ admin, openApp }) => {
+  const page = await openApp(admin);
+  await chooseFile(page, "Name,Site\nBo Lind,Harbor\nAna Costa,Harbor\n");
+  await pressButton(page, "Add “Harbor” as a site");
+
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("button", { name: "Import 2 rows" })).toBeEnabled();
+});
