@@ -107,7 +107,7 @@ async def list_version_acknowledgements(
     document = await fetch_document(db, admin, document_id)
     if await db.get(DocumentVersion, (document.id, version)) is None:
         raise NotFoundError("DocumentVersion")
-    statement = (
+    statement: Select[*tuple[Any, ...]] = (
         select_columns(
             col(User.id),
             col(User.name).label("user_name"),
