@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, case, func
+from sqlalchemy import ColumnElement, Select, case, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -14,7 +14,7 @@ from crewmark.core.clock import get_today
 from crewmark.core.database import add_record, fetch_record, fetch_rows
 from crewmark.core.errors import NotFoundError
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
-from crewmark.core.principal import Principal
+from crewmark.core.principal import Principal, Role
 from crewmark.core.schemas import Line
 from crewmark.organisations.departures import record_departures
 from crewmark.organisations.references import check_site_ids
@@ -50,13 +50,16 @@ def add_compliance_columns(
 
 
 def join_statuses(
-    statement: SelectOfScalar[Employee], org_id: UUID, today: date
+    statement: SelectOfScalar[Employee], principal: Principal, today: date
 ) -> tuple[SelectOfScalar[Employee], ColumnElement[str]]:
     """Compute every employee's status in one pass, to sort, filter or count by it."""
+    visible_ids = select_visible_employees(principal).with_only_columns(col(Employee.id))
+    is_visible = col(TrainingRecord.employee_id).in_(visible_ids.correlate(None))
     due = (
         select(TrainingRecord.employee_id, func.min(TrainingRecord.expires_on).label("expires_on"))
         .where(
-            TrainingRecord.org_id == org_id,
+            TrainingRecord.org_id == principal.org_id,
+            true() if principal.role is Role.ADMIN else is_visible,
             col(TrainingRecord.expires_on) <= today + EXPIRY_WINDOW,
             match_current_records(),
         )
@@ -77,10 +80,10 @@ async def list_employees(
     today = get_today(principal.timezone)
     statement, keyset = select_filtered_employees(principal, filters), BY_NAME
     if status:
-        statement, row_status = join_statuses(statement, principal.org_id, today)
+        statement, row_status = join_statuses(statement, principal, today)
         statement = statement.where(row_status == status.value)
     elif not filters.search:
-        statement, row_status = join_statuses(statement, principal.org_id, today)
+        statement, row_status = join_statuses(statement, principal, today)
         rank = case(STATUS_RANKS, value=row_status)
         keyset = Keyset(rank, *BY_NAME.columns, value_types=tuple[StatusRank, Line, UUID])
     rows = add_compliance_columns(statement, today)
@@ -91,7 +94,7 @@ async def summarise_roster(
     db: AsyncSession, principal: Principal, site_id: UUID | None
 ) -> RosterSummary:
     employees = select_filtered_employees(principal, EmployeeFilter(site_id=site_id))
-    statement, status = join_statuses(employees, principal.org_id, get_today(principal.timezone))
+    statement, status = join_statuses(employees, principal, get_today(principal.timezone))
     counts = [func.count().filter(status == name.value).label(name) for name in ComplianceStatus]
     rows = await fetch_rows(db, statement.with_only_columns(*counts, maintain_column_froms=True))
     return RosterSummary.model_validate(rows[0]._asdict())

@@ -45,7 +45,7 @@ def build_compliance_columns(status: Any, earliest_expiry: Any) -> list[Column]:
 def build_employees_source(reader: Reader) -> Source:
     principal = reader.principal
     employees, status = join_statuses(
-        select_visible_employees(principal), principal.org_id, get_today(principal.timezone)
+        select_visible_employees(principal), principal, get_today(principal.timezone)
     )
     return Source(
         statement=employees.outerjoin(Site, col(Site.id) == Employee.site_id),
