@@ -21,6 +21,7 @@ import { useCurrentUser } from "./account";
 import { useDeviceServices } from "./device";
 
 const SUBMISSION_TAGS = ["submissions", "schedules", "equipment", "actions"];
+const BACKLOG_REFETCH_INTERVAL_MS = 750;
 const RETRY_POLL_INTERVAL_MS = 2000;
 
 const OutboxContext = createContext<OutboxServices | null>(null);
@@ -38,7 +39,11 @@ function createRefetcher(queryClient: QueryClient): (item: OutboxItem) => void {
     lastRefetch = lastRefetch.then(async () => {
       const tags = [...pendingTags];
       pendingTags.clear();
-      if (tags.length > 0) await invalidateTags(queryClient, tags);
+      if (tags.length === 0) return;
+      await invalidateTags(queryClient, tags);
+      // A backlog would otherwise spend more requests on refetching than on sending.
+      if (pendingTags.size > 0)
+        await new Promise((resolve) => setTimeout(resolve, BACKLOG_REFETCH_INTERVAL_MS));
     });
   };
 }

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
-import { useStore } from "zustand";
 
 import { isConnectionFailure } from "~/lib/api/errors";
+import { useFocusedStore } from "~/lib/hooks/use-focused-store";
 import type { OutboxItem, SubmissionItem } from "~/lib/sync/items";
 import { createRequestItem } from "~/lib/sync/requests";
 import { prepareResend } from "~/lib/sync/resend";
@@ -12,7 +12,7 @@ import { useOutboxServices } from "~/providers/outbox";
 
 /** Drafts and unsent items, newest first. */
 export function useOutboxItems(): OutboxItem[] {
-  const items = useStore(useOutboxServices().outbox.store, (state) => state.items);
+  const items = useFocusedStore(useOutboxServices().outbox.store, (state) => state.items);
   return useMemo(
     () =>
       Object.values(items).sort(
@@ -36,19 +36,12 @@ export function useEnqueueRequest() {
 }
 
 /** Items that were submitted on this device and that the server has not confirmed. */
-export function useUnsentCount(): number {
-  return useStore(
-    useOutboxServices().outbox.store,
-    ({ items }) => Object.values(items).filter((item) => item.status !== "draft").length,
-  );
-}
-
 export function useUnsentItems(): OutboxItem[] {
   return useOutboxItems().filter((item) => item.status !== "draft");
 }
 
 export function useUploadState(): UploadState {
-  return useStore(useOutboxServices().queue.store);
+  return useFocusedStore(useOutboxServices().queue.store, (state) => state);
 }
 
 export function useResendItem() {

@@ -62,12 +62,13 @@ export function FieldList({
   }
 
   return (
-    <View className="gap-5">
-      {blocks.slice(0, blockCount).map(({ field, followUps }) => {
+    // As a flex container, a browser lays out every field again for each keystroke.
+    <View className="web:block">
+      {blocks.slice(0, blockCount).map(({ field, followUps }, index) => {
         const path = prefix + field.key;
         const isFlagged = layout.flaggedPaths.includes(path);
         return (
-          <View key={field.key}>
+          <View key={field.key} className={index > 0 ? "mt-5" : ""}>
             {renderField(field)}
             {(isFlagged || followUps.length > 0) && (
               <View

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { startTransition, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
@@ -26,6 +26,24 @@ import { useSiteNames } from "~/services/sites";
 import { useOrganisationDate } from "./use-organisation-date";
 import { WarningBadge } from "./warnings";
 
+/** Holds the typed text itself, so that a keystroke is shown before the rows render. */
+function PickerSearch({
+  label,
+  onSearch,
+}: {
+  label: string;
+  onSearch: (search: string) => void;
+}): ReactElement {
+  const [text, setText] = useState("");
+
+  function changeText(value: string): void {
+    setText(value);
+    startTransition(() => onSearch(value));
+  }
+
+  return <SearchField label={label} value={text} onChange={changeText} />;
+}
+
 interface RecordPickerProps {
   title: string;
   entity: LinkEntity;
@@ -49,7 +67,6 @@ export function RecordPicker({
   const today = useOrganisationDate();
   const getSiteName = useSiteNames();
   const [search, setSearch] = useState("");
-  const deferredSearch = useDeferredValue(search);
   const hasCourses = entity !== "equipment" && Boolean(requiredCourses?.length);
 
   function selectRecord(record: LinkableRecord | null): void {
@@ -72,7 +89,7 @@ export function RecordPicker({
   function renderList(catalogue: Catalogue): ReactElement {
     const check = { today, requiredCourses, courseKeys: catalogue.courseKeys };
     const rows = catalogue
-      .searchRecords(deferredSearch)
+      .searchRecords(search)
       .filter((record) => !isEquipment(record) || record.active)
       .map((record) => ({ record, warning: computeWarnings(record, check)[0] }));
     const isCovered = requiredCourses?.every(
@@ -88,7 +105,7 @@ export function RecordPicker({
         keyExtractor={({ record }) => record.id}
         className="-mx-3.5"
         keyboardShouldPersistTaps="handled"
-        windowSize={7}
+        windowSize={5}
         renderItem={({ item: { record, warning } }) => (
           <ListRow
             title={getRecordName(record)}
@@ -126,7 +143,7 @@ export function RecordPicker({
       isScrollable={false}
       footer={clearButton}
     >
-      <SearchField label={t(`recordLinks.search.${entity}`)} value={search} onChange={setSearch} />
+      <PickerSearch label={t(`recordLinks.search.${entity}`)} onSearch={setSearch} />
       <View className="h-[460px] shrink gap-2">
         <QueryState query={query}>{renderList}</QueryState>
       </View>
