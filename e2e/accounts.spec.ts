@@ -1,3 +1,5 @@
+import { createInvite } from "~/lib/api/generated";
+
 import { expect, findText, generateEmail, PASSWORD, pressButton, test } from "./support/fixtures";
 import { API_URL } from "./support/stack";
 
@@ -53,4 +55,27 @@ test("sign-in offers Retry when the server is unreachable", async ({ admin, open
   await pressButton(page, "Retry");
 
   await expect(page.getByRole("heading", { name: /, Alex$/ })).toBeVisible();
+});
+
+test("an invite link works while someone else is signed in", async ({
+  admin,
+  employee,
+  siteId,
+  openApp,
+}) => {
+  const body = {
+    name: "Lee Tran",
+    email: generateEmail(),
+    role: "employee" as const,
+    siteIds: [siteId],
+  };
+  const { code } = (await createInvite({ client: admin.client, body })).data;
+  const page = await openApp(employee);
+
+  await page.goto(`/join?code=${code}`);
+  await pressButton(page, "Sign out and continue");
+  await page.getByLabel("Choose a password", { exact: true }).fill(PASSWORD);
+  await pressButton(page, "Join");
+
+  await expect(page.getByRole("heading", { name: /^Good .*Lee$/ })).toBeVisible();
 });
