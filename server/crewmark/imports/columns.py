@@ -18,7 +18,9 @@ SITE = ColumnSpec(
     ImportField.SITE, True, "site, site name, job site, location, yard, project, obra, sitio"
 )
 BADGE_HEADERS = "badge tag, badge, badge id, badge number, badge no, tag, tag id, rfid, credencial"
-PERSON_HEADERS = "name, full name, employee, employee name, worker, person, nombre, empleado"
+PERSON_HEADERS = (
+    "name, full name, employee, employee name, worker, person, nombre, empleado, persona"
+)
 
 COLUMN_SPECS = {
     ImportKind.EMPLOYEES: [
@@ -29,7 +31,8 @@ COLUMN_SPECS = {
         ColumnSpec(
             ImportField.HIRED_ON,
             False,
-            "hired on, hired, hire date, date hired, start date, started, fecha de alta",
+            "hired on, hired, hire date, date hired, start date, started, fecha de alta,"
+            " fecha de ingreso",
         ),
     ],
     ImportKind.TRAINING: [
@@ -44,21 +47,26 @@ COLUMN_SPECS = {
             ImportField.COMPLETED_ON,
             True,
             "completed on, completed, completion date, date completed, issued, issue date, date,"
-            " fecha",
+            " fecha, completado el",
         ),
         ColumnSpec(
             ImportField.EXPIRES_ON,
             False,
             "expires on, expires, expiry, expiry date, expiration, expiration date, valid until,"
-            " vence, caducidad",
+            " vence, vence el, caducidad",
         ),
     ],
     ImportKind.EQUIPMENT: [
         ColumnSpec(
             ImportField.NAME, True, "name, equipment, equipment name, item, asset, nombre, equipo"
         ),
-        ColumnSpec(ImportField.SERIAL, False, "serial, serial number, serial no, sn, vin, serie"),
-        ColumnSpec(ImportField.TAG, False, "tag, tag id, asset tag, rfid, identifier, etiqueta"),
+        ColumnSpec(
+            ImportField.SERIAL,
+            False,
+            "serial, serial number, serial no, identifier, fleet number, sn, vin, serie,"
+            " identificador",
+        ),
+        ColumnSpec(ImportField.TAG, False, "tag, tag id, asset tag, rfid, etiqueta"),
         SITE,
     ],
 }
