@@ -15,6 +15,7 @@ import { useHasRole } from "~/providers/account";
 import { useSiteSelection } from "~/services/sites";
 
 import { AttentionList } from "./attention-list";
+import { LoadStatus } from "./load-status";
 import { ModuleTiles } from "./module-tiles";
 import { SetupSteps } from "./setup-steps";
 import { WeeklyFigures } from "./weekly-figures";
@@ -22,6 +23,7 @@ import { WeeklyFigures } from "./weekly-figures";
 function OpenWork(): ReactElement {
   return (
     <>
+      <LoadStatus />
       {useHasRole(["admin"]) && <SetupSteps />}
       <DueSection />
       <AttentionList />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useActionsCaption } from "~/components/actions/use-tile-caption";
 import { useDocumentsCaption } from "~/components/documents/use-tile-caption";
@@ -15,6 +15,9 @@ import { LinkPressable } from "~/components/ui/link-pressable";
 import { Text } from "~/components/ui/text";
 import { useHasRole } from "~/providers/account";
 import { useSiteFormsQuery } from "~/services/forms";
+
+// Fits the longest module name on one line; with less room the tiles form one column.
+const MIN_TILE_WIDTH = 164;
 
 /** Live figures, where a module has one, in place of its fixed description. */
 function useTileCaptions(): Partial<Record<Destination["name"], string>> {
@@ -35,13 +38,14 @@ function useTileCaptions(): Partial<Record<Destination["name"], string>> {
 export function ModuleTiles(): ReactElement {
   const { t } = useTranslation();
   const captions = useTileCaptions();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const modules = useDestinations("work", "records").filter(
     (destination) => destination.name !== "home",
   );
   return (
     <View className="-m-1.5 flex-row flex-wrap pt-1 lg:pt-0">
       {modules.map(({ name, href, icon }) => (
-        <View key={name} className="min-w-[50%] grow basis-1/2 p-1.5">
+        <View key={name} className="min-w-[50%] max-w-full grow p-1.5" style={{ flexBasis }}>
           <LinkPressable
             onPress={() => router.push(href)}
             className="min-h-16 grow flex-row items-center gap-2.5 rounded-2xl border border-primary-border bg-primary-tint px-3 py-2.5 active:opacity-70 lg:border-border lg:bg-surface web:hover:border-outline"

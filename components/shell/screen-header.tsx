@@ -26,9 +26,9 @@ export function BackButton(): ReactElement {
 
 export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-2 px-4 pb-3 pt-2">
+    <View className="flex-row items-center justify-between gap-2 px-4 pb-3 pt-2">
       {/* Both sides are two buttons wide, which centres the title; a long one takes from the left. */}
-      <View className="min-w-12 shrink-[100] grow basis-[104px] flex-row">
+      <View className="min-w-12 max-w-[104px] grow-[1000] flex-row">
         {leading ?? <BackButton />}
       </View>
       {title !== "" && (
@@ -38,12 +38,12 @@ export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElem
           color="primary"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          className="min-w-0 shrink text-center text-[17px]"
+          className="min-w-0 shrink grow text-center text-[17px]"
         >
           {title}
         </Text>
       )}
-      <View className="min-w-[104px] max-w-[45%] grow flex-row items-center justify-end gap-2">
+      <View className="min-w-[104px] max-w-[45%] flex-row items-center justify-end gap-2">
         {actions ?? (
           <>
             <BellButton />

@@ -26,7 +26,7 @@ const buttonVariants = cva(
         outline: "border border-outline bg-surface px-4 web:hover:bg-control lg:px-5",
         dangerOutline:
           "border border-danger-border bg-surface px-4 web:hover:bg-danger-tint lg:px-5",
-        link: "px-1",
+        link: "shrink px-1",
       },
       size: { regular: "min-h-[54px]", compact: "min-h-12" },
     },

@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button, type ButtonAction } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
+
+// Below this height, in text-scaled units, the full picture pushes the action off a list screen.
+const MIN_FULL_HEIGHT = 740;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -13,10 +16,12 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_HEIGHT;
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-12">
-      <View className="mb-3 h-[104px] w-[104px] items-center justify-center rounded-full bg-primary-tint">
-        <Icon name={icon} size={48} />
+    <View className={`grow items-center justify-center gap-2 px-6 ${isCompact ? "py-4" : "py-12"}`}>
+      <View className={`rounded-full bg-primary-tint ${isCompact ? "p-3.5" : "mb-3 p-7"}`}>
+        <Icon name={icon} size={isCompact ? 28 : 48} />
       </View>
       <Text role="heading" aria-level={2} variant="heading" className="text-center">
         {title}

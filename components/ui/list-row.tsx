@@ -31,7 +31,7 @@ export function ListRow({
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow" style={{ flexBasis }}>
-          <Text variant="label" numberOfLines={3}>
+          <Text variant="label" numberOfLines={4}>
             {title}
           </Text>
           {subtitle ? (

@@ -31,13 +31,20 @@ for (const [userName, routes] of Object.entries(SCREEN_ROUTES)) {
       await browser.start(userName);
       const findings: string[] = [];
 
-      for (const route of routes) {
-        await browser.open(route);
-        for (const colorScheme of ["light", "dark"] as const) {
+      async function checkBothThemes(viewName: string) {
+        for (const colorScheme of ["dark", "light"] as const) {
           await browser.setDisplay({ ...viewport, colorScheme });
           const violations = await listViolations(page, colorScheme);
-          findings.push(...violations.map((text) => `${route.name}, ${colorScheme}: ${text}`));
+          findings.push(...violations.map((text) => `${viewName}, ${colorScheme}: ${text}`));
         }
+      }
+
+      for (const route of routes) {
+        await browser.open(route);
+        await checkBothThemes(route.name);
+        if (!route.formButtons) continue;
+        await browser.submitEmptyForm(route);
+        await checkBothThemes(`${route.name} with field errors`);
       }
 
       expect(findings).toEqual([]);

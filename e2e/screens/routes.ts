@@ -74,7 +74,11 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
   employee: [
     { name: "home", path: "/" },
     { name: "forms", path: "/forms", hasSearch: true },
-    { name: "fill", path: buildFillPath, formButtons: ["Next"] },
+    {
+      name: "fill",
+      path: buildFillPath,
+      formButtons: ["Next", "Next", "Next", "Check answers", "Submit"],
+    },
     { name: "submissions", path: "/forms?tab=submissions", hasSearch: true },
     { name: "documents", path: "/documents", hasSearch: true },
     { name: "document", path: buildDocumentPath("") },

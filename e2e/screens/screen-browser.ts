@@ -49,6 +49,13 @@ export class ScreenBrowser {
     await openView?.(this.page);
   }
 
+  async submitEmptyForm({ formButtons = [] }: ScreenRoute) {
+    for (const name of formButtons) {
+      await this.page.getByRole("button", { name, exact: true }).last().click();
+      await this.waitUntilSettled();
+    }
+  }
+
   async setDisplay({ colorScheme, ...viewport }: Display) {
     await this.page.setViewportSize(viewport);
     await this.page.emulateMedia({ colorScheme });

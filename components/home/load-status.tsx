@@ -1,0 +1,30 @@
+import { useQueryClient } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "~/components/ui/notice";
+import { SkeletonRows } from "~/components/ui/skeleton";
+import { isConnectionFailure, parseFailure } from "~/lib/api/errors";
+import { useIsOnline } from "~/lib/hooks/use-is-online";
+import { useDueSchedulesQuery } from "~/services/schedules";
+import { useSubmissionCountsQuery } from "~/services/submissions";
+
+/** Home's sections render nothing without data, which must not read as "nothing is due". */
+export function LoadStatus(): ReactElement | null {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const queries = [useDueSchedulesQuery(), useSubmissionCountsQuery()];
+  const hasFailed = queries.some(
+    ({ error }) => isConnectionFailure(error) || (parseFailure(error).status ?? 0) >= 500,
+  );
+
+  if (!isOnline) {
+    return <Notice tone="neutral" icon="cloud-off-outline" message={t("home.offline")} />;
+  }
+  if (hasFailed) {
+    const retry = { label: t("common.retry"), onPress: () => void queryClient.invalidateQueries() };
+    return <Notice tone="warning" message={t("home.loadFailed")} action={retry} />;
+  }
+  return queries.some(({ isLoading }) => isLoading) ? <SkeletonRows rowCount={2} /> : null;
+}
