@@ -40,6 +40,8 @@ export class ScreenBrowser {
   }
 
   async open({ path, openView }: ScreenRoute) {
+    // A sheet outlives a navigation that stays on the same route.
+    if (await this.page.getByRole("dialog").count()) await this.page.keyboard.press("Escape");
     const url = typeof path === "string" ? path : await path(this.client!);
     await this.page.evaluate((target) => {
       history.pushState(null, "", target);

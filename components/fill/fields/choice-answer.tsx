@@ -62,7 +62,9 @@ export function ChoiceAnswer({
               aria-checked={isSelected}
               onPress={() => toggleOption(option)}
               className={mergeClasses(
-                "min-h-[50px] min-w-[30%] max-w-full grow flex-row items-center justify-center gap-1.5 rounded-xl border border-outline bg-surface px-3 py-2 active:opacity-70",
+                "min-h-[50px] min-w-[30%] max-w-full grow flex-row items-center justify-center gap-1.5 rounded-xl border border-outline bg-surface py-2 active:opacity-70",
+                // The padding reserves the icon's width, so that no target moves on selection.
+                isSelected ? "px-2" : "px-[21px]",
                 frame.error && "border-2 border-danger",
                 isSelected && [background, SELECTED_BORDERS[tone]],
               )}
