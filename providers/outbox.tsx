@@ -21,7 +21,7 @@ import { useCurrentUser } from "./account";
 import { useDeviceServices } from "./device";
 
 const SUBMISSION_TAGS = ["submissions", "schedules", "equipment", "actions"];
-const BACKLOG_REFETCH_INTERVAL_MS = 750;
+const BACKLOG_REFETCH_INTERVAL_MS = 1500;
 const RETRY_POLL_INTERVAL_MS = 2000;
 
 const OutboxContext = createContext<OutboxServices | null>(null);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -40,7 +40,7 @@ function SendingRow({ title, progress }: { title: string; progress: ItemProgress
   );
 }
 
-function QueuedRow({ item }: { item: OutboxItem }): ReactElement {
+const QueuedRow = memo(function QueuedRow({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -52,7 +52,7 @@ function QueuedRow({ item }: { item: OutboxItem }): ReactElement {
       }
     />
   );
-}
+});
 
 /** `items` are in the order of sending. */
 export function WaitingItems({ items }: { items: OutboxItem[] }): ReactElement {
