@@ -12,6 +12,7 @@ import {
   type ReactElement,
 } from "react";
 
+import { AFFECTED_TAGS } from "~/lib/api/change-batcher";
 import { invalidateTags } from "~/lib/api/query-cache";
 import { useRequiredContext } from "~/lib/hooks/use-required-context";
 import { activateQueue, createOutboxServices, type OutboxServices } from "~/lib/sync/account-queue";
@@ -20,7 +21,6 @@ import type { OutboxItem } from "~/lib/sync/items";
 import { useCurrentUser } from "./account";
 import { useDeviceServices } from "./device";
 
-const SUBMISSION_TAGS = ["submissions", "schedules", "equipment", "actions"];
 const BACKLOG_REFETCH_INTERVAL_MS = 1500;
 const RETRY_POLL_INTERVAL_MS = 2000;
 
@@ -35,7 +35,8 @@ function createRefetcher(queryClient: QueryClient): (item: OutboxItem) => void {
   const pendingTags = new Set<string>();
   let lastRefetch = Promise.resolve();
   return (item) => {
-    for (const tag of item.type === "request" ? item.tags : SUBMISSION_TAGS) pendingTags.add(tag);
+    for (const tag of item.type === "request" ? item.tags : AFFECTED_TAGS.submission)
+      pendingTags.add(tag);
     lastRefetch = lastRefetch.then(async () => {
       const tags = [...pendingTags];
       pendingTags.clear();

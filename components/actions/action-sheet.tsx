@@ -1,10 +1,12 @@
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import type { PropsWithChildren, ReactElement } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { SiteField } from "~/components/sites/sites-field";
 import { DateField } from "~/components/ui/date-field";
 import { FieldFrame } from "~/components/ui/field-frame";
@@ -61,12 +63,13 @@ export function ActionSheet({
   const { t } = useTranslation();
   const user = useCurrentUser();
   const colleagues = useAssigneesQuery().data ?? [user];
+  const today = parseISO(useOrganisationDate());
   const form = useSubmitForm({
     schema,
     defaultValues: {
       description: "",
       assigneeId: "",
-      dueOn: format(addDays(new Date(), DEFAULT_DUE_DAYS), "yyyy-MM-dd"),
+      dueOn: format(addDays(today, DEFAULT_DUE_DAYS), "yyyy-MM-dd"),
       priority: "medium",
       photoIds: [],
       answerPath: "",

@@ -1,5 +1,6 @@
+import { isQuestion } from "~/lib/forms/pages";
 import type { Condition, ConditionOperator, FormField } from "~/lib/api/generated";
-import { isQuestion, locateField } from "~/lib/builder/field-tree";
+import { locateField } from "~/lib/builder/field-tree";
 import { formatDateAnswer } from "~/lib/format/dates";
 import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useOrganisationDate } from "~/components/record-links/use-organisation-date";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { showToast } from "~/components/ui/toast";

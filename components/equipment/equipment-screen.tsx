@@ -3,7 +3,7 @@ import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useOrganisationDate } from "~/components/record-links/use-organisation-date";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { Screen } from "~/components/shell/screen";
 import { SiteSelector } from "~/components/sites/site-selector";
 import { Button } from "~/components/ui/button";

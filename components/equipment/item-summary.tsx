@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useOrganisationDate } from "~/components/record-links/use-organisation-date";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useOrganisationDate } from "~/components/record-links/use-organisation-date";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { getEquipmentStatus } from "~/lib/equipment/status";
 import { STAFF_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";

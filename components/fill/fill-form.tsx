@@ -133,7 +133,12 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
         )
       }
       actions={
-        <Button variant="link" size="compact" label={t("fill.saveDraft")} onPress={storeAndClose} />
+        <Button
+          variant="link"
+          size="compact"
+          label={t("fill.storeAndClose")}
+          onPress={storeAndClose}
+        />
       }
       footer={
         <View className="flex-1 gap-3">

@@ -23,7 +23,7 @@ import { computeWarnings, normaliseCourseName } from "~/lib/record-links/warning
 import { useCatalogueQuery } from "~/services/record-links";
 import { useSiteNames } from "~/services/sites";
 
-import { useOrganisationDate } from "./use-organisation-date";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { WarningBadge } from "./warnings";
 
 /** Holds the typed text itself, so that a keystroke is shown before the rows render. */

@@ -6,7 +6,7 @@ import { getRecordName } from "~/lib/record-links/catalogue";
 import { computeWarnings } from "~/lib/record-links/warnings";
 import { useCatalogues, useSubmissionLinksQuery } from "~/services/record-links";
 
-import { useOrganisationDate } from "./use-organisation-date";
+import { useOrganisationDate } from "~/providers/organisation-date";
 
 /** The id of the submission whose stored links are shown. Null while a form is being filled in. */
 export const SubmissionIdContext = createContext<string | null>(null);

@@ -1,10 +1,12 @@
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { subMonths } from "date-fns/subMonths";
 import { useEffect, type ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { DateField } from "~/components/ui/date-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { SelectField } from "~/components/ui/select-field";
@@ -31,12 +33,13 @@ export function ArchiveSheet({ onClose }: { onClose: () => void }): ReactElement
   // A closed site can still be audited.
   const sites = useSitesQuery().data ?? [];
   const selectedSiteId = useSiteSelection().selectedSite?.id;
+  const today = parseISO(useOrganisationDate());
   const form = useSubmitForm({
     schema,
     defaultValues: {
       siteId: selectedSiteId ?? "",
-      dateFrom: format(subMonths(new Date(), DEFAULT_MONTH_COUNT), "yyyy-MM-dd"),
-      dateTo: format(new Date(), "yyyy-MM-dd"),
+      dateFrom: format(subMonths(today, DEFAULT_MONTH_COUNT), "yyyy-MM-dd"),
+      dateTo: format(today, "yyyy-MM-dd"),
     },
     async onSubmit(body) {
       await createArchive.mutateAsync({ body });

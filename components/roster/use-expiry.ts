@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import type { ComplianceStatus } from "~/lib/api/generated";
-import { computeExpiryStatus, countDaysLeft, getToday } from "~/lib/expiry";
+import { computeExpiryStatus, countDaysLeft } from "~/lib/expiry";
 import { formatDate } from "~/lib/format/dates";
-import { useCurrentUser } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 
 interface Expiry {
   getStatus: (expiresOn: string | null) => ComplianceStatus;
@@ -13,7 +13,7 @@ interface Expiry {
 /** Reads expiry dates against today in the organisation's time zone. */
 export function useExpiry(): Expiry {
   const { t } = useTranslation();
-  const today = getToday(useCurrentUser().timezone);
+  const today = useOrganisationDate();
   const getStatus: Expiry["getStatus"] = (expiresOn) => computeExpiryStatus(expiresOn, today);
 
   function describeExpiry(expiresOn: string | null): string {

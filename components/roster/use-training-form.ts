@@ -3,10 +3,9 @@ import { z } from "zod";
 
 import { showToast } from "~/components/ui/toast";
 import type { Certification, TrainingDetails } from "~/lib/api/generated";
-import { getToday } from "~/lib/expiry";
 import { useSubmitForm, type SubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema } from "~/lib/input-schemas";
-import { useCurrentUser } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import {
   useCreateTrainingClass,
   useCreateTrainingRecord,
@@ -45,7 +44,7 @@ export function useTrainingForm({
   onClose,
 }: TrainingFormOptions): SubmitForm<z.input<typeof recordSchema>, z.output<typeof recordSchema>> {
   const { t } = useTranslation();
-  const today = getToday(useCurrentUser().timezone);
+  const today = useOrganisationDate();
   const sendWithFiles = useSendWithFiles();
   const createRecord = useCreateTrainingRecord();
   const createClass = useCreateTrainingClass();

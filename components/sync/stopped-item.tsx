@@ -21,6 +21,9 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
   const resendItem = useResendItem();
   const discardItem = useDiscardItem();
   const [isDiscarding, setIsDiscarding] = useState(false);
+  // After a conflict the id is taken, so an edited form would conflict again.
+  const isEditable =
+    item.type === "submission" && item.status === "refused" && item.failure?.status !== 409;
   const callbacks = { onError: () => showToast(t("sync.storageFailed"), "danger") };
   const buttonProps = { variant: "outline", size: "compact", className: "grow px-3" } as const;
   return (
@@ -31,7 +34,7 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
         leading={<IconTile icon="alert-outline" tone="danger" />}
       />
       <View className="flex-row flex-wrap items-center justify-end gap-2 px-3.5 pb-3.5">
-        {item.type === "submission" && item.status === "refused" && (
+        {isEditable && (
           <Button
             {...buttonProps}
             label={t("sync.openForm")}

@@ -3,7 +3,7 @@ import type { TargetType } from "./generated";
 const BATCH_INTERVAL_MS = 500;
 
 /** The OpenAPI tags whose queries a change of each type can affect. */
-const AFFECTED_TAGS: Record<TargetType, string[]> = {
+export const AFFECTED_TAGS: Record<TargetType, string[]> = {
   action: ["actions"],
   archive: ["reports"],
   company: ["companies", "roster", "record_links"],

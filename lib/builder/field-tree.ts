@@ -1,6 +1,7 @@
 /** Immutable edits of a form's fields. The tree has two levels: fields, and a group's children. */
 import { randomUUID } from "expo-crypto";
 
+import { isQuestion } from "~/lib/forms/pages";
 import type { FormField } from "~/lib/api/generated";
 
 export const MAX_FIELD_COUNT = 500;
@@ -22,10 +23,6 @@ export function generateFieldKey(): string {
 
 export function flattenFields(fields: FormField[]): FormField[] {
   return fields.flatMap((field) => [field, ...(field.fields ?? [])]);
-}
-
-export function isQuestion({ type }: FormField): boolean {
-  return type !== "page" && type !== "instruction";
 }
 
 export function locateField(

@@ -49,8 +49,10 @@ export function applyFailure(
   { retryAfterMs, ...failure }: UploadFailure,
   now: number,
 ): OutboxItem {
-  if (REFUSAL_STATUSES.includes(failure.status ?? 0))
-    return { ...item, status: "refused", failure };
+  // A 403 or 404 without the API's error body comes from a proxy, and is retried.
+  const isRefusal =
+    REFUSAL_STATUSES.includes(failure.status ?? 0) && failure.code !== "server_error";
+  if (isRefusal) return { ...item, status: "refused", failure };
   const failureCount = item.failureCount + 1;
   return {
     ...item,

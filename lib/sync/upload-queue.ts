@@ -11,9 +11,9 @@ import {
 } from "./retry-policy";
 import type { Transport } from "./transport";
 
-/** Items with large files have their own lanes, so that they never hold up the others. */
-const LANE_COUNTS = { large: 2, small: 4 };
-type LaneType = keyof typeof LANE_COUNTS;
+/** Items with large files have their own concurrency limit, so that they never hold up the others. */
+const MAX_CONCURRENT_UPLOADS = { large: 2, small: 4 };
+type SizeClass = keyof typeof MAX_CONCURRENT_UPLOADS;
 
 export interface UploadState {
   /** The items being sent, by id. The progress is null until a file is being sent. */
@@ -29,7 +29,7 @@ interface UploadQueueOptions {
   onDelivered: (item: OutboxItem) => void;
 }
 
-function getLaneType(item: OutboxItem): LaneType {
+function getSizeClass(item: OutboxItem): SizeClass {
   const isLarge = listAttachments(item).some(({ kind }) => kind === "video" || kind === "document");
   return isLarge ? "large" : "small";
 }
@@ -37,7 +37,10 @@ function getLaneType(item: OutboxItem): LaneType {
 /** Sends an outbox's queued items, oldest first. No method rejects. */
 export class UploadQueue {
   readonly store = createStore<UploadState>(() => ({ activeItems: {}, deliveredCount: 0 }));
-  private readonly attempts = new Map<string, { laneType: LaneType; completion: Promise<void> }>();
+  private readonly attempts = new Map<
+    string,
+    { sizeClass: SizeClass; completion: Promise<void> }
+  >();
   // The waits below are epoch milliseconds, and in memory so that they hold when storage fails.
   private readonly deferredUntil = new Map<string, number>();
   private disconnectedUntil = 0;
@@ -58,7 +61,7 @@ export class UploadQueue {
   /** Resolves when nothing is being sent. Concurrent calls never send an item twice. */
   async sendDueItems(): Promise<void> {
     await this.options.outbox.loadItems();
-    this.fillLanes();
+    this.startDueUploads();
     while (this.attempts.size > 0) {
       await Promise.all([...this.attempts.values()].map(({ completion }) => completion));
     }
@@ -109,27 +112,27 @@ export class UploadQueue {
       );
   }
 
-  private fillLanes(): void {
+  private startDueUploads(): void {
     const now = this.options.getNow();
     const isPaused = now < Math.max(this.disconnectedUntil, this.rateLimitedUntil);
     if (isPaused || this.abortController.signal.aborted) return;
-    const freeLanes = { ...LANE_COUNTS };
-    for (const { laneType } of this.attempts.values()) freeLanes[laneType] -= 1;
+    const freeSlots = { ...MAX_CONCURRENT_UPLOADS };
+    for (const { sizeClass } of this.attempts.values()) freeSlots[sizeClass] -= 1;
     for (const item of this.listDueItems(now)) {
-      const laneType = getLaneType(item);
-      if (freeLanes[laneType] === 0) continue;
-      freeLanes[laneType] -= 1;
+      const sizeClass = getSizeClass(item);
+      if (freeSlots[sizeClass] === 0) continue;
+      freeSlots[sizeClass] -= 1;
       this.setProgress(item.id, null);
       const completion = this.attemptDelivery(item)
         .catch(() => this.deferItem(item.id))
-        .then(() => this.releaseLane(item.id));
-      this.attempts.set(item.id, { laneType, completion });
+        .then(() => this.finishAttempt(item.id));
+      this.attempts.set(item.id, { sizeClass, completion });
     }
   }
 
-  private releaseLane(id: string): void {
+  private finishAttempt(id: string): void {
     this.attempts.delete(id);
-    this.fillLanes();
+    this.startDueUploads();
     this.store.setState(({ activeItems, deliveredCount }) => ({
       activeItems: Object.fromEntries(
         Object.entries(activeItems).filter(([key]) => this.attempts.has(key)),

@@ -14,6 +14,7 @@ from crewmark.core.clock import get_now, get_today
 from crewmark.core.database import fetch_record, fetch_rows
 from crewmark.core.errors import ConflictError, NotFoundError
 from crewmark.core.live_events import TargetType, announce_change
+from crewmark.core.name_search import match_name
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import MANAGER_ROLES, Principal
 from crewmark.core.schemas import Line
@@ -90,7 +91,7 @@ async def list_audience(
     if acknowledged is not None:
         statement = statement.where(~IS_OUTSTANDING if acknowledged else IS_OUTSTANDING)
     if search:
-        statement = statement.where(col(User.name).icontains(search, autoescape=True))
+        statement = statement.where(match_name(User.name, search))
     return await fetch_page(db, statement, keyset=BY_NAME, paging=paging, item_type=AudienceMember)
 
 
@@ -119,7 +120,7 @@ async def list_version_acknowledgements(
         .where(
             col(Acknowledgement.document_id) == document.id,
             col(Acknowledgement.document_version) == version,
-            col(User.name).icontains(search, autoescape=True),
+            match_name(User.name, search),
         )
     )
     return await fetch_page(db, statement, keyset=BY_NAME, paging=paging, item_type=AudienceMember)

@@ -10,7 +10,12 @@ from crewmark.core.database import Database
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.responses import FILE_HEADERS, FILE_RESPONSES
 from crewmark.equipment import labels, queries, service
-from crewmark.equipment.schemas import EquipmentInput, EquipmentOutput, ServiceStatusInput
+from crewmark.equipment.schemas import (
+    EquipmentInput,
+    EquipmentOutput,
+    NewEquipmentInput,
+    ServiceStatusInput,
+)
 
 router = APIRouter(prefix="/equipment", tags=["equipment"])
 
@@ -24,7 +29,7 @@ async def list_equipment(
 
 @router.post("", status_code=201)
 async def create_equipment(
-    db: Database, admin: CurrentAdmin, body: EquipmentInput
+    db: Database, admin: CurrentAdmin, body: NewEquipmentInput
 ) -> EquipmentOutput:
     item = await service.create_equipment(db, admin, body)
     record_audit_entry(db, admin, AuditResource.EQUIPMENT, AuditVerb.CREATED, body.name)

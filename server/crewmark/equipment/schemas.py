@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from crewmark.core.schemas import ApiModel, Line, OptionalLine, Text
+from crewmark.core.schemas import ApiModel, Line, OptionalLine, Text, Timestamp
 
 MAX_INSPECTION_INTERVAL_DAYS = 3650
 
@@ -18,6 +18,12 @@ class EquipmentInput(ApiModel):
         default=None, ge=1, le=MAX_INSPECTION_INTERVAL_DAYS
     )
     active: bool = True
+
+
+class NewEquipmentInput(EquipmentInput):
+    last_inspected_at: Timestamp | None = Field(
+        default=None, description="An inspection from before the item was added."
+    )
 
 
 class EquipmentOutput(ApiModel):

@@ -1,7 +1,7 @@
 """Plans an import of employees or equipment.
 
 A row is the stored record with its tag, else its serial number, else its name. A name matches only
-when no identifier contradicts it, and across sites only when it is unique in the file and stored.
+when no identifier contradicts it, and across sites only for a person with a unique name.
 """
 
 from collections import Counter
@@ -31,6 +31,8 @@ class SiteRecordPlanner:
     records: list[Record]
     sites: list[Record]
     used_tag_keys: set[str]
+    are_names_distinctive: bool
+    """True for people. Every site may have its own "Fire extinguisher"."""
 
     def resolve_sites(self, rows: list[ImportRow]) -> dict[int, UUID]:
         """Return site ids by row number."""
@@ -87,7 +89,7 @@ class SiteRecordPlanner:
         for row in rows:
             key = get_name_key(row)
             candidates = by_site[key, site_ids.get(row.number)]
-            if not candidates and name_counts[key] == 1:
+            if not candidates and self.are_names_distinctive and name_counts[key] == 1:
                 candidates = by_name[key]
             match [record for record in candidates if self.is_compatible(row, record)]:
                 case [record]:

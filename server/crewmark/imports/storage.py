@@ -75,7 +75,13 @@ async def build_plan(
         return await to_thread.run_sync(build_training_plan, rows, employees, records, today)
     sites = await load_records(db, Site, admin.org_id)
     tag_keys = set(await db.exec(select(Tag.tag_key).where(Tag.org_id == admin.org_id)))
-    planner = SiteRecordPlanner(destination.columns, records, sites, tag_keys)
+    planner = SiteRecordPlanner(
+        destination.columns,
+        records,
+        sites,
+        tag_keys,
+        are_names_distinctive=kind is ImportKind.EMPLOYEES,
+    )
     return await to_thread.run_sync(planner.build_plan, rows)
 
 

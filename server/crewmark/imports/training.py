@@ -15,10 +15,9 @@ def match_employees(rows: list[ImportRow], employees: list[Record]) -> dict[int,
     matches = {}
     for row in rows:
         candidates = by_name[normalise_name(row.texts[ImportField.EMPLOYEE])]
-        if len(candidates) > 1 and (tag_key := normalise_tag(row.texts.get(ImportField.TAG, ""))):
-            candidates = [
-                item for item in candidates if normalise_tag(item["badge_tag"] or "") == tag_key
-            ]
+        if tag_key := normalise_tag(row.texts.get(ImportField.TAG, "")):
+            by_tag = group_items(candidates, lambda item: normalise_tag(item["badge_tag"] or ""))
+            candidates = by_tag[tag_key] or by_tag[""]
         if len(candidates) == 1:
             matches[row.number] = candidates[0]
         else:

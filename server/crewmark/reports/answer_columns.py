@@ -39,6 +39,14 @@ CONVERTERS: dict[FieldType, Callable[[Any], Any]] = {
     FieldType.GPS: lambda fix: f"{fix['lat']:.6f}, {fix['lng']:.6f}",
     FieldType.RECORD_LINK: UUID,
 }
+# A column that counts or confirms attachments reads an unanswered field as none attached.
+BLANK_VALUES: dict[FieldType, int | bool] = {
+    FieldType.PHOTO: 0,
+    FieldType.GROUP: 0,
+    FieldType.VIDEO: False,
+    FieldType.SIGNATURE: False,
+    FieldType.FILE: False,
+}
 
 
 @dataclass(frozen=True)
@@ -58,7 +66,9 @@ class VersionedField:
     def read_value(self, answers: Answers) -> Any:
         value = answers.get(self.field.key)
         convert = CONVERTERS.get(self.field.type)
-        return convert(value) if convert and value is not None else value
+        if value is None:
+            return BLANK_VALUES.get(self.field.type)
+        return convert(value) if convert else value
 
     def read_cell(self, answers: Answers) -> Any:
         if self.group is None:

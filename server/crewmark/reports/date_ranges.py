@@ -1,13 +1,12 @@
 """Resolves a report's date range in the organisation's time zone."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement
 
-from crewmark.core.clock import get_today
+from crewmark.core.clock import convert_to_utc, get_today
 from crewmark.reports.columns import Column
 from crewmark.reports.schemas import ColumnType, DatePreset, DateRange
 
@@ -27,7 +26,7 @@ class Period:
         def get_start(day: date) -> Any:
             if column.type is ColumnType.DATE:
                 return day
-            return datetime.combine(day, time.min, ZoneInfo(timezone))
+            return convert_to_utc(day, timezone)
 
         conditions = []
         if self.first_day:

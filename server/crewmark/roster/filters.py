@@ -15,6 +15,8 @@ from crewmark.core.schemas import OptionalLine
 from crewmark.roster.compliance import normalise_name
 from crewmark.roster.models import Employee, TrainingRecord
 from crewmark.roster.visibility import select_visible_employees
+from crewmark.tags.models import Tag
+from crewmark.tags.service import normalise_tag
 
 SiteFilter = Annotated[UUID | None, Query(alias="siteId")]
 
@@ -49,11 +51,14 @@ def select_filtered_employees(
         TrainingRecord.org_id == principal.org_id,
         col(TrainingRecord.course_key).contains(normalise_name(filters.search), autoescape=True),
     )
+    badge_holder_ids = select(Tag.employee_id).where(
+        Tag.org_id == principal.org_id, Tag.tag_key == normalise_tag(filters.search)
+    )
     return statement.where(
         or_(
             and_(*(match_name(Employee.name, word) for word in filters.search.split())),
             match_name(Employee.job_title, filters.search),
-            col(Employee.badge_tag) == filters.search,
+            col(Employee.id).in_(badge_holder_ids),
             col(Employee.id).in_(course_holder_ids.correlate(None)),
         )
     )

@@ -4,16 +4,17 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, all_, delete, func, literal, select, true
+from sqlalchemy import ColumnElement, Uuid, all_, and_, delete, func, literal, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewmark.core.clock import convert_to_utc
 from crewmark.core.database import UUID_ARRAY
 from crewmark.schedules.assignments import load_assignments
 from crewmark.schedules.completions import select_completion, store_completions
 from crewmark.schedules.models import Occurrence, Schedule
-from crewmark.schedules.periods import Period, convert_to_utc, list_periods
+from crewmark.schedules.periods import Period, list_periods
 from crewmark.schedules.record_sets import build_record_set
 from crewmark.schedules.schemas import CompletionRule, Recurrence
 
@@ -50,7 +51,15 @@ async def insert_occurrences(
         **dict(period_set.c.items()),
     }
     rows = select(*columns.values()).join_from(subject_set, period_set, true())
-    await db.exec(insert(Occurrence).from_select(list(columns), rows).on_conflict_do_nothing())
+    statement = insert(Occurrence).from_select(list(columns), rows)
+    # A person who moved since the period began owes the form at their new sites.
+    new_site_ids = statement.excluded.site_ids
+    has_moved = and_(col(Occurrence.filled_at).is_(None), col(Occurrence.site_ids) != new_site_ids)
+    await db.exec(
+        statement.on_conflict_do_update(
+            "uq_occurrence", set_={"site_ids": new_site_ids}, where=has_moved
+        )
+    )
     since = min(period.starts_at for period in periods)
     await store_completions(db, schedule.id, since)
     schedule.recheck_since = min(since, schedule.recheck_since or since)

@@ -10,7 +10,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.accounts.models import User
-from crewmark.core.clock import get_now
+from crewmark.core.clock import convert_to_utc, get_now
 from crewmark.core.database import fetch_rows
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal, Role
@@ -18,7 +18,6 @@ from crewmark.core.schemas import Timestamp
 from crewmark.forms.models import FormTemplate
 from crewmark.organisations.models import Company, Site
 from crewmark.schedules.models import Occurrence
-from crewmark.schedules.periods import convert_to_utc
 from crewmark.schedules.schemas import OccurrenceCounts, OccurrenceOutput, OccurrenceStatus
 from crewmark.schedules.visibility import select_visible_occurrences
 

@@ -1,13 +1,13 @@
 """Expands a recurrence into periods, on the wall clock of the organisation's time zone."""
 
 from collections.abc import Iterator
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 from dateutil.rrule import DAILY, MONTHLY, WEEKLY, rrule
 
+from crewmark.core.clock import convert_to_utc
 from crewmark.schedules.schemas import Frequency, Recurrence
 
 # How long a one-off form stays overdue before it counts as missed.
@@ -21,11 +21,6 @@ class Period(NamedTuple):
     starts_at: datetime
     due_at: datetime
     ends_at: datetime
-
-
-def convert_to_utc(day: date, timezone: str, clock_time: time = time.min) -> datetime:
-    """A time that DST skips moves forward by the gap; a repeated one is its first instance."""
-    return datetime.combine(day, clock_time, ZoneInfo(timezone)).astimezone(UTC)
 
 
 def iterate_due_dates(recurrence: Recurrence, earliest: date) -> Iterator[date]:

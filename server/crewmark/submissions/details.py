@@ -19,7 +19,7 @@ from crewmark.submissions.models import (
 )
 from crewmark.submissions.review import can_decide
 from crewmark.submissions.schemas import EarlierRevision, HistoryEntry, SubmissionDetail
-from crewmark.submissions.visibility import select_visible_submissions
+from crewmark.submissions.visibility import IS_CONFIDENTIAL, select_visible_submissions
 
 
 async def get_visible_submission(
@@ -66,6 +66,11 @@ async def list_history(
     return sorted(receipts + decisions, key=lambda entry: entry.revision)
 
 
+async def is_confidential(db: AsyncSession, submission_id: UUID) -> bool:
+    statement = select(Submission.id).where(Submission.id == submission_id, IS_CONFIDENTIAL)
+    return (await db.exec(statement)).first() is not None
+
+
 async def get_submission(
     db: AsyncSession, principal: Principal, submission_id: UUID
 ) -> SubmissionDetail:
@@ -102,7 +107,7 @@ async def get_submission(
         is_awaiting_signoff=submission.status is SubmissionStatus.APPROVED
         and submission.client_signoff
         and has_signer
-        and not submission.confidential,
+        and not await is_confidential(db, submission.id),
         can_review=can_decide(principal, submission, SubmissionStatus.APPROVED),
         can_sign_off=can_decide(principal, submission, SubmissionStatus.SIGNED_OFF),
     )

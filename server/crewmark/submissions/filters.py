@@ -1,10 +1,9 @@
 """The filters of the submission list, as SQL conditions."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from typing import Annotated, Any, Literal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from fastapi import Query
 from sqlalchemy import ColumnElement, any_, false, func, literal, literal_column, or_, tuple_
@@ -12,7 +11,9 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.accounts.models import User
+from crewmark.core.clock import convert_to_utc
 from crewmark.core.database import UUID_ARRAY, fetch_rows
+from crewmark.core.name_search import match_name
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import CalendarDate, OptionalLine
 from crewmark.forms.models import FormTemplate
@@ -73,15 +74,11 @@ async def parse_submission_filter(
     )
 
 
-def compute_day_start(day: date, timezone: str) -> datetime:
-    return datetime.combine(day, time.min, ZoneInfo(timezone))
-
-
 async def match_search(db: AsyncSession, org_id: UUID, search: str) -> ColumnElement[bool]:
     """Resolves `search` to ids first. A text match across the joins would scan every submission."""
     id_arrays = [
         select(func.array_agg(table.id))
-        .where(table.org_id == org_id, name.icontains(search, autoescape=True))
+        .where(table.org_id == org_id, match_name(name, search))
         .scalar_subquery()
         for table, name, _ in SEARCH_TARGETS
     ]
@@ -113,10 +110,10 @@ async def build_conditions(
     ]
     submitted_at = col(Submission.submitted_at)
     if filters.date_from:
-        conditions.append(submitted_at >= compute_day_start(filters.date_from, principal.timezone))
+        conditions.append(submitted_at >= convert_to_utc(filters.date_from, principal.timezone))
     if filters.date_to:
         next_day = filters.date_to + timedelta(days=1)
-        conditions.append(submitted_at < compute_day_start(next_day, principal.timezone))
+        conditions.append(submitted_at < convert_to_utc(next_day, principal.timezone))
     if filters.flagged is not None:
         conditions.append(IS_FLAGGED if filters.flagged else ~IS_FLAGGED)
     if filters.awaiting_me:

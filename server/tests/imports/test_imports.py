@@ -224,3 +224,18 @@ async def test_file_over_10_mebibytes_returns_413(admin):
 
 async def test_supervisor_cannot_import(supervisor):
     assert (await post_file(supervisor, "employees", ROSTER)).status_code == 403
+
+
+async def test_training_with_another_badge_is_not_credited_to_a_namesake(admin, site):
+    await create_employee(admin, site, badgeTag="B1")
+    content = "Employee,Badge,Course,Completed\nLee Tran,B2,First aid,2020-04-03\n"
+
+    assert list_problems(await preview_file(admin, "training", content)) == [(2, "unknownEmployee")]
+
+
+async def test_equipment_of_the_same_name_at_another_site_is_another_item(admin, site):
+    await create_equipment(admin, site, name="Fire extinguisher", serial="")
+
+    preview = await preview_file(admin, "equipment", "Name,Site\nFire extinguisher,Harbour\n")
+
+    assert (preview["addedCount"], preview["updatedCount"]) == (1, 0)

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.factories import publish_form
-from tests.support.reports import CHECK_FIELDS, submit_at
+from tests.support.reports import CHECK_FIELDS, create_dated_submission
 
 
 @pytest.fixture
@@ -19,5 +19,7 @@ async def source(admin, check_form, site, other_site):
         (site, "10", {"notes": "D", "serviced": "2026-02-05"}),
     ]
     for index, (row_site, day, answers) in enumerate(rows):
-        await submit_at(admin, check_form, row_site, f"2026-03-{day}T0{index}:00:00Z", **answers)
+        await create_dated_submission(
+            admin, check_form, row_site, f"2026-03-{day}T0{index}:00:00Z", **answers
+        )
     return check_form["id"]

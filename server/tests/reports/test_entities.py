@@ -15,10 +15,10 @@ from tests.support.reports import (
     build_filter,
     create_acknowledged_document,
     create_action,
+    create_dated_submission,
     export_csv,
     list_cells,
     run_report,
-    submit_at,
 )
 from tests.support.schedules import create_schedule, get_instant
 
@@ -37,7 +37,9 @@ async def records(admin, supervisor, employee, site, form):
     await create_acknowledged_document(admin, employee, site)
     await create_schedule(supervisor, form, site, start_offset=-3)
     for day_offset, hour in [(-1, 8), (-2, 12)]:
-        await submit_at(employee, form, site, get_instant(day_offset, hour).isoformat(), notes="x")
+        await create_dated_submission(
+            employee, form, site, get_instant(day_offset, hour).isoformat(), notes="x"
+        )
 
 
 @pytest.mark.parametrize("entity", list(Entity))
@@ -122,7 +124,9 @@ async def test_each_overview_figure_opens_as_many_rows_as_it_counts(supervisor, 
 
 async def test_overview_lists_failed_items_that_open_their_rows(admin, check_form, site):
     for hoses in ("Fail", "Pass", "Fail"):
-        await submit_at(admin, check_form, site, get_instant(-1).isoformat(), hoses=hoses)
+        await create_dated_submission(
+            admin, check_form, site, get_instant(-1).isoformat(), hoses=hoses
+        )
 
     (item,) = (await get_json(admin, "/reports/overview"))["failedItems"]
 

@@ -12,10 +12,10 @@ from tests.support.factories import create_site, publish_form, read_json, submit
 from tests.support.reports import (
     CHECK_FIELDS,
     build_filter,
+    create_dated_submission,
     export_csv,
     parse_csv,
     run_report,
-    submit_at,
 )
 
 
@@ -23,7 +23,9 @@ from tests.support.reports import (
 async def test_acceptance_10_csv_row_count_matches_the_table(
     admin, source, check_form, site, filters, row_count
 ):
-    await submit_at(admin, check_form, site, "2026-03-05T09:00:00Z", notes="a\nb", hoses="Fail")
+    await create_dated_submission(
+        admin, check_form, site, "2026-03-05T09:00:00Z", notes="a\nb", hoses="Fail"
+    )
     query = {"dateFrom": "2026-03-03", "filters": [build_filter(*item) for item in filters]}
 
     rows = await export_csv(admin, source, **query)
@@ -91,7 +93,9 @@ async def test_dates_are_filtered_and_printed_in_the_organisation_time_zone(app)
     form, site = await publish_form(admin, fields=CHECK_FIELDS), await create_site(admin)
     # Daylight saving time starts on 8 March, which therefore lasts from 05:00Z to 04:00Z.
     for instant in ("08T04:59", "08T05:00", "09T03:59", "09T04:00"):
-        await submit_at(admin, form, site, f"2026-03-{instant}:00Z", serviced="2026-03-01")
+        await create_dated_submission(
+            admin, form, site, f"2026-03-{instant}:00Z", serviced="2026-03-01"
+        )
     day = {"dateFrom": "2026-03-08", "dateTo": "2026-03-08"}
 
     rows = await export_csv(admin, form["id"], columns=["submittedAt", "serviced"], **day)

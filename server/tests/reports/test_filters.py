@@ -5,7 +5,7 @@ import pytest
 from crewmark.reports import rows
 from crewmark.reports.date_ranges import Period, resolve_preset
 from crewmark.reports.schemas import DatePreset
-from tests.support.factories import post_json
+from tests.support.factories import post_json, publish_form, submit_form
 from tests.support.reports import build_filter, list_cells, run_report
 
 
@@ -113,3 +113,12 @@ async def test_date_range_brings_a_scan_under_the_limit(admin, source, monkeypat
     filters = [build_filter("notes", "equals", "A")]
 
     assert (await run_report(admin, source, filters=filters, dateTo="2026-03-04"))["rowCount"] == 1
+
+
+async def test_missing_signature_matches_no(admin, employee, site):
+    form = await publish_form(admin, fields=[{"key": "sign", "type": "signature", "label": "Sign"}])
+    await submit_form(employee, form, site, answers={})
+
+    result = await run_report(admin, form["id"], filters=[build_filter("sign", "equals", False)])
+
+    assert result["rowCount"] == 1

@@ -22,7 +22,7 @@ from tests.support.schedules import (
 )
 
 
-async def submit_at(client, form, site, day_offset, hour, **overrides):
+async def create_dated_submission(client, form, site, day_offset, hour, **overrides):
     filled_at = get_instant(day_offset, hour).isoformat()
     return await submit_form(
         client, form, site, startedAt=filled_at, submittedAt=filled_at, **overrides
@@ -35,7 +35,7 @@ async def test_late_arrival_counts_for_the_period_in_which_it_was_filled(
 ):
     await create_schedule(supervisor, form, site, start_offset=-2)
 
-    await submit_at(employee, form, site, -1, hour)
+    await create_dated_submission(employee, form, site, -1, hour)
 
     assert await list_statuses(supervisor) == ["due", expected_status, "missed"]
 
@@ -44,7 +44,7 @@ async def test_resubmission_stays_in_the_period_of_its_first_filling(
     supervisor, employee, form, site
 ):
     await create_schedule(supervisor, form, site, start_offset=-1)
-    first = await submit_at(employee, form, site, -1, 8)
+    first = await create_dated_submission(employee, form, site, -1, 8)
     await post_json(
         supervisor, f"/submissions/{first['id']}/reject", {"revision": 1, "reason": "Blurred"}
     )
@@ -63,7 +63,7 @@ async def test_completion_rule_decides_who_still_owes_the_form(
     await create_member(admin, "employee", sites=[site])
     await create_schedule(admin, form, site, completion=completion)
 
-    await submit_at(employee, form, site, 0, 0)
+    await create_dated_submission(employee, form, site, 0, 0)
 
     assert sorted(await list_statuses(admin)) == expected_statuses
 
@@ -72,7 +72,7 @@ async def test_person_at_two_sites_owes_one_form(admin, form, site, other_site):
     member = await create_member(admin, "employee", sites=[site, other_site])
     await create_schedule(admin, form, site, siteIds=[])
 
-    await submit_at(member, form, site, 0, 0)
+    await create_dated_submission(member, form, site, 0, 0)
 
     assert [(item["siteName"], item["status"]) for item in await list_occurrences(admin)] == [
         ("North Yard", "done")
@@ -84,7 +84,7 @@ async def test_supervisor_gets_no_submission_or_site_of_another_supervisor(
 ):
     member = await create_member(admin, "employee", sites=[site, other_site])
     await create_schedule(admin, form, site, siteIds=[])
-    await submit_at(member, form, other_site, 0, 0)
+    await create_dated_submission(member, form, other_site, 0, 0)
 
     [item] = await list_occurrences(supervisor)
 
@@ -137,8 +137,8 @@ async def test_filters_narrow_the_occurrences(admin, employee, form, site):
 
 async def test_counts_cover_each_status(supervisor, employee, form, site):
     await create_schedule(supervisor, form, site, start_offset=-4)
-    await submit_at(employee, form, site, -1, 8)
-    await submit_at(employee, form, site, -2, 12)
+    await create_dated_submission(employee, form, site, -1, 8)
+    await create_dated_submission(employee, form, site, -2, 12)
 
     counts = await get_json(supervisor, "/schedules/occurrence-counts")
 
@@ -195,7 +195,7 @@ async def test_retired_form_gets_no_new_occurrences(admin, employee, form, site)
 
 
 async def test_backdated_schedule_counts_stored_submissions(supervisor, employee, form, site):
-    await submit_at(employee, form, site, -1, 8)
+    await create_dated_submission(employee, form, site, -1, 8)
 
     await create_schedule(supervisor, form, site, start_offset=-2)
 
@@ -209,7 +209,7 @@ async def test_earliest_filling_counts_in_any_order_of_arrival(
     await create_schedule(supervisor, form, site, start_offset=-1)
 
     for hour in hours:
-        await submit_at(employee, form, site, -1, hour)
+        await create_dated_submission(employee, form, site, -1, hour)
 
     assert await list_statuses(supervisor) == ["due", "done"]
 
@@ -229,3 +229,18 @@ async def test_next_run_counts_a_submission_that_committed_during_generation(
     await advance_schedules({})
 
     assert await list_statuses(supervisor) == ["due", "done"]
+
+
+async def test_person_who_moved_completes_the_form_at_the_new_site(
+    admin, employee, form, site, other_site
+):
+    body = build_schedule(form, site) | {"siteIds": [site["id"], other_site["id"]]}
+    body["recurrence"] |= {"dueTime": "23:59"}
+    await post_json(admin, "/schedules", body)
+    moved = {**employee.user, "siteIds": [other_site["id"]], "active": True}
+    await admin.put(f"/users/{employee.user['id']}", json=moved)
+    await advance_schedules({})
+
+    await submit_form(employee, form, other_site)
+
+    assert await list_statuses(admin) == ["done"]

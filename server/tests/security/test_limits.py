@@ -181,7 +181,7 @@ async def test_address_is_limited_to_1000_auth_requests_a_minute(api_process):
     assert 1 <= int(response.headers["Retry-After"]) <= 60
 
 
-def connect_to(api_process):
+def open_connection(api_process):
     return connect(f"{api_process.url.replace('http', 'ws')}/live", proxy=None)
 
 
@@ -198,12 +198,12 @@ async def test_user_is_limited_to_20_sockets(api_process, admin):
     token = admin.headers["Authorization"].removeprefix("Bearer ")
 
     async with AsyncExitStack() as stack:
-        sockets = [await stack.enter_async_context(connect_to(api_process)) for _ in range(21)]
+        sockets = [await stack.enter_async_context(open_connection(api_process)) for _ in range(21)]
         outcomes = [await send_greeting(socket, token) for socket in sockets]
 
     assert outcomes == ["ready"] * 20 + [1013]
 
 
 async def test_socket_message_past_4096_bytes_closes_the_socket(api_process):
-    async with connect_to(api_process) as socket:
+    async with open_connection(api_process) as socket:
         assert await send_greeting(socket, "x" * 4096) == 1009

@@ -27,9 +27,6 @@ class ApiProcess:
             base_url=self.url, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
         )
 
-    def list_errors(self):
-        return [line for line in self.log_path.read_text().splitlines() if '"ERROR"' in line]
-
 
 @contextmanager
 def start_api_process(log_path):

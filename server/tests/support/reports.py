@@ -14,7 +14,7 @@ CHECK_FIELDS = [
 ]
 
 
-async def submit_at(client, form, site, submitted_at, **answers):
+async def create_dated_submission(client, form, site, submitted_at, **answers):
     times = {"startedAt": submitted_at, "submittedAt": submitted_at}
     return await submit_form(client, form, site, answers=answers, **times)
 

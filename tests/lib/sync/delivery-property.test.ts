@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { Reply } from "../../support/fake-api";
-import { LOST_RESPONSE, MEBIBYTE, OFFLINE, SyncRig } from "../../support/sync-rig";
+import { LOST_RESPONSE, MEBIBYTE, OFFLINE, SyncFixture } from "../../support/sync-fixture";
 
 const SEED = 20_270_111;
 const SEQUENCE_COUNT = 1000;
@@ -33,48 +33,49 @@ const stepArbitrary = fc.oneof(
 );
 
 class Simulation {
-  rig = new SyncRig();
+  fixture = new SyncFixture();
   submitted = [];
   pendingFaults = [];
   isOnline = true;
 
   constructor() {
-    this.rig.server.interceptRequest = () => {
+    this.fixture.server.interceptRequest = () => {
       if (!this.isOnline) return OFFLINE;
       const fault = this.pendingFaults.shift();
       // The server still applies a request that was in flight when the app ended.
-      if (fault === "crash") this.rig.startApp();
+      if (fault === "crash") this.fixture.startApp();
       return FAULTS[fault];
     };
   }
 
   async applyStep({ type, index, skipCount }) {
-    const { rig } = this;
+    const { fixture } = this;
     if (type === "submit") {
       const id = `form${this.submitted.length}`;
-      await rig.submitForm(id, CONTENTS[index]);
+      await fixture.submitForm(id, CONTENTS[index]);
       this.submitted.push({
         id,
-        userId: rig.userId,
-        fileIds: rig.outbox.getItem(id).attachmentIds,
+        userId: fixture.userId,
+        fileIds: fixture.outbox.getItem(id).attachmentIds,
       });
-    } else if (type === "restart") rig.startApp();
-    else if (type === "switchAccount") rig.startApp(USER_IDS.find((id) => id !== rig.userId));
+    } else if (type === "restart") fixture.startApp();
+    else if (type === "switchAccount")
+      fixture.startApp(USER_IDS.find((id) => id !== fixture.userId));
     else if (type === "toggleNetwork") this.isOnline = !this.isOnline;
-    else if (type === "timer") rig.now += 60_000;
+    else if (type === "timer") fixture.now += 60_000;
     else if (type === "expireUploads") this.deleteUnusedUploads();
     else this.pendingFaults.push(...Array(skipCount).fill("none"), type);
-    await rig.queue.sendDueItems();
+    await fixture.queue.sendDueItems();
   }
 
   deleteUnusedUploads() {
-    const { uploads, submissions } = this.rig.server;
+    const { uploads, submissions } = this.fixture.server;
     const usedIds = [...submissions.values()].flatMap(({ answers }) => answers.media);
     for (const id of uploads.keys()) if (!usedIds.includes(id)) uploads.delete(id);
   }
 
   listLostIds() {
-    const { server, storage, device } = this.rig;
+    const { server, storage, device } = this.fixture;
     const isOnDevice = ({ id, userId, fileIds }) =>
       storage.values.has(`outbox:${userId}:${id}`) &&
       fileIds.every((fileId) => device.files.has(fileId));
@@ -87,8 +88,8 @@ class Simulation {
     this.isOnline = true;
     this.pendingFaults = [];
     for (const userId of USER_IDS) {
-      this.rig.startApp(userId);
-      await this.rig.queue.sendAllItems();
+      this.fixture.startApp(userId);
+      await this.fixture.queue.sendAllItems();
     }
   }
 }
@@ -106,7 +107,7 @@ it("delivers every submission exactly once, as its owner, or keeps it on the dev
 
       await simulation.syncEveryAccount();
 
-      const { server, storage, device } = simulation.rig;
+      const { server, storage, device } = simulation.fixture;
       const describeOwners = (items) => items.map(({ id, userId }) => `${userId}:${id}`).sort();
       expect(describeOwners([...server.submissions.values()])).toEqual(
         describeOwners(simulation.submitted),

@@ -1,7 +1,7 @@
 import { DraftEditor } from "~/lib/sync/draft-editor";
 import { createDraft } from "~/lib/sync/drafts";
 
-import { SyncRig } from "../../support/sync-rig";
+import { SyncFixture } from "../../support/sync-fixture";
 
 const CHECK = {
   key: "check",
@@ -22,20 +22,20 @@ const ROWS = {
 };
 const FORM = { id: "form", version: 1, title: "Gate check", fields: [NOTES, CHECK, ROWS] };
 
-let rig, editor, onSaveResult;
+let fixture, editor, onSaveResult;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  rig = new SyncRig();
-  await rig.outbox.loadItems();
+  fixture = new SyncFixture();
+  await fixture.outbox.loadItems();
   onSaveResult = jest.fn();
-  editor = new DraftEditor(createDraft("a", FORM, "site"), rig.outbox, onSaveResult);
+  editor = new DraftEditor(createDraft("a", FORM, "site"), fixture.outbox, onSaveResult);
 });
 
 async function readAfterRestart(userId) {
-  rig.startApp(userId);
-  await rig.outbox.loadItems();
-  return rig.outbox.listItems();
+  fixture.startApp(userId);
+  await fixture.outbox.loadItems();
+  return fixture.outbox.listItems();
 }
 
 function buildAction(answerPath) {
@@ -62,7 +62,7 @@ it("reopens a killed draft on its page, with what was typed", async () => {
 
 it("queues a draft with one write to its own key", async () => {
   await editor.storeDraft();
-  const setItem = jest.spyOn(rig.storage, "setItem");
+  const setItem = jest.spyOn(fixture.storage, "setItem");
 
   await editor.submitDraft();
 
@@ -81,7 +81,7 @@ it("ignores an autosave that fires after Submit", async () => {
 
 it("ignores an autosave that fires after delivery", async () => {
   await editor.submitDraft();
-  await rig.outbox.removeItem("a");
+  await fixture.outbox.removeItem("a");
 
   editor.updateDraft({ values: { notes: "late" } });
   await jest.advanceTimersByTimeAsync(400);
@@ -100,7 +100,7 @@ it("stores nothing for an untouched form", async () => {
 it("keeps the earlier draft and reports the failure when the disk is full", async () => {
   editor.updateDraft({ values: { notes: "first" } });
   await editor.flushChanges();
-  rig.storage.isFull = true;
+  fixture.storage.isFull = true;
 
   editor.updateDraft({ values: { notes: "second" } });
   await editor.submitDraft();
@@ -113,10 +113,12 @@ it.each(["{cut", '{"formatVersion":99}'])(
   "keeps and counts the unreadable item %s",
   async (value) => {
     await editor.storeDraft();
-    rig.storage.values.set("outbox:sam:b", value);
+    fixture.storage.values.set("outbox:sam:b", value);
 
     expect(await readAfterRestart()).toHaveLength(1);
-    expect([rig.outbox.store.getState().unreadableCount, rig.storage.values.size]).toEqual([1, 2]);
+    expect([fixture.outbox.store.getState().unreadableCount, fixture.storage.values.size]).toEqual([
+      1, 2,
+    ]);
   },
 );
 

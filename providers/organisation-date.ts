@@ -1,5 +1,5 @@
 import { getToday } from "~/lib/expiry";
-import { useCurrentUser } from "~/providers/account";
+import { useCurrentUser } from "./account";
 
 /** Today as `YYYY-MM-DD` in the organisation's time zone. */
 export function useOrganisationDate(): string {

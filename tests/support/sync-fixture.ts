@@ -83,7 +83,7 @@ class FakeServer {
   }
 }
 
-export class SyncRig {
+export class SyncFixture {
   server = new FakeServer();
   storage = new FakeStorage();
   device = createFakeDevice();
