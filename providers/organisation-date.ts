@@ -1,4 +1,5 @@
 import { getToday } from "~/lib/expiry";
+
 import { useCurrentUser } from "./account";
 
 /** Today as `YYYY-MM-DD` in the organisation's time zone. */

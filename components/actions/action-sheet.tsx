@@ -6,7 +6,6 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { SiteField } from "~/components/sites/sites-field";
 import { DateField } from "~/components/ui/date-field";
 import { FieldFrame } from "~/components/ui/field-frame";
@@ -18,6 +17,7 @@ import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { textSchema } from "~/lib/input-schemas";
 import { useCurrentUser } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useAssigneesQuery } from "~/services/actions";
 
 import { PhotosField } from "./photos-field";

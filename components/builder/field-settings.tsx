@@ -7,9 +7,9 @@ import { MultiSelectField, SelectField } from "~/components/ui/select-field";
 import { TextField } from "~/components/ui/text-field";
 import { SwitchField } from "~/components/ui/toggles";
 import type { FormField } from "~/lib/api/generated";
-import { isQuestion } from "~/lib/forms/pages";
 import { MAX_OPTION_COUNT } from "~/lib/builder/options";
 import { describeFieldCode } from "~/lib/format/errors";
+import { isQuestion } from "~/lib/forms/pages";
 import { MAX_TEXT_LENGTH } from "~/lib/forms/value-rules";
 
 import { useBuilder, useBuilderView } from "./builder-session";

@@ -1,9 +1,9 @@
-import { isQuestion } from "~/lib/forms/pages";
 import type { Condition, ConditionOperator, FormField } from "~/lib/api/generated";
 import { locateField } from "~/lib/builder/field-tree";
 import { formatDateAnswer } from "~/lib/format/dates";
 import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";
+import { isQuestion } from "~/lib/forms/pages";
 import { i18n } from "~/lib/i18n";
 
 import { getFieldKind } from "./field-types";

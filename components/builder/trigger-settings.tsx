@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { isQuestion } from "~/lib/forms/pages";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { Notice } from "~/components/ui/notice";
@@ -11,6 +10,7 @@ import { SelectField } from "~/components/ui/select-field";
 import { Text } from "~/components/ui/text";
 import type { Trigger } from "~/lib/api/generated";
 import { flattenFields } from "~/lib/builder/field-tree";
+import { isQuestion } from "~/lib/forms/pages";
 import { ALL_ROLES } from "~/lib/roles";
 
 import { AnswerSetting } from "./answer-setting";

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { showToast } from "~/components/ui/toast";
@@ -11,6 +10,7 @@ import { formatDate } from "~/lib/format/dates";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { i18n } from "~/lib/i18n";
 import { optionalTextSchema } from "~/lib/input-schemas";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import {
   useCreateDocument,
   usePublishDocumentVersion,

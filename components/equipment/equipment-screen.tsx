@@ -3,7 +3,6 @@ import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { Screen } from "~/components/shell/screen";
 import { SiteSelector } from "~/components/sites/site-selector";
 import { Button } from "~/components/ui/button";
@@ -22,6 +21,7 @@ import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useEquipmentCatalogueQuery } from "~/services/record-links";
 import { useSiteNames, useSiteSelection } from "~/services/sites";
 

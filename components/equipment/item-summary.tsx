@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
@@ -14,6 +13,7 @@ import { formatDate, formatDateTime, formatDay } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useSiteNames } from "~/services/sites";
 
 import { LabelButton } from "./label-button";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { getEquipmentStatus } from "~/lib/equipment/status";
 import { STAFF_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useCataloguePrefetch, useEquipmentCatalogueQuery } from "~/services/record-links";
 import { useSiteSelection } from "~/services/sites";
 

@@ -20,10 +20,10 @@ import {
   type LinkableRecord,
 } from "~/lib/record-links/catalogue";
 import { computeWarnings, normaliseCourseName } from "~/lib/record-links/warnings";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useCatalogueQuery } from "~/services/record-links";
 import { useSiteNames } from "~/services/sites";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { WarningBadge } from "./warnings";
 
 /** Holds the typed text itself, so that a keystroke is shown before the rows render. */

@@ -4,9 +4,8 @@ import type { LinkedRecord } from "~/lib/api/generated";
 import type { AnswerEntry } from "~/lib/forms/evaluation";
 import { getRecordName } from "~/lib/record-links/catalogue";
 import { computeWarnings } from "~/lib/record-links/warnings";
-import { useCatalogues, useSubmissionLinksQuery } from "~/services/record-links";
-
 import { useOrganisationDate } from "~/providers/organisation-date";
+import { useCatalogues, useSubmissionLinksQuery } from "~/services/record-links";
 
 /** The id of the submission whose stored links are shown. Null while a form is being filled in. */
 export const SubmissionIdContext = createContext<string | null>(null);

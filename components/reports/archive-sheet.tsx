@@ -6,7 +6,6 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { useOrganisationDate } from "~/providers/organisation-date";
 import { DateField } from "~/components/ui/date-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { SelectField } from "~/components/ui/select-field";
@@ -14,6 +13,7 @@ import { showToast } from "~/components/ui/toast";
 import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema } from "~/lib/input-schemas";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useCreateArchive } from "~/services/reports";
 import { useSiteSelection, useSitesQuery } from "~/services/sites";
 

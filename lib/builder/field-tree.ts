@@ -1,8 +1,8 @@
 /** Immutable edits of a form's fields. The tree has two levels: fields, and a group's children. */
 import { randomUUID } from "expo-crypto";
 
-import { isQuestion } from "~/lib/forms/pages";
 import type { FormField } from "~/lib/api/generated";
+import { isQuestion } from "~/lib/forms/pages";
 
 export const MAX_FIELD_COUNT = 500;
 
