@@ -3,7 +3,7 @@ import { execSync } from "node:child_process";
 import path from "node:path";
 
 import { prepareBackend, startProcesses } from "~/dev/backend";
-import { APP_PORT, ENVIRONMENT, REPOSITORY_ROOT } from "~/dev/environment";
+import { ENVIRONMENT, REPOSITORY_ROOT } from "~/dev/environment";
 
 const devRoot = path.join(REPOSITORY_ROOT, "dev");
 
@@ -14,6 +14,6 @@ execSync("npx expo export --platform web --output-dir dist", {
   stdio: "inherit",
 });
 startProcesses(
-  { name: "app", command: `npx sirv dist --single --quiet --port ${APP_PORT}`, cwd: devRoot },
+  { name: "app", command: "npx tsx e2e/support/static-server.ts" },
   "--no-access-log",
 ).result.catch(() => process.exit(1));
