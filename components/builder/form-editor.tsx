@@ -68,7 +68,8 @@ function PublishButton({ isCompact }: { isCompact: boolean }): ReactElement {
         setIsPublishing(true);
         void publishDraft().finally(() => setIsPublishing(false));
       }}
-      className={isCompact ? "" : "flex-1"}
+      // A steady width keeps the tabs beside it from moving under the pointer.
+      className={isCompact ? "min-w-[200px]" : "flex-1"}
     />
   );
 }

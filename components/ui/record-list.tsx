@@ -113,6 +113,8 @@ export function RecordList<Item extends { id: string }>({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
+          // Without pressable rows, the keyboard can scroll the list only by focusing it.
+          tabIndex={onPressItem ? undefined : 0}
           refreshing={isRefreshing}
           onRefresh={refreshItems}
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
