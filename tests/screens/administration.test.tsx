@@ -36,7 +36,9 @@ it("explains why the last admin cannot be deactivated", async () => {
   await pressButton(/Alex Kim/);
   await pressButton("Deactivate");
 
-  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Deactivate" })[1]));
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole("button", { name: "Deactivate" }).at(-1)),
+  );
 
   expect(await screen.findByText(/This is your only admin/)).toBeOnTheScreen();
 });
