@@ -76,7 +76,7 @@ export function AuditScreen(): ReactElement {
         getGroupTitle={(entry) => formatDay(entry.at)}
         describeRow={(entry) => ({
           title: describeEvent(entry),
-          subtitle: joinDetails(describeSubject(entry), entry.actorName, formatTime(entry.at)),
+          subtitle: joinDetails(entry.actorName, describeSubject(entry), formatTime(entry.at)),
           leading: (
             <IconTile
               icon={RESOURCE_ICONS[entry.resource]}
