@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { RoleGate } from "~/components/shell/role-gate";
 import { AuditScreen } from "~/components/audit/audit-screen";
+import { RoleGate } from "~/components/shell/role-gate";
 
 export default function AuditRoute(): ReactElement {
   return (

@@ -4,9 +4,9 @@ import { signInUser } from "~/dev/api-users";
 import { DEMO_PASSWORD, DEMO_USERS } from "~/dev/demo/logins";
 import type { Client } from "~/lib/api/generated/client";
 
+import type { DemoUserName, ScreenRoute } from "./routes";
 import { signIn } from "../support/fixtures";
 import { API_URL } from "../support/stack";
-import type { DemoUserName, ScreenRoute } from "./routes";
 
 export interface Display {
   width: number;
