@@ -123,12 +123,16 @@ test("dragging a field by its handle saves the new order", async ({ admin, openA
   const target = await lastHandle.boundingBox();
   if (!target) throw new Error("the last drag handle has no bounding box");
 
-  await page.getByTestId("drag-handle:First").hover();
-  await page.mouse.down();
+  // The list ignores a press that comes before it has measured its rows.
   await expect(async () => {
-    await page.mouse.move(target.x + 20, target.y, { steps: 10 });
-    await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 });
-    expect((await lastHandle.boundingBox())?.y).toBeLessThan(target.y - 30);
+    await page.mouse.up();
+    await page.getByTestId("drag-handle:First").hover();
+    await page.mouse.down();
+    await expect(async () => {
+      await page.mouse.move(target.x + 20, target.y, { steps: 10 });
+      await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 });
+      expect((await lastHandle.boundingBox())?.y).toBeLessThan(target.y - 30);
+    }).toPass({ timeout: 10_000 });
   }).toPass();
   await page.mouse.up();
 
