@@ -1,48 +1,16 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "~/components/ui/chip";
-import type { Option } from "~/components/ui/option";
-import { OptionSheet } from "~/components/ui/option-sheet";
+import { SelectChip, type SelectChipProps } from "~/components/ui/select-chip";
 import { useSitesQuery } from "~/services/sites";
 
-interface FilterProps {
-  /** Undefined means no filter. */
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
+/** A filter that is left out while there is nothing to choose between. */
+export function OptionChip(props: SelectChipProps): ReactElement | null {
+  if (props.options.length < 2 && !props.value) return null;
+  return <SelectChip {...props} placeholder={props.allLabel} />;
 }
 
-export function OptionChip({
-  title,
-  allLabel,
-  options,
-  value,
-  onChange,
-}: FilterProps & { title: string; allLabel: string; options: Option[] }): ReactElement | null {
-  const [isOpen, setIsOpen] = useState(false);
-  if (options.length < 2 && !value) return null;
-  return (
-    <>
-      <Chip
-        label={options.find((option) => option.value === value)?.label ?? allLabel}
-        icon="chevron-down"
-        isSelected={value !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={title}
-          options={[{ value: "", label: allLabel }, ...options]}
-          selectedValues={[value ?? ""]}
-          onSelect={(selected) => onChange(selected || undefined)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-export function SiteChip(props: FilterProps): ReactElement {
+export function SiteChip(props: Pick<SelectChipProps, "value" | "onChange">): ReactElement {
   const { t } = useTranslation();
   const options = useSitesQuery().data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   return (

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/button";
 import { Chip, ChipRow } from "~/components/ui/chip";
 import { DateField } from "~/components/ui/date-field";
-import type { Option } from "~/components/ui/option";
-import { OptionSheet } from "~/components/ui/option-sheet";
+import { SelectChip } from "~/components/ui/select-chip";
 import { Sheet } from "~/components/ui/sheet";
 import { formatDay } from "~/lib/format/dates";
 import { useHasRole } from "~/providers/account";
@@ -18,37 +17,6 @@ import {
   updateListFilters,
   type ListFilters,
 } from "./list-filters";
-
-interface SelectChipProps {
-  title: string;
-  allLabel: string;
-  options: Option[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
-}
-
-function SelectChip({ title, allLabel, options, value, onChange }: SelectChipProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        icon="chevron-down"
-        label={options.find((option) => option.value === value)?.label ?? title}
-        isSelected={value !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={title}
-          options={[{ value: "", label: allLabel }, ...options]}
-          selectedValues={[value ?? ""]}
-          onSelect={(selected) => onChange(selected || undefined)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function DatesChip({ dateFrom, dateTo }: ListFilters): ReactElement {
   const { t } = useTranslation();
