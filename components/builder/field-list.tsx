@@ -154,6 +154,8 @@ export function FieldList({ parentKey, range, scrollRef }: FieldListProps): Reac
       scrollableRef={scrollRef}
       activeItemScale={1}
       dragActivationDelay={0}
+      // By default a quick first movement cancels the drag, as a scroll. A handle only drags.
+      dragActivationFailOffset={Infinity}
       overDrag="vertical"
       itemEntering={null}
       itemExiting={null}
