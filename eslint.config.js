@@ -25,7 +25,7 @@ const layerRules = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ["lib/api/generated", "server", "dist", ".cache", "**/.expo"] },
+  { ignores: ["lib/api/generated", "server", "**/dist", ".cache", "**/.expo"] },
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],

@@ -37,7 +37,7 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
   function approveSubmission({ revision }: SubmissionDetail): void {
     approve.mutateAsync({ path: { id }, body: { revision } }).then(() => {
       showToast(t("submissions.approved"));
-      queue.advance();
+      queue.openNext();
     }, showErrorToast);
   }
 
@@ -46,7 +46,12 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
       return <ReviseButton submission={submission} {...buttonLayout} />;
     }
     const skipButton = queue.hasNext && (
-      <Button variant="link" size="compact" label={t("submissions.skip")} onPress={queue.advance} />
+      <Button
+        variant="link"
+        size="compact"
+        label={t("submissions.skip")}
+        onPress={queue.openNext}
+      />
     );
     if (submission.canSignOff) {
       return (
@@ -106,7 +111,7 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
           onClose={() => setOpenSheet(null)}
           onDecided={() => {
             setOpenSheet(null);
-            queue.advance();
+            queue.openNext();
           }}
         />
       )}

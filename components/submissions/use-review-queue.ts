@@ -17,10 +17,10 @@ export function buildQueueHref(id: string, filters: ListFilters, search?: string
 export interface ReviewQueue {
   hasNext: boolean;
   /** Opens the next submission, or returns to the list after the last one. */
-  advance: () => void;
+  openNext: () => void;
 }
 
-/** Outside a queue, `advance` does nothing. After the newest submission comes the oldest. */
+/** Outside a queue, `openNext` does nothing. After the newest submission comes the oldest. */
 export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQueue {
   const { queue, search } = useLocalSearchParams<{ queue?: string; search?: string }>();
   const filters = useListFilters();
@@ -36,12 +36,12 @@ export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQu
   };
   const next = others.find(isAfterCurrent) ?? others[0];
 
-  function advance(): void {
+  function openNext(): void {
     // The user may have left the screen while the decision was being sent.
     if (!navigation.isFocused()) return;
     if (next) router.replace(buildQueueHref(next.id, filters, search));
     else if (isQueue) navigateBack("/forms?tab=review");
   }
 
-  return { hasNext: next !== undefined, advance };
+  return { hasNext: next !== undefined, openNext };
 }

@@ -50,7 +50,7 @@ export async function loadInlinePhoto(sourceUri: string): Promise<InlinePhoto> {
   return { dataUri: `data:image/jpeg;base64,${base64}`, width, height };
 }
 
-function wait(delayMs: number): Promise<void> {
+function waitMilliseconds(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
@@ -60,12 +60,12 @@ export async function capturePhoto(camera: CameraView, attempt = 1): Promise<str
     const { uri } = await camera.takePictureAsync();
     if (attempt === 1) return await preparePhoto(uri);
     // A retry gets the stream's first frame, which can be black.
-    await wait(EXPOSURE_SETTLE_MS);
+    await waitMilliseconds(EXPOSURE_SETTLE_MS);
     return await preparePhoto((await camera.takePictureAsync()).uri);
   } catch (error) {
     const isStarting = (error as { code?: string }).code === "ERR_CAMERA_NOT_READY";
     if (!isStarting || attempt === MAX_CAPTURE_ATTEMPTS) throw error;
-    await wait(FIRST_FRAME_POLL_MS);
+    await waitMilliseconds(FIRST_FRAME_POLL_MS);
     return capturePhoto(camera, attempt + 1);
   }
 }
