@@ -76,7 +76,9 @@ export class ScreenBrowser {
       expect(animationCount).toBe(0);
       if (!this.waitsForData) return;
       expect([...this.pendingRequests].map((request) => request.url())).toEqual([]);
-      expect(await this.page.getByRole("progressbar", { name: "Loading" }).count()).toBe(0);
+      expect(
+        await this.page.getByRole("progressbar", { name: /^(Loading|Cargando)/ }).count(),
+      ).toBe(0);
     }).toPass({ intervals: [50], timeout: 20_000 });
   }
 }
