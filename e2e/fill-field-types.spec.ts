@@ -6,14 +6,8 @@ import {
   type FormInput,
 } from "~/lib/api/generated";
 
-import {
-  addSignature,
-  chooseFile,
-  drawStroke,
-  openForm,
-  submitForm,
-  takePhoto,
-} from "./support/fill";
+import { chooseFile } from "./support/files";
+import { addSignature, drawStroke, openForm, submitForm, takePhoto } from "./support/fill";
 import { expect, findText, pressButton, test } from "./support/fixtures";
 
 const MEDIA_ID = expect.stringMatching(/^[0-9a-f-]{36}$/);

@@ -3,8 +3,9 @@ import { randomBytes } from "node:crypto";
 import { createPublishedForm } from "~/dev/api-records";
 import { getMedia, getSubmission, listSubmissions } from "~/lib/api/generated";
 
+import { chooseFile } from "./support/files";
 import { openForm, submitForm } from "./support/fill";
-import { expect, findText, pressButton, test } from "./support/fixtures";
+import { expect, findText, test } from "./support/fixtures";
 
 const MEBIBYTE = 1024 * 1024;
 
@@ -27,9 +28,7 @@ test("a large file resumes from the server's byte count after a reload", async (
     if (partIndexes.length !== 3) await route.continue();
   });
   await openForm(page, "Lift plan");
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, /: Plan$/);
-  await (await chooser).setFiles({ name: "plan.pdf", mimeType: "application/pdf", buffer });
+  await chooseFile(page, /: Plan$/, { name: "plan.pdf", mimeType: "application/pdf", buffer });
   await page.getByRole("button", { name: /^Remove/ }).waitFor();
   await submitForm(page);
   await expect.poll(() => partIndexes).toHaveLength(3);

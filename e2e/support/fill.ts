@@ -43,9 +43,3 @@ export async function addSignature(page: Page, label: string) {
   await pressButton(page, "Save signature");
   await page.getByRole("img", { name: "Signature area" }).waitFor({ state: "detached" });
 }
-
-export async function chooseFile(page: Page, buttonName: string, path: string) {
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, buttonName);
-  await (await chooser).setFiles(path);
-}
