@@ -3,7 +3,6 @@ import { subMinutes } from "date-fns";
 import { createApiKey, createDeviceEvents, type DeviceEventInput } from "~/lib/api/generated";
 import { createClient } from "~/lib/api/generated/client";
 
-import type { ApiUser } from "../api-users";
 import type { DemoOrganisation } from "./organisation";
 
 const DAY_COUNT = 14;
@@ -38,19 +37,19 @@ function buildDailyEvents(
   }));
 }
 
-async function sendWithNewKey(
-  { client }: ApiUser,
+async function connectDevice(
+  { admin: { client }, timeline }: DemoOrganisation,
   name: string,
   events: DeviceEventInput[],
 ): Promise<void> {
   const key = await createApiKey({ client, body: { name, scopes: ["sendDeviceEvents"] } });
   const { baseURL } = client.getConfig();
   const device = createClient({ baseURL, auth: key.data.secret, throwOnError: true });
-  await createDeviceEvents({ client: device, body: events });
+  timeline.addEvent(new Date(), () => createDeviceEvents({ client: device, body: events }));
 }
 
 /** `04:9C:77:E3` and `TRK-2063` belong to no record, and so are unmatched. */
-export async function loadDeviceEvents({ admin }: DemoOrganisation): Promise<void> {
+export async function planDeviceEvents(demo: DemoOrganisation): Promise<void> {
   const readings = (["riverside", "harbour"] as const).flatMap((site) =>
     RFID_TAGS[site].flatMap((tagId, index) =>
       buildDailyEvents(95 + index * 11, (daysAgo) => ({
@@ -72,10 +71,10 @@ export async function loadDeviceEvents({ admin }: DemoOrganisation): Promise<voi
       ...ROUTE[(daysAgo + index) % ROUTE.length],
     })),
   );
-  await sendWithNewKey(admin, "Gate readers", [...readings, ...beacon]);
-  await sendWithNewKey(admin, "Fleet tracking", fixes);
+  await connectDevice(demo, "Gate readers", [...readings, ...beacon]);
+  await connectDevice(demo, "Fleet tracking", fixes);
   await createApiKey({
-    client: admin.client,
+    client: demo.admin.client,
     body: { name: "Safety dashboard", scopes: ["readReports"] },
   });
 }

@@ -1,19 +1,15 @@
 /** A small fleet with three weeks of inspections, one breakdown and one repair. */
-import { addDays, format, subHours } from "date-fns";
-import { randomUUID } from "node:crypto";
-
 import {
-  approveSubmission,
-  createAction,
   createEquipment,
   listEmployeeOptions,
   listForms,
   setServiceStatus,
 } from "~/lib/api/generated";
 
-import { loadDeviceEvents } from "./device-events";
+import { planAction } from "./actions";
 import { FormFiller } from "./form-filler";
 import type { DemoOrganisation } from "./organisation";
+import { getWorkTime } from "./timeline";
 
 const FORKLIFT_FORM = "Forklift pre-use check";
 const VEHICLE_FORM = "Vehicle inspection";
@@ -27,7 +23,7 @@ interface DemoItem {
   active?: boolean;
   formTitle?: string;
   operator?: string;
-  /** The age of each inspection in days, oldest first. */
+  /** The age of each inspection in workdays, oldest first. */
   inspectionAges?: number[];
   /** What the latest inspection found. */
   failure?: { key: string; defects: string; action?: string; repair?: string };
@@ -36,7 +32,7 @@ interface DemoItem {
 const FLEET: DemoItem[] = [
   {
     ...{ serial: "FL-07", name: "Toyota 8FG25", site: "harbour", tagId: "04:A2:1B:7F" },
-    ...{ formTitle: FORKLIFT_FORM, operator: "Lee Tran", inspectionAges: [19, 13, 8, 0] },
+    ...{ formTitle: FORKLIFT_FORM, operator: "Lee Tran", inspectionAges: [14, 9, 5, 0] },
     failure: {
       key: "hoses",
       defects: "Weeping at the mast coupling, left side.",
@@ -45,15 +41,15 @@ const FLEET: DemoItem[] = [
   },
   {
     ...{ serial: "FL-03", name: "Linde H30", site: "riverside", tagId: "04:A2:2C:10" },
-    ...{ formTitle: FORKLIFT_FORM, operator: "Darius Novak", inspectionAges: [20, 14, 8, 2] },
+    ...{ formTitle: FORKLIFT_FORM, operator: "Darius Novak", inspectionAges: [16, 11, 6, 1] },
   },
   {
     ...{ serial: "FL-04", name: "Hyster J2.0", site: "riverside", tagId: "04:A2:3D:55" },
-    ...{ formTitle: FORKLIFT_FORM, operator: "Darius Novak", inspectionAges: [17, 10] },
+    ...{ formTitle: FORKLIFT_FORM, operator: "Darius Novak", inspectionAges: [12, 7] },
   },
   {
     ...{ serial: "FL-09", name: "Jungheinrich EFG", site: "harbour", tagId: "04:A2:4E:92" },
-    ...{ formTitle: FORKLIFT_FORM, operator: "Imran Sheikh", inspectionAges: [15, 9, 3] },
+    ...{ formTitle: FORKLIFT_FORM, operator: "Imran Sheikh", inspectionAges: [13, 8, 3] },
     failure: {
       key: "alarms",
       defects: "The reversing alarm cuts out.",
@@ -62,44 +58,47 @@ const FLEET: DemoItem[] = [
   },
   {
     ...{ serial: "TH-01", name: "JCB telehandler", site: "riverside", tagId: "04:A2:5F:08" },
-    ...{ formTitle: FORKLIFT_FORM, operator: "Darius Novak", inspectionAges: [11, 4] },
+    ...{ formTitle: FORKLIFT_FORM, operator: "Darius Novak", inspectionAges: [7, 2] },
   },
   {
     ...{ serial: "VN-12", name: "Ford Transit", site: "riverside", tagId: "TRK-2041" },
-    ...{ formTitle: VEHICLE_FORM, inspectionAges: [18, 12, 5] },
+    ...{ formTitle: VEHICLE_FORM, inspectionAges: [13, 8, 3] },
   },
   {
     ...{ serial: "VN-15", name: "Iveco flatbed", site: "harbour", tagId: "TRK-2057" },
-    ...{ formTitle: VEHICLE_FORM, inspectionAges: [13, 6] },
+    ...{ formTitle: VEHICLE_FORM, inspectionAges: [9, 4] },
   },
   { serial: "GN-02", name: "Pramac generator", site: "riverside", tagId: "BCN-0012" },
   { serial: "CP-05", name: "Wacker compactor", site: "riverside" },
   { serial: "FL-01", name: "Nissan DX25", site: "harbour", active: false },
 ];
 
-async function reportFailure(
-  { supervisor, secondEmployee }: DemoOrganisation,
+function planFollowUp(
+  demo: DemoOrganisation,
   { key, action, repair }: NonNullable<DemoItem["failure"]>,
-  source: { itemId: string; siteId: string; submissionId: string },
-): Promise<void> {
-  const { client } = supervisor;
+  { itemId, submissionId, age }: { itemId: string; submissionId: string; age: number },
+): void {
   if (repair) {
     const body = { outOfService: false, reason: repair };
-    await setServiceStatus({ client, path: { id: source.itemId }, body });
+    demo.timeline.addEvent(getWorkTime(age - 1, 10), () =>
+      setServiceStatus({ client: demo.supervisor.client, path: { id: itemId }, body }),
+    );
   }
   if (!action) return;
-  await createAction({
-    client,
-    body: {
-      ...{ id: randomUUID(), siteId: source.siteId, submissionId: source.submissionId },
-      ...{ answerPath: key, description: action, priority: "high" },
-      assigneeId: secondEmployee.user.id,
-      dueOn: format(addDays(new Date(), 2), "yyyy-MM-dd"),
+  planAction(
+    demo,
+    {
+      description: action,
+      assignee: "secondEmployee",
+      priority: "high",
+      raisedWorkday: age,
+      dueInDays: 2,
     },
-  });
+    { submissionId, answerPath: key },
+  );
 }
 
-export async function loadEquipment(demo: DemoOrganisation): Promise<void> {
+export async function planEquipment(demo: DemoOrganisation): Promise<void> {
   const { client } = demo.admin;
   const forms = (await listForms({ client })).data.items;
   const people = (await listEmployeeOptions({ client })).data.items;
@@ -130,22 +129,15 @@ export async function loadEquipment(demo: DemoOrganisation): Promise<void> {
             };
       const found = age === inspectionAges.at(-1) ? failure : undefined;
       const defect = found && { [found.key]: "Fail", safeToUse: "No", defects: found.defects };
-      const filledAt = subHours(new Date(), age * 24 + 1 + (index % 3));
-      const id = await fillers[site].submitForm(formTitle ?? "", filledAt, {
-        ...answers,
-        ...defect,
-      });
-      if (found) await reportFailure(demo, found, { itemId, siteId, submissionId: id });
-      if (age > 2) {
-        await approveSubmission({
-          client: demo.supervisor.client,
-          path: { id },
-          body: { revision: 1 },
+      demo.timeline.addEvent(getWorkTime(age, 7 + (index % 2)), async (time) => {
+        const submissionId = await fillers[site].submitForm(formTitle ?? "", time, {
+          ...answers,
+          ...defect,
         });
-      }
+        if (found) planFollowUp(demo, found, { itemId, submissionId, age });
+      });
     }
   }
 
   await Promise.all(FLEET.map(addItem));
-  await loadDeviceEvents(demo);
 }

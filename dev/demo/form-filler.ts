@@ -80,6 +80,7 @@ export class FormFiller {
       answers: { ...defaults, ...answers },
       startedAt: subMinutes(filledAt, 7).toISOString(),
       submittedAt: filledAt.toISOString(),
+      sentAt: filledAt.toISOString(),
       ...resend,
     });
     return receipt.id;

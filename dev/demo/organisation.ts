@@ -2,12 +2,17 @@ import { createCompany, createSite } from "~/lib/api/generated";
 
 import { addMember, registerAdmin, type ApiUser } from "../api-users";
 import { DEMO_PASSWORD, DEMO_USERS } from "./logins";
+import type { Timeline } from "./timeline";
 
 export interface DemoOrganisation extends Record<keyof typeof DEMO_USERS, ApiUser> {
   siteIds: { riverside: string; harbour: string };
+  timeline: Timeline;
 }
 
-export async function createDemoOrganisation(apiUrl: string): Promise<DemoOrganisation> {
+export async function createDemoOrganisation(
+  apiUrl: string,
+  timeline: Timeline,
+): Promise<DemoOrganisation> {
   const admin = await registerAdmin(apiUrl, {
     ...DEMO_USERS.admin,
     organisationName: "Northgate",
@@ -33,5 +38,6 @@ export async function createDemoOrganisation(apiUrl: string): Promise<DemoOrgani
     client: await addCompanyUser("client", "Meridian Homes"),
     vendor: await addCompanyUser("vendor", "Apex Scaffolding"),
     siteIds: { riverside, harbour },
+    timeline,
   };
 }

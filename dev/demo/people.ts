@@ -15,6 +15,7 @@ import { uploadBytes } from "../api-records";
 import type { ApiUser } from "../api-users";
 import { createCertificatePdf } from "./certificate-pdf";
 import type { DemoOrganisation } from "./organisation";
+import { getWorkTime } from "./timeline";
 
 const REQUIRED_COURSES = {
   Carpenter: ["Site induction", "Working at height", "Manual handling"],
@@ -109,7 +110,9 @@ async function addPerson(demo: DemoOrganisation, person: Person, index: number):
   }
   if (name !== "Ana Costa") return;
   const invite = { name, employeeId, email: "ana@northgate.example", siteIds: [siteId] };
-  await createInvite({ client, body: { ...invite, role: "employee" } });
+  demo.timeline.addEvent(getWorkTime(2, 9), () =>
+    createInvite({ client, body: { ...invite, role: "employee" } }),
+  );
 }
 
 async function addContact({ client }: ApiUser, { user }: ApiUser, jobTitle: string): Promise<void> {

@@ -9,6 +9,7 @@ import {
 } from "~/lib/api/generated";
 
 import type { DemoOrganisation } from "./organisation";
+import { getWorkTime } from "./timeline";
 
 const ARCHIVE_DAY_COUNT = 7;
 
@@ -34,7 +35,7 @@ async function buildForkliftReports({
   ];
 }
 
-export async function loadReports(demo: DemoOrganisation): Promise<void> {
+async function saveReports(demo: DemoOrganisation): Promise<void> {
   const { client } = demo.admin;
   const reports: SavedReportInput[] = [
     ...(await buildForkliftReports(demo)),
@@ -69,10 +70,18 @@ export async function loadReports(demo: DemoOrganisation): Promise<void> {
     },
   ];
   await Promise.all(reports.map((body) => createReport({ client, body })));
+}
+
+async function requestArchive({ admin: { client }, siteIds }: DemoOrganisation): Promise<void> {
   const body = {
-    siteId: demo.siteIds.harbour,
+    siteId: siteIds.harbour,
     dateFrom: format(subDays(new Date(), ARCHIVE_DAY_COUNT), "yyyy-MM-dd"),
     dateTo: format(new Date(), "yyyy-MM-dd"),
   };
   await createArchive({ client, body });
+}
+
+export function planReports(demo: DemoOrganisation): void {
+  demo.timeline.addEvent(getWorkTime(10, 15), () => saveReports(demo));
+  demo.timeline.addEvent(new Date(), () => requestArchive(demo));
 }

@@ -1,5 +1,5 @@
-/** The submissions that complete these schedules come from the later loaders. */
-import { format, subDays } from "date-fns";
+/** The submissions that complete these schedules are in submissions.ts. */
+import { format } from "date-fns";
 
 import {
   createSchedule,
@@ -9,15 +9,14 @@ import {
 } from "~/lib/api/generated";
 
 import type { DemoOrganisation } from "./organisation";
-
-const HISTORY_DAY_COUNT = 21;
+import { FIRST_WORKDAY, getWorkTime } from "./timeline";
 
 export async function loadSchedules(
   demo: DemoOrganisation,
   forms: Map<StarterForm["id"], { id: string }>,
 ): Promise<void> {
   const { riverside, harbour } = demo.siteIds;
-  const startsOn = format(subDays(new Date(), HISTORY_DAY_COUNT), "yyyy-MM-dd");
+  const startsOn = format(getWorkTime(FIRST_WORKDAY - 1, 7), "yyyy-MM-dd");
 
   async function addSchedule(
     starterId: StarterForm["id"],

@@ -1,11 +1,29 @@
-import { format, subHours } from "date-fns";
+import { format } from "date-fns";
 
-import { approveSubmission, rejectSubmission, type FormField } from "~/lib/api/generated";
+import { rejectSubmission, type FormDetail, type FormField } from "~/lib/api/generated";
 
 import { createPublishedForm, submitAnswers } from "../api-records";
+import { planAction, type DemoAction } from "./actions";
 import type { DemoOrganisation } from "./organisation";
+import { getWorkTime, listWorkdays } from "./timeline";
 
-const SUBMISSION_COUNT = 12;
+const REJECTED_WORKDAY = 2;
+/** The walk on each of these days found an open edge. */
+const EDGE_ACTIONS: Omit<DemoAction, "assignee">[] = [
+  {
+    description: "Clip the debris netting back to the guard rail",
+    ...{ raisedWorkday: 14, dueInDays: -14, priority: "medium" },
+    closingNote: "Netting re-tied along the whole bay and checked with the scaffolder.",
+  },
+  {
+    description: "Replace the missing toe boards at the loading platform",
+    ...{ raisedWorkday: 6, dueInDays: -2, priority: "high" },
+  },
+  {
+    description: "Refit the mid rail on the east slab edge",
+    ...{ raisedWorkday: 0, dueInDays: 1, priority: "high" },
+  },
+];
 const PASS_FAIL = {
   type: "choice",
   required: true,
@@ -26,34 +44,45 @@ const FIELDS: FormField[] = [
   { key: "briefed", type: "checkbox", label: "Crew briefed on today's hazards" },
 ];
 
-export async function loadSiteWalks(demo: DemoOrganisation): Promise<void> {
+async function submitWalk(
+  demo: DemoOrganisation,
+  form: FormDetail,
+  workday: number,
+  time: Date,
+): Promise<void> {
+  const isRiverside = workday % 2 === 0;
+  const action = EDGE_ACTIONS.find(({ raisedWorkday }) => raisedWorkday === workday);
+  const { id } = await submitAnswers(isRiverside ? demo.employee : demo.secondEmployee, form, {
+    siteId: isRiverside ? demo.siteIds.riverside : demo.siteIds.harbour,
+    submittedAt: time.toISOString(),
+    sentAt: time.toISOString(),
+    answers: {
+      area: isRiverside ? `Level ${2 + (workday % 5)}` : "Loading bay",
+      date: format(time, "yyyy-MM-dd"),
+      crewSize: 14 + (workday % 4),
+      access: "Pass",
+      edges: action || workday === REJECTED_WORKDAY ? "Fail" : "Pass",
+      briefed: true,
+    },
+  });
+  if (action)
+    planAction(
+      demo,
+      { ...action, assignee: "employee" },
+      { submissionId: id, answerPath: "edges" },
+    );
+  if (workday !== REJECTED_WORKDAY) return;
+  const body = { revision: 1, reason: "Add a photo of the edge" };
+  demo.timeline.addEvent(getWorkTime(workday, 15), () =>
+    rejectSubmission({ client: demo.supervisor.client, path: { id }, body }),
+  );
+}
+
+export async function planSiteWalks(demo: DemoOrganisation): Promise<void> {
   const body = { title: "Site walk", fields: FIELDS, approverRole: "supervisor" } as const;
   const form = await createPublishedForm(demo.admin, body);
-  const { client } = demo.supervisor;
-  for (let index = 0; index < SUBMISSION_COUNT; index += 1) {
-    const isRiverside = index % 2 === 0;
-    const filledAt = subHours(new Date(), 1 + index * 11);
-    const { id } = await submitAnswers(isRiverside ? demo.employee : demo.secondEmployee, form, {
-      siteId: isRiverside ? demo.siteIds.riverside : demo.siteIds.harbour,
-      submittedAt: filledAt.toISOString(),
-      answers: {
-        area: isRiverside ? `Level ${2 + (index % 5)}` : "Loading bay",
-        date: format(filledAt, "yyyy-MM-dd"),
-        crewSize: 14 + (index % 4),
-        access: "Pass",
-        edges: index % 4 === 0 ? "Fail" : "Pass",
-        briefed: true,
-      },
-    });
-    const path = { id };
-    if (index === 4) {
-      await rejectSubmission({
-        client,
-        path,
-        body: { revision: 1, reason: "Add a photo of the edge" },
-      });
-    } else if (index > 2) {
-      await approveSubmission({ client, path, body: { revision: 1 } });
-    }
-  }
+  for (const workday of listWorkdays(0))
+    demo.timeline.addEvent(getWorkTime(workday, 8), (time) =>
+      submitWalk(demo, form, workday, time),
+    );
 }

@@ -1,4 +1,4 @@
-/** Serves a web export of the dev entry point, with a real backend on an empty database. */
+/** Serves a web export of the dev entry point, with a real backend on a new database with the demo. */
 import { execSync } from "node:child_process";
 import path from "node:path";
 
@@ -7,13 +7,18 @@ import { ENVIRONMENT, REPOSITORY_ROOT } from "~/dev/environment";
 
 const devRoot = path.join(REPOSITORY_ROOT, "dev");
 
-prepareBackend({ resetDatabase: true });
-execSync("npx expo export --platform web --output-dir dist", {
-  cwd: devRoot,
-  env: ENVIRONMENT,
-  stdio: "inherit",
+async function main(): Promise<void> {
+  await prepareBackend({ resetDatabase: true });
+  execSync("npx expo export --platform web --output-dir dist", {
+    cwd: devRoot,
+    env: ENVIRONMENT,
+    stdio: "inherit",
+  });
+  const app = { name: "app", command: "npx tsx e2e/support/static-server.ts" };
+  await startProcesses(app, "--no-access-log").result;
+}
+
+main().catch((error) => {
+  console.error(error.response?.data ?? error.message ?? "a process exited");
+  process.exit(1);
 });
-startProcesses(
-  { name: "app", command: "npx tsx e2e/support/static-server.ts" },
-  "--no-access-log",
-).result.catch(() => process.exit(1));
