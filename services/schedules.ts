@@ -6,7 +6,7 @@ import {
   listScheduleOccurrences,
   listSchedules,
   type CountScheduleOccurrencesData,
-  type OccurrenceStatus,
+  type ListScheduleOccurrencesData,
 } from "~/lib/api/generated";
 import {
   countScheduleOccurrencesOptions,
@@ -35,8 +35,7 @@ export const useSchedulesQuery = (formId?: string) =>
     listSchedules({ query: { formId, cursor } }),
   );
 
-export function useOccurrencesQuery(filters: OccurrenceFilters, status: OccurrenceStatus[]) {
-  const query = { ...filters, status };
+export function useOccurrencesQuery(query: ListScheduleOccurrencesData["query"]) {
   return usePagedQuery(listScheduleOccurrencesQueryKey({ query }), (cursor) =>
     listScheduleOccurrences({ query: { ...query, cursor } }),
   );

@@ -24,7 +24,8 @@ interface AnswerSettingProps {
   source: FormField;
   value: AnswerValue;
   onChange: (value: AnswerValue) => void;
-  placeholder?: string;
+  /** When given, the answer may be left blank, and this text says what that means. */
+  blankLabel?: string;
 }
 
 function DateAnswerSetting({
@@ -64,15 +65,19 @@ function DateAnswerSetting({
 /** The answer to `source` that a condition or a trigger compares with. Key it by `source`. */
 export function AnswerSetting(props: AnswerSettingProps): ReactElement | null {
   const { t } = useTranslation();
-  const { source, value, onChange, placeholder } = props;
-  const shared = { label: t("builder.answer"), placeholder, onChange };
-  const text = typeof value === "string" ? value : null;
+  const { source, value, onChange, blankLabel } = props;
+  const shared = { label: t("builder.answer"), placeholder: blankLabel, onChange };
+  const text = value?.toString() ?? "";
+  const blankOptions = blankLabel ? [{ value: "", label: blankLabel }] : [];
   switch (source.type) {
     case "choice":
       return (
         <SelectField
           {...shared}
-          options={(source.options ?? []).map((option) => ({ value: option, label: option }))}
+          options={[
+            ...blankOptions,
+            ...(source.options ?? []).map((option) => ({ value: option, label: option })),
+          ]}
           value={text}
         />
       );
@@ -81,20 +86,16 @@ export function AnswerSetting(props: AnswerSettingProps): ReactElement | null {
         <SelectField
           {...shared}
           options={[
+            ...blankOptions,
             { value: "true", label: t("builder.ticked") },
             { value: "false", label: t("builder.unticked") },
           ]}
-          value={String(value)}
-          onChange={(choice) => onChange(choice === "true")}
+          value={text}
+          onChange={(choice) => onChange(choice ? choice === "true" : null)}
         />
       );
     case "number":
-      return (
-        <NumberSetting
-          {...shared}
-          value={value === null || value === undefined ? null : Number(value)}
-        />
-      );
+      return <NumberSetting {...shared} value={text ? Number(text) : null} />;
     case "date":
       return <DateAnswerSetting {...props} />;
     case "text":

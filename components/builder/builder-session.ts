@@ -15,6 +15,7 @@ import {
   type FieldPosition,
 } from "~/lib/builder/field-tree";
 import { replaceOptions } from "~/lib/builder/options";
+import { isQuestion } from "~/lib/forms/pages";
 import { useRequiredContext } from "~/lib/hooks/use-required-context";
 import { i18n } from "~/lib/i18n";
 
@@ -43,7 +44,9 @@ export class BuilderSession {
     resetCount: 0,
   }));
 
-  constructor(readonly autosave: DraftAutosave) {}
+  constructor(readonly autosave: DraftAutosave) {
+    this.view.setState({ selectedKey: this.definition.fields.find(isQuestion)?.key ?? null });
+  }
 
   get definition(): FormDefinition {
     return this.autosave.store.getState().definition;

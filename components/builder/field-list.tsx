@@ -157,6 +157,7 @@ export function FieldList({ parentKey, range, scrollRef }: FieldListProps): Reac
       // By default a quick first movement cancels the drag, as a scroll. A handle only drags.
       dragActivationFailOffset={Infinity}
       overDrag="vertical"
+      itemsLayoutTransitionMode="reorder"
       itemEntering={null}
       itemExiting={null}
       onDragEnd={({ key, fromIndex, toIndex }) => {

@@ -2,6 +2,7 @@ import type { IconName } from "~/components/ui/icon";
 import type { FieldType, FormField } from "~/lib/api/generated";
 import { generateFieldKey } from "~/lib/builder/field-tree";
 import { i18n } from "~/lib/i18n";
+import { LANGUAGES } from "~/lib/languages";
 
 /** A field type, or a preset: a field with its settings filled in. */
 export type FieldKind = FieldType | "passFail" | "yesNo" | "crewSignOn";
@@ -45,17 +46,20 @@ export const FIELD_ICONS: Record<FieldKind, IconName> = {
   instruction: "information-outline",
 };
 
-function getPresetOptions(kind: "passFail" | "yesNo"): string[] {
-  if (kind === "yesNo") return [i18n.t("common.yes"), i18n.t("common.no")];
-  return (["pass", "fail", "notApplicable"] as const).map((name) =>
-    i18n.t(`builder.presets.${name}`),
-  );
+function getPresetOptions(kind: "passFail" | "yesNo", language = i18n.language): string[] {
+  const t = i18n.getFixedT(language);
+  if (kind === "yesNo") return [t("common.yes"), t("common.no")];
+  return (["pass", "fail", "notApplicable"] as const).map((name) => t(`builder.presets.${name}`));
 }
 
+/** A preset is recognised in any language, because a form keeps the one it was written in. */
 export function getFieldKind({ type, options, multiple }: FormField): FieldKind {
   if (type !== "choice" || multiple) return type;
-  const presets = ["passFail", "yesNo"] as const;
-  return presets.find((kind) => getPresetOptions(kind).join("\n") === options?.join("\n")) ?? type;
+  const isPreset = (kind: "passFail" | "yesNo"): boolean =>
+    LANGUAGES.some(
+      (language) => getPresetOptions(kind, language).join("\n") === options?.join("\n"),
+    );
+  return (["passFail", "yesNo"] as const).find(isPreset) ?? type;
 }
 
 export function createField(kind: FieldKind, label = ""): FormField {

@@ -20,14 +20,41 @@ import { FormPreview } from "./form-preview";
 import { PasteSheet } from "./paste-sheet";
 import { useFieldRange } from "./use-field-range";
 
+function AddButtons(): ReactElement {
+  const { t } = useTranslation();
+  const builder = useBuilder();
+  const [isPasting, setIsPasting] = useState(false);
+  const buttonProps = {
+    variant: "outline",
+    size: "compact",
+    className: "grow px-3 lg:px-3",
+  } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...buttonProps}
+        icon="plus"
+        label={t("builder.addField")}
+        onPress={() => builder.chooseFieldKind()}
+      />
+      <Button
+        {...buttonProps}
+        label={t("builder.addPage")}
+        onPress={() => builder.addField(createField("page"))}
+      />
+      <Button {...buttonProps} label={t("builder.paste.open")} onPress={() => setIsPasting(true)} />
+      {isPasting && <PasteSheet onClose={() => setIsPasting(false)} />}
+    </View>
+  );
+}
+
 function ListPane(): ReactElement {
   const { t } = useTranslation();
   const builder = useBuilder();
+  const isWide = useIsWide();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const isEmpty = useFormDraft((state) => state.definition.fields.length === 0);
   const { range, rangeChips } = useFieldRange();
-  const [isPasting, setIsPasting] = useState(false);
-  const buttonProps = { variant: "outline", size: "compact", className: "grow px-3" } as const;
 
   function revealAppendedField(): void {
     const isLastSelected =
@@ -36,11 +63,12 @@ function ListPane(): ReactElement {
   }
 
   return (
-    <View className="flex-1 gap-3 pb-3 lg:pb-0">
+    <View className="flex-1 gap-3">
       {rangeChips}
       <Animated.ScrollView
         ref={scrollRef}
         style={{ flexGrow: 0 }}
+        keyboardShouldPersistTaps="handled"
         onContentSizeChange={revealAppendedField}
       >
         {isEmpty ? (
@@ -52,26 +80,14 @@ function ListPane(): ReactElement {
         ) : (
           <FieldList key={range.start} parentKey={null} range={range} scrollRef={scrollRef} />
         )}
+        {/* A phone has no room to pin the buttons. The padding clears its floating button. */}
+        {!isWide && (
+          <View className="pb-32 pt-3">
+            <AddButtons />
+          </View>
+        )}
       </Animated.ScrollView>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          {...buttonProps}
-          icon="plus"
-          label={t("builder.addField")}
-          onPress={() => builder.chooseFieldKind()}
-        />
-        <Button
-          {...buttonProps}
-          label={t("builder.addPage")}
-          onPress={() => builder.addField(createField("page"))}
-        />
-        <Button
-          {...buttonProps}
-          label={t("builder.paste.open")}
-          onPress={() => setIsPasting(true)}
-        />
-      </View>
-      {isPasting && <PasteSheet onClose={() => setIsPasting(false)} />}
+      {isWide && <AddButtons />}
     </View>
   );
 }

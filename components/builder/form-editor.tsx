@@ -7,7 +7,6 @@ import { Screen } from "~/components/shell/screen";
 import { Button } from "~/components/ui/button";
 import { IconButton } from "~/components/ui/icon-button";
 import { SegmentedControl } from "~/components/ui/segmented-control";
-import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { showErrorToast, showToast } from "~/components/ui/toast";
 import { parseFailure } from "~/lib/api/errors";
@@ -19,18 +18,24 @@ import { usePublishForm } from "~/services/form-builder";
 
 import { BUILDER_TABS, useBuilder, useBuilderView, useFormDraft } from "./builder-session";
 import { FieldsTab } from "./fields-tab";
-import { FormPreview } from "./form-preview";
+import { RetiredNotice } from "./form-actions";
+import { PreviewSheet } from "./form-preview";
 import { SaveNotice } from "./save-notice";
 import { SettingsTab } from "./settings-tab";
 import { VersionsTab } from "./versions-tab";
 
 const THREE_PANE_MIN_WIDTH = 1280;
 
-function describeDraftState({ stored, status }: AutosaveState): string {
+function describeDraftState(state: AutosaveState): string {
+  const { stored, status } = state;
   return joinDetails(
     i18n.t(`builder.states.${stored.status}`, { version: stored.version }),
-    (status !== "saved" || stored.hasUnpublishedChanges) && i18n.t(`builder.saveStates.${status}`),
+    isPublishable(state) && i18n.t(`builder.saveStates.${status}`),
   );
+}
+
+function isPublishable({ stored, status }: AutosaveState): boolean {
+  return status !== "saved" || stored.hasUnpublishedChanges;
 }
 
 function PublishButton({ isCompact }: { isCompact: boolean }): ReactElement {
@@ -38,8 +43,8 @@ function PublishButton({ isCompact }: { isCompact: boolean }): ReactElement {
   const builder = useBuilder();
   const publishForm = usePublishForm();
   const [isPublishing, setIsPublishing] = useState(false);
-  const { id, version, hasUnpublishedChanges } = useFormDraft((state) => state.stored);
-  const hasChanges = useFormDraft((state) => state.status !== "saved") || hasUnpublishedChanges;
+  const { id, version } = useFormDraft((state) => state.stored);
+  const hasChanges = useFormDraft(isPublishable);
 
   async function publishDraft(): Promise<void> {
     const { autosave } = builder;
@@ -83,10 +88,13 @@ export function FormEditor(): ReactElement {
   const tab = useBuilderView((view) => view.tab);
   const resetCount = useBuilderView((view) => view.resetCount);
   const formId = useFormDraft((state) => state.stored.id);
-  const isLive = useFormDraft((state) => state.stored.status === "published");
+  const status = useFormDraft((state) => state.stored.status);
+  const hasChanges = useFormDraft(isPublishable);
+  const hasFields = useFormDraft((state) => state.definition.fields.length > 0);
   const title = useFormDraft((state) => state.definition.title);
   const draftState = useFormDraft(describeDraftState);
 
+  const addField = { label: t("builder.addField"), onPress: () => builder.chooseFieldKind() };
   const tabs = (
     <SegmentedControl
       options={BUILDER_TABS.map((value) => ({ value, label: t(`builder.tabs.${value}`) }))}
@@ -113,7 +121,8 @@ export function FormEditor(): ReactElement {
       subtitle={draftState}
       actions={actions}
       layout={tab === "fields" || tab === "schedule" ? "list" : "reading"}
-      footer={!isWide && <PublishButton isCompact={false} />}
+      primaryAction={!isWide && tab === "fields" && hasFields ? addField : undefined}
+      footer={!isWide && hasChanges && <PublishButton isCompact={false} />}
     >
       {!hasPreviewPane && tabs}
       {!isWide && (
@@ -122,20 +131,15 @@ export function FormEditor(): ReactElement {
         </Text>
       )}
       <SaveNotice />
+      <RetiredNotice />
       <Fragment key={resetCount}>
         {tab === "fields" && <FieldsTab hasPreviewPane={hasPreviewPane} />}
         {tab === "settings" && <SettingsTab />}
-        {tab === "schedule" && <FormSchedules formId={formId} isLive={isLive} />}
+        {tab === "schedule" && <FormSchedules formId={formId} formStatus={status} />}
         {tab === "versions" && <VersionsTab />}
       </Fragment>
       {isPreviewing && (
-        <Sheet
-          title={t("builder.preview")}
-          isScrollable={false}
-          onClose={() => setIsPreviewing(false)}
-        >
-          <FormPreview fields={builder.definition.fields} />
-        </Sheet>
+        <PreviewSheet fields={builder.definition.fields} onClose={() => setIsPreviewing(false)} />
       )}
     </Screen>
   );

@@ -26,13 +26,15 @@ function OwnFormList({ onBrowseStarters }: { onBrowseStarters: () => void }): Re
   const forms = query.data
     ?.filter((form) => matchesSearch(form.title, search))
     .sort((left, right) => Number(left.status === "retired") - Number(right.status === "retired"));
-  const describeEdit = ({ updatedAt, status, hasUnpublishedChanges }: FormSummary): string =>
-    joinDetails(
-      formatDateTime(updatedAt),
-      status === "published" && hasUnpublishedChanges && t("builder.unpublishedChanges"),
-    );
-  const renderStatus = ({ status, version }: FormSummary): ReactElement => (
-    <Badge tone={STATUS_TONES[status]} label={t(`builder.statuses.${status}`, { version })} />
+  const describeVersion = ({ version, hasUnpublishedChanges }: FormSummary): string =>
+    version === 0
+      ? t("builder.states.draft")
+      : joinDetails(
+          t("builder.versions.number", { version }),
+          hasUnpublishedChanges && t("builder.unpublishedChanges"),
+        );
+  const renderStatus = ({ status }: FormSummary): ReactElement => (
+    <Badge tone={STATUS_TONES[status]} label={t(`builder.statuses.${status}`)} />
   );
   return (
     <>
@@ -43,13 +45,14 @@ function OwnFormList({ onBrowseStarters }: { onBrowseStarters: () => void }): Re
         query={{ ...query, data: forms }}
         describeRow={(form) => ({
           title: form.title,
-          subtitle: describeEdit(form),
+          subtitle: describeVersion(form),
           leading: <IconTile icon="clipboard-text-outline" />,
           trailing: renderStatus(form),
         })}
         columns={[
           { title: t("forms.form"), flex: 2, render: (form) => form.title },
-          { title: t("builder.edited"), flex: 2, render: describeEdit },
+          { title: t("builder.version"), flex: 2, render: describeVersion },
+          { title: t("builder.edited"), render: (form) => formatDateTime(form.updatedAt) },
           { title: t("common.status"), render: renderStatus },
         ]}
         onPressItem={(form) => router.push(`/builder/${form.id}`)}

@@ -6,6 +6,7 @@ import { FillContext, useAnswerForm, type FillEnvironment } from "~/components/f
 import { FormPageView, useVisiblePages } from "~/components/fill/form-page-view";
 import { Button } from "~/components/ui/button";
 import { Notice } from "~/components/ui/notice";
+import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import type { FormField } from "~/lib/api/generated";
 import { locateField } from "~/lib/builder/field-tree";
@@ -127,3 +128,18 @@ export const FormPreview = memo(function FormPreview(props: FormPreviewProps): R
   );
   return <PreviewForm key={structure} {...props} />;
 });
+
+export function PreviewSheet({
+  fields,
+  onClose,
+}: {
+  fields: FormField[];
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t("builder.preview")} isScrollable={false} onClose={onClose}>
+      <FormPreview fields={fields} />
+    </Sheet>
+  );
+}

@@ -6,16 +6,16 @@ import { Card } from "~/components/ui/card";
 import { Section } from "~/components/ui/section";
 import { MultiSelectField, SelectField } from "~/components/ui/select-field";
 import { SwitchField } from "~/components/ui/toggles";
-import type { Role } from "~/lib/api/generated";
 import { describeFieldCode } from "~/lib/format/errors";
 import { lineSchema } from "~/lib/input-schemas";
 import { STAFF_ROLES } from "~/lib/roles";
 
+import { AUDIENCE_ROLES } from "./audience-roles";
 import { useBuilder, useBuilderView, useFormDraft } from "./builder-session";
+import { FormActions } from "./form-actions";
 import { TextSetting } from "./setting-inputs";
 import { TriggerSettings } from "./trigger-settings";
 
-const AUDIENCE_ROLES: Role[] = [...STAFF_ROLES, "vendor"];
 const APPROVERS = ["nobody", "supervisor", "admin"] as const;
 
 export function SettingsTab(): ReactElement {
@@ -45,7 +45,7 @@ export function SettingsTab(): ReactElement {
           label={t("builder.settings.audience")}
           helpText={t("builder.settings.audienceHint")}
           error={getError("audienceRoles")}
-          options={AUDIENCE_ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
+          options={AUDIENCE_ROLES.map((value) => ({ value, label: t(`builder.roles.${value}`) }))}
           values={(definition.audienceRoles ?? STAFF_ROLES).filter((role) => role !== "client")}
           onChange={(audienceRoles) => builder.updateSettings({ audienceRoles })}
         />
@@ -79,6 +79,7 @@ export function SettingsTab(): ReactElement {
         </Card>
       </Section>
       <TriggerSettings getError={(index) => getError(`triggers.${index}`)} />
+      <FormActions />
     </>
   );
 }

@@ -1,20 +1,23 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "~/components/ui/button";
-import type { IconName } from "~/components/ui/icon";
+import { Icon, type IconName } from "~/components/ui/icon";
 import { IconTile } from "~/components/ui/icon-tile";
 import { Notice } from "~/components/ui/notice";
 import { RecordList } from "~/components/ui/record-list";
 import { Sheet } from "~/components/ui/sheet";
-import type { StarterForm } from "~/lib/api/generated";
+import { Text } from "~/components/ui/text";
+import type { FormField, StarterForm } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
 import { joinDetails } from "~/lib/format/text";
-import { countQuestions } from "~/lib/forms/pages";
+import { countQuestions, isQuestion } from "~/lib/forms/pages";
 import { useCreateForm, useStarterFormsQuery } from "~/services/form-builder";
 
-import { FormPreview } from "./form-preview";
+import { FIELD_ICONS, getFieldKind } from "./field-types";
+import { PreviewSheet } from "./form-preview";
 
 const STARTER_ICONS: Record<StarterForm["id"], IconName> = {
   hazardAssessment: "alert-outline",
@@ -26,6 +29,31 @@ const STARTER_ICONS: Record<StarterForm["id"], IconName> = {
   hotWorkPermit: "fire",
   insuranceDeclaration: "shield-check-outline",
 };
+
+/** The pages and the questions that are always asked. */
+function FieldOutline({ fields }: { fields: FormField[] }): ReactElement {
+  const outlined = fields.filter(
+    (field) => field.type === "page" || (isQuestion(field) && !field.visibleWhen),
+  );
+  return (
+    <View className="gap-2">
+      {outlined.map((field, index) =>
+        field.type === "page" ? (
+          <Text key={field.key} variant="label" className={index > 0 ? "pt-2" : ""}>
+            {field.label}
+          </Text>
+        ) : (
+          <View key={field.key} className="flex-row items-center gap-2.5">
+            <Icon name={FIELD_ICONS[getFieldKind(field)]} size={20} />
+            <Text variant="caption" className="flex-1">
+              {field.label}
+            </Text>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
 
 function StarterSheet({
   starter,
@@ -74,14 +102,9 @@ function StarterSheet({
     >
       <Notice tone="primary" message={t("builder.starterHint")} />
       <Notice message={createForm.error && describeError(createForm.error)} />
+      <FieldOutline fields={starter.fields} />
       {isPreviewing && (
-        <Sheet
-          title={t("builder.preview")}
-          isScrollable={false}
-          onClose={() => setIsPreviewing(false)}
-        >
-          <FormPreview fields={starter.fields} />
-        </Sheet>
+        <PreviewSheet fields={starter.fields} onClose={() => setIsPreviewing(false)} />
       )}
     </Sheet>
   );

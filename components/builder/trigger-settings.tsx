@@ -11,16 +11,14 @@ import { Text } from "~/components/ui/text";
 import type { Trigger } from "~/lib/api/generated";
 import { flattenFields } from "~/lib/builder/field-tree";
 import { isQuestion } from "~/lib/forms/pages";
-import { ALL_ROLES } from "~/lib/roles";
 
 import { AnswerSetting } from "./answer-setting";
+import { AUDIENCE_ROLES } from "./audience-roles";
 import { useBuilder, useFormDraft } from "./builder-session";
 import { getFieldTitle } from "./field-summary";
 
 const MAX_TRIGGER_COUNT = 100;
 const TRIGGER_EVENTS = ["submitted", "rejected", "fieldValue"] as const;
-// A client cannot read a submission until it is approved, which is later than every event.
-const NOTIFIED_ROLES = ALL_ROLES.filter((role) => role !== "client");
 
 interface TriggerCardProps {
   trigger: Trigger;
@@ -54,7 +52,7 @@ function TriggerCard({ trigger, error, onChange, onRemove }: TriggerCardProps): 
         <View className="lg:flex-1">
           <SelectField
             label={t("builder.triggers.role")}
-            options={NOTIFIED_ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
+            options={AUDIENCE_ROLES.map((value) => ({ value, label: t(`builder.roles.${value}`) }))}
             value={trigger.notifyRole}
             onChange={(notifyRole) => onChange({ ...trigger, notifyRole })}
           />
@@ -72,9 +70,9 @@ function TriggerCard({ trigger, error, onChange, onRemove }: TriggerCardProps): 
             <AnswerSetting
               key={source.key}
               source={source}
-              placeholder={t("builder.triggers.anyAnswer")}
+              blankLabel={t("builder.triggers.anyAnswer")}
               value={trigger.equals}
-              onChange={(value) => onChange({ ...trigger, equals: value?.toString() ?? null })}
+              onChange={(value) => onChange({ ...trigger, equals: value?.toString() || null })}
             />
           )}
         </>

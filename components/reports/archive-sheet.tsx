@@ -2,17 +2,15 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { subMonths } from "date-fns/subMonths";
 import { useEffect, type ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { BoundField } from "~/components/ui/bound-field";
 import { DateField } from "~/components/ui/date-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { SelectField } from "~/components/ui/select-field";
 import { showToast } from "~/components/ui/toast";
-import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { lineSchema } from "~/lib/input-schemas";
 import { useOrganisationDate } from "~/providers/organisation-date";
 import { useCreateArchive } from "~/services/reports";
 import { useSiteSelection, useSitesQuery } from "~/services/sites";
@@ -20,8 +18,9 @@ import { useSiteSelection, useSitesQuery } from "~/services/sites";
 const DEFAULT_MONTH_COUNT = 3;
 const DATE_LABELS = { dateFrom: "reports.dates.from", dateTo: "reports.dates.to" } as const;
 
+const choiceSchema = z.string().min(1, "choice_required");
 const schema = z
-  .object({ siteId: lineSchema, dateFrom: lineSchema, dateTo: lineSchema })
+  .object({ siteId: choiceSchema, dateFrom: choiceSchema, dateTo: choiceSchema })
   .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo, {
     path: ["dateTo"],
     message: "range_reversed",
@@ -63,30 +62,28 @@ export function ArchiveSheet({ onClose }: { onClose: () => void }): ReactElement
       confirmLabel={t("archives.build")}
       onClose={onClose}
     >
-      <Controller
+      <BoundField
         control={form.control}
         name="siteId"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
+        render={(field) => (
           <SelectField
-            label={t("reports.columnNames.site")}
+            {...field}
+            label={t("sites.site")}
             options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-            value={value}
-            onChange={onChange}
-            error={error?.message && describeFieldCode(error.message)}
           />
         )}
       />
       {(["dateFrom", "dateTo"] as const).map((name) => (
-        <Controller
+        <BoundField
           key={name}
           control={form.control}
           name={name}
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
+          render={({ value, onChange, error }) => (
             <DateField
               label={t(DATE_LABELS[name])}
               value={value || null}
               onChange={(date) => onChange(date ?? "")}
-              error={error?.message && describeFieldCode(error.message)}
+              error={error}
             />
           )}
         />

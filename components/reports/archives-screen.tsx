@@ -8,6 +8,7 @@ import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { EmptyState } from "~/components/ui/empty-state";
 import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
 import { ProgressBar } from "~/components/ui/progress-bar";
 import { QueryState } from "~/components/ui/query-state";
 import { Text } from "~/components/ui/text";
@@ -69,46 +70,44 @@ function ArchiveCard({ archive }: { archive: ArchiveOutput }): ReactElement {
     date: expiresAt && formatDate(expiresAt),
   });
   return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="folder-zip-outline" />
-        <View className="flex-1">
-          <Text variant="label">{archive.siteName}</Text>
+    <Card className="gap-0 p-0">
+      <ListRow
+        title={archive.siteName}
+        subtitle={describeDateRange(archive)}
+        leading={<IconTile icon="folder-zip-outline" />}
+        trailing={<Badge tone={STATUS_TONES[status]} label={t(`archives.statuses.${status}`)} />}
+      />
+      <View className="gap-3 px-3.5 pb-3.5">
+        {isArchivePending(archive) && (
+          <ProgressBar fraction={renderedCount / Math.max(submissionCount, 1)} label={note} />
+        )}
+        <View>
+          <Text variant="caption">{note}</Text>
           <Text variant="caption" color="muted">
-            {describeDateRange(archive)}
+            {t("archives.requestedBy", {
+              name: archive.requesterName,
+              date: formatDate(archive.createdAt),
+            })}
           </Text>
         </View>
-        <Badge tone={STATUS_TONES[status]} label={t(`archives.statuses.${status}`)} />
+        {status === "ready" && <DownloadButton archive={archive} />}
+        {(status === "failed" || status === "expired") && (
+          <Button
+            variant="outline"
+            size="compact"
+            icon="refresh"
+            label={t("archives.rebuild")}
+            isLoading={createArchive.isPending}
+            onPress={() =>
+              createArchive.mutate(
+                { body: { siteId, dateFrom, dateTo } },
+                { onError: showErrorToast },
+              )
+            }
+            className="lg:self-start"
+          />
+        )}
       </View>
-      {isArchivePending(archive) && (
-        <ProgressBar fraction={renderedCount / Math.max(submissionCount, 1)} label={note} />
-      )}
-      <View>
-        <Text variant="caption">{note}</Text>
-        <Text variant="caption" color="muted">
-          {t("archives.requestedBy", {
-            name: archive.requesterName,
-            date: formatDate(archive.createdAt),
-          })}
-        </Text>
-      </View>
-      {status === "ready" && <DownloadButton archive={archive} />}
-      {(status === "failed" || status === "expired") && (
-        <Button
-          variant="outline"
-          size="compact"
-          icon="refresh"
-          label={t("archives.rebuild")}
-          isLoading={createArchive.isPending}
-          onPress={() =>
-            createArchive.mutate(
-              { body: { siteId, dateFrom, dateTo } },
-              { onError: showErrorToast },
-            )
-          }
-          className="lg:self-start"
-        />
-      )}
     </Card>
   );
 }

@@ -65,29 +65,31 @@ export function ChartCard({ title, settings, data, group }: ChartCardProps): Rea
   const totalKey = settings.measure === "average" ? "overallAverage" : "total";
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
+      <View>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        <View className="flex-row items-center gap-3">
           <Text
             aria-live="polite"
             variant={selected ? "captionStrong" : "caption"}
             color={selected ? "warning" : "muted"}
+            className="flex-1"
           >
             {selected
               ? t("reports.chart.point", { ...selected, value: formatMeasure(selected.value) })
               : t(`reports.chart.${totalKey}`, { value: formatMeasure(data.total) })}
           </Text>
+          {points.length > 0 && (
+            <Button
+              variant="link"
+              size="compact"
+              label={t("reports.chart.showValues")}
+              onPress={() => setIsListOpen(true)}
+              className="-my-3.5"
+            />
+          )}
         </View>
-        {points.length > 0 && (
-          <Button
-            variant="link"
-            size="compact"
-            label={t("reports.chart.showValues")}
-            onPress={() => setIsListOpen(true)}
-          />
-        )}
       </View>
       {points.length > 0 ? (
         <ChartPlot
@@ -95,7 +97,7 @@ export function ChartCard({ title, settings, data, group }: ChartCardProps): Rea
           points={points}
           isTimeSeries={data.interval !== null}
           selectedIndex={selectedIndex}
-          onSelect={(index) => setSelection({ data, index })}
+          onSelect={(index) => setSelection(index === null ? null : { data, index })}
         />
       ) : (
         <Text color="muted" className="py-8 text-center">

@@ -29,7 +29,7 @@ interface ChartPlotProps {
   /** Periods fit the width and skip labels. Other groups keep every label, and scroll. */
   isTimeSeries: boolean;
   selectedIndex: number | null;
-  onSelect: (index: number) => void;
+  onSelect: (index: number | null) => void;
 }
 
 function truncateLabel(label: string, width: number): string {
@@ -144,6 +144,7 @@ export function ChartPlot({
               tabIndex={-1}
               onPress={() => onSelect(index)}
               onHoverIn={() => onSelect(index)}
+              onHoverOut={() => onSelect(null)}
               style={{ width: slotWidth }}
             />
           ))}

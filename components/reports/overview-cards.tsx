@@ -10,27 +10,37 @@ import { ChartCard } from "./chart-card";
 import { buildStatistics, type Statistic } from "./overview-figures";
 import { openReport } from "./query-param";
 
+// Two cards share a phone's width, and a larger scale would split their words.
+const MAX_FONT_SCALE = 1.4;
+
 function StatisticCard({ label, icon, value, detail, query }: Statistic): ReactElement {
   return (
     <View className="w-1/2 p-1.5 lg:w-1/4">
       <Pressable
         role="button"
         onPress={() => openReport(query)}
-        className="grow gap-1 rounded-2xl border border-primary-border bg-primary-tint p-3.5 active:opacity-70 lg:border-border lg:bg-surface"
+        className="grow rounded-2xl border border-primary-border bg-primary-tint p-3.5 active:opacity-70 lg:border-border lg:bg-surface"
       >
         <View className="flex-row items-center gap-2">
-          <Text variant="captionStrong" color="muted" className="flex-1">
-            {label}
-          </Text>
-          <Icon name={icon} size={20} color="accent" />
-        </View>
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="title" color="primary">
+          <Text
+            variant="title"
+            color="primary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="flex-1"
+          >
             {value}
           </Text>
-          <Text variant="small" color="muted">
-            {detail}
+          <Icon name={icon} size={22} color="accent" />
+        </View>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink">
+            {label}
           </Text>
+          {detail && (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          )}
         </View>
       </Pressable>
     </View>

@@ -10,6 +10,7 @@ import { Notice } from "~/components/ui/notice";
 import { OptionSheet } from "~/components/ui/option-sheet";
 import { QueryState } from "~/components/ui/query-state";
 import { Section } from "~/components/ui/section";
+import { SelectChip } from "~/components/ui/select-chip";
 import type { DatePreset, FailedItem } from "~/lib/api/generated";
 import { useOverviewQuery } from "~/services/reports";
 import { useActiveSites } from "~/services/sites";
@@ -45,13 +46,9 @@ export function Overview(): ReactElement {
   const { t } = useTranslation();
   const sites = useActiveSites();
   const [datePreset, setDatePreset] = useState<DatePreset>("last30Days");
-  const [siteId, setSiteId] = useState("");
-  const [sheet, setSheet] = useState<"dates" | "site" | null>(null);
-  const query = useOverviewQuery({ datePreset, siteId: siteId || undefined });
-  const siteOptions = [
-    { value: "", label: t("reports.overview.allSites") },
-    ...sites.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const [siteId, setSiteId] = useState<string>();
+  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const query = useOverviewQuery({ datePreset, siteId });
   return (
     <>
       <ChipRow>
@@ -59,14 +56,16 @@ export function Overview(): ReactElement {
           isSelected
           icon="chevron-down"
           label={t(`reports.presets.${datePreset}`)}
-          onPress={() => setSheet("dates")}
+          onPress={() => setIsChoosingDates(true)}
         />
         {sites.length > 1 && (
-          <Chip
-            isSelected={siteId !== ""}
-            icon="chevron-down"
-            label={siteOptions.find(({ value }) => value === siteId)?.label ?? ""}
-            onPress={() => setSheet("site")}
+          <SelectChip
+            title={t("sites.site")}
+            allLabel={t("sites.all")}
+            placeholder={t("sites.all")}
+            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+            value={siteId}
+            onChange={setSiteId}
           />
         )}
       </ChipRow>
@@ -76,10 +75,12 @@ export function Overview(): ReactElement {
             <StatisticCards overview={overview} />
             <SubmissionsChart overview={overview} />
             <View className="gap-3 lg:flex-row">
-              <View className="lg:flex-1">
-                <FailedItems items={overview.failedItems} />
-              </View>
-              {sites.length > 1 && siteId === "" && (
+              {overview.submissions.count > 0 && (
+                <View className="lg:flex-1">
+                  <FailedItems items={overview.failedItems} />
+                </View>
+              )}
+              {sites.length > 1 && !siteId && (
                 <View className="lg:flex-1">
                   <SiteComparison overview={overview} sites={sites} />
                 </View>
@@ -88,22 +89,13 @@ export function Overview(): ReactElement {
           </View>
         )}
       </QueryState>
-      {sheet === "dates" && (
+      {isChoosingDates && (
         <OptionSheet
           title={t("reports.dates.title")}
           options={DATE_PRESETS.map((value) => ({ value, label: t(`reports.presets.${value}`) }))}
           selectedValues={[datePreset]}
           onSelect={setDatePreset}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === "site" && (
-        <OptionSheet
-          title={t("reports.columnNames.site")}
-          options={siteOptions}
-          selectedValues={[siteId]}
-          onSelect={setSiteId}
-          onClose={() => setSheet(null)}
+          onClose={() => setIsChoosingDates(false)}
         />
       )}
     </>

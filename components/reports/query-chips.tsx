@@ -52,6 +52,7 @@ export function QueryChips({ source, query, onChange }: QueryChipsProps): ReactE
         {dateColumn && (
           <Chip
             isSelected={Boolean(query.datePreset || query.dateFrom || query.dateTo)}
+            icon="chevron-down"
             label={describeDateRange(query)}
             onPress={() => setEditor("dates")}
           />
@@ -72,11 +73,12 @@ export function QueryChips({ source, query, onChange }: QueryChipsProps): ReactE
           />
         )}
         <Chip
+          icon="chevron-down"
           label={t("reports.columns.count", { count: selectColumns(source, query.columns).length })}
           onPress={() => setEditor("columns")}
         />
         <Chip
-          icon={query.chart ? undefined : "plus"}
+          icon={query.chart ? "chevron-down" : "plus"}
           label={t(
             query.chart ? `reports.chart.types.${query.chart.type ?? "bar"}` : "reports.chart.add",
           )}

@@ -56,7 +56,7 @@ function ReportScreen({ query, saved, isSaved = false }: ReportScreenProps): Rea
     return source?.title ? t("reports.allVersions", { name: sourceName }) : sourceName;
   }
 
-  const buttonLayout = isWide ? ({ size: "compact" } as const) : { className: "flex-1" };
+  const buttonLayout = isWide ? ({ size: "compact" } as const) : { className: "shrink grow" };
   const buttons = source && (
     <>
       <Button
@@ -64,7 +64,7 @@ function ReportScreen({ query, saved, isSaved = false }: ReportScreenProps): Rea
         variant={isAdmin ? "outline" : "primary"}
         icon="tray-arrow-down"
         label={t("reports.export.action")}
-        disabled={!firstPage}
+        disabled={!firstPage?.rowCount}
         onPress={() => setSheet("export")}
       />
       {isAdmin && (

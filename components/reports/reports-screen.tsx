@@ -1,16 +1,19 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/shell/screen";
+import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { EmptyState } from "~/components/ui/empty-state";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { QueryState } from "~/components/ui/query-state";
 import { Section } from "~/components/ui/section";
+import { SegmentedControl } from "~/components/ui/segmented-control";
 import { invalidateTags } from "~/lib/api/query-cache";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 import { useSavedReportsQuery } from "~/services/reports";
@@ -19,45 +22,75 @@ import { Overview } from "./overview";
 import { SavedReportRows } from "./saved-report-rows";
 import { SourceSheet } from "./source-sheet";
 
+const TABS = ["overview", "saved"] as const;
+
+function SavedReports({ onBuild }: { onBuild: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useHasRole(["admin"]);
+  return (
+    <QueryState query={useSavedReportsQuery()}>
+      {(reports) =>
+        reports.length > 0 ? (
+          <SavedReportRows reports={reports} />
+        ) : (
+          <EmptyState
+            icon="chart-bar"
+            title={t("reports.emptyTitle")}
+            message={t(isAdmin ? "reports.emptyForAdmin" : "reports.emptyForViewer")}
+            action={{ label: t("reports.build"), onPress: onBuild }}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
+
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const isAdmin = useHasRole(["admin"]);
+  const isWide = useIsWide();
   const isManager = useHasRole(MANAGER_ROLES);
+  const tab = useLocalSearchParams().tab === "saved" ? "saved" : "overview";
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const savedReports = useSavedReportsQuery();
   const chooseSource = (): void => setIsChoosingSource(true);
+  const openArchives = (): void => router.push("/reports/archives");
+  const savedReports = <SavedReports onBuild={chooseSource} />;
+  const archivesButton = (
+    <Button
+      variant="outline"
+      size="compact"
+      icon="folder-zip-outline"
+      label={t("archives.title")}
+      onPress={openArchives}
+    />
+  );
   return (
     <Screen
-      layout={isManager ? "scroll" : "reading"}
+      layout="scroll"
       title={t("modules.reports")}
+      actions={isManager && isWide ? archivesButton : undefined}
       primaryAction={{ label: t("reports.new"), onPress: chooseSource }}
       onRefresh={() => invalidateTags(queryClient, ["reports"])}
     >
-      {isManager && <Overview />}
-      <Section title={t(isAdmin ? "reports.savedReports" : "reports.sharedWithYou")}>
-        <QueryState query={savedReports}>
-          {(reports) =>
-            reports.length > 0 ? (
-              <SavedReportRows reports={reports} />
-            ) : (
-              <EmptyState
-                icon="chart-bar"
-                title={t("reports.emptyTitle")}
-                message={t(isAdmin ? "reports.emptyForAdmin" : "reports.emptyForViewer")}
-                action={{ label: t("reports.build"), onPress: chooseSource }}
-              />
-            )
-          }
-        </QueryState>
-      </Section>
-      {isManager && (
+      {isManager ? (
+        <>
+          <SegmentedControl
+            options={TABS.map((value) => ({ value, label: t(`reports.tabs.${value}`) }))}
+            value={tab}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
+          {tab === "overview" ? <Overview /> : savedReports}
+        </>
+      ) : (
+        <Section title={t("reports.sharedWithYou")}>{savedReports}</Section>
+      )}
+      {isManager && !isWide && (
         <RowGroup>
           <ListRow
             title={t("archives.title")}
             subtitle={t("archives.summary")}
             leading={<IconTile icon="folder-zip-outline" tone="warning" />}
-            onPress={() => router.push("/reports/archives")}
+            onPress={openArchives}
           />
         </RowGroup>
       )}

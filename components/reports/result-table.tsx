@@ -19,6 +19,8 @@ const MIN_WIDTHS: Record<ColumnType, number> = {
   site: 150,
   form: 200,
 };
+const LONG_TEXT_KEYS = ["description", "closingNote", "question", "document"];
+const LONG_TEXT_WIDTH = 300;
 
 export interface ResultListProps {
   columns: ReportColumn[];
@@ -28,8 +30,13 @@ export interface ResultListProps {
   onEndReached: () => void;
 }
 
-function getCellStyle({ type }: ReportColumn): ViewStyle {
-  return { width: MIN_WIDTHS[type], flexGrow: MIN_WIDTHS[type], paddingHorizontal: 12 };
+function getMinWidth({ key, type }: ReportColumn): number {
+  return LONG_TEXT_KEYS.includes(key) ? LONG_TEXT_WIDTH : MIN_WIDTHS[type];
+}
+
+function getCellStyle(column: ReportColumn): ViewStyle {
+  const width = getMinWidth(column);
+  return { width, flexGrow: width, paddingHorizontal: 12 };
 }
 
 /** The wide layout: the header stays in view, and many columns scroll sideways. */
@@ -40,7 +47,7 @@ export function ResultTable({
   onEndReached,
 }: ResultListProps): ReactElement {
   const [availableWidth, setAvailableWidth] = useState(0);
-  const contentWidth = columns.reduce((sum, column) => sum + MIN_WIDTHS[column.type], 0);
+  const contentWidth = columns.reduce((sum, column) => sum + getMinWidth(column), 0);
 
   function renderRow({ item }: { item: ReportRow }): ReactElement {
     const onPress = getOpenAction(item);

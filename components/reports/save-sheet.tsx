@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { navigateBack } from "~/components/shell/navigation";
+import { BoundField } from "~/components/ui/bound-field";
 import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { FormSheet } from "~/components/ui/form-sheet";
@@ -13,7 +13,6 @@ import { MultiSelectField } from "~/components/ui/select-field";
 import { showErrorToast, showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { ReportQuery, ReportSource, SavedReportOutput } from "~/lib/api/generated";
-import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema } from "~/lib/input-schemas";
 import { useCompaniesQuery } from "~/services/companies";
@@ -51,7 +50,7 @@ function DeleteButton({
     deleteReport.mutateAsync({ path: { id: saved.id } }).then(() => {
       showToast(t("reports.save.deleted"));
       onDeleted();
-      navigateBack("/reports");
+      navigateBack("/reports?tab=saved");
     }, showErrorToast);
   }
 
@@ -105,10 +104,10 @@ export function SaveSheet({ source, query, saved, onClose }: SaveSheetProps): Re
 
   function renderSwitch(name: "sharedWithSupervisors" | "isCopy"): ReactElement {
     return (
-      <Controller
+      <BoundField
         control={form.control}
         name={name}
-        render={({ field: { value, onChange } }) => (
+        render={({ value, onChange }) => (
           <SwitchField
             label={t(`reports.save.${name}`)}
             helpText={t(`reports.save.${name}Hint`)}
@@ -123,7 +122,7 @@ export function SaveSheet({ source, query, saved, onClose }: SaveSheetProps): Re
   return (
     <FormSheet
       form={form}
-      title={t("reports.save.title")}
+      title={t(saved ? "reports.save.manage" : "reports.save.title")}
       confirmLabel={t("common.save")}
       onClose={onClose}
     >
@@ -135,10 +134,10 @@ export function SaveSheet({ source, query, saved, onClose }: SaveSheetProps): Re
       />
       {renderSwitch("sharedWithSupervisors")}
       {isForClients && clients.length > 0 && (
-        <Controller
+        <BoundField
           control={form.control}
           name="sharedClientIds"
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
+          render={({ value, onChange, error }) => (
             <MultiSelectField
               label={t("reports.save.clients")}
               helpText={t("reports.save.clientsHint")}
@@ -146,7 +145,7 @@ export function SaveSheet({ source, query, saved, onClose }: SaveSheetProps): Re
               options={clients.map(({ id, name }) => ({ value: id, label: name }))}
               values={value}
               onChange={onChange}
-              error={error?.message && describeFieldCode(error.message)}
+              error={error}
             />
           )}
         />

@@ -1,15 +1,33 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SectionList, View } from "react-native";
 
-import { OptionSheet } from "~/components/ui/option-sheet";
+import type { IconName } from "~/components/ui/icon";
+import { IconTile } from "~/components/ui/icon-tile";
+import { ListRow } from "~/components/ui/list-row";
 import { QueryState } from "~/components/ui/query-state";
+import { SearchField } from "~/components/ui/search-field";
 import { Sheet } from "~/components/ui/sheet";
-import type { ReportQuery } from "~/lib/api/generated";
+import { Text } from "~/components/ui/text";
+import type { ReportSource } from "~/lib/api/generated";
+import { matchesSearch } from "~/lib/format/text";
 import { useReportSourcesQuery } from "~/services/reports";
 
 import { getSourceName } from "./labels";
 import { openReport } from "./query-param";
 
+const MIN_SEARCHABLE_COUNT = 12;
+const ENTITY_ICONS: Record<string, IconName> = {
+  submissions: "clipboard-check-outline",
+  employees: "account-hard-hat-outline",
+  training: "certificate-outline",
+  equipment: "forklift",
+  companies: "domain",
+  actions: "checkbox-marked-circle-outline",
+  acknowledgements: "file-check-outline",
+  scheduledForms: "calendar-check-outline",
+  deviceEvents: "access-point",
+};
 // These are registers rather than streams of events, so they start without a date range.
 const UNDATED_ENTITIES = [
   "employees",
@@ -20,35 +38,77 @@ const UNDATED_ENTITIES = [
   "acknowledgements",
 ];
 
-function buildInitialQuery(source: string): ReportQuery {
-  return UNDATED_ENTITIES.includes(source) ? { source } : { source, datePreset: "last30Days" };
+function SourceList({
+  sources,
+  onSelect,
+}: {
+  sources: ReportSource[];
+  onSelect: (source: ReportSource) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const matches = sources.filter((source) => matchesSearch(getSourceName(source), search));
+  const sections = [
+    { title: t("reports.sourceGroups.forms"), data: matches.filter(({ title }) => title) },
+    { title: t("reports.sourceGroups.entities"), data: matches.filter(({ title }) => !title) },
+  ];
+  return (
+    <>
+      {sources.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField label={t("common.search")} value={search} onChange={setSearch} />
+      )}
+      <View className="-mx-3.5 shrink">
+        <SectionList
+          sections={sections.filter(({ data }) => data.length > 0)}
+          keyExtractor={({ id }) => id}
+          initialNumToRender={20}
+          keyboardShouldPersistTaps="handled"
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) => (
+            <Text
+              role="heading"
+              aria-level={3}
+              variant="captionStrong"
+              color="muted"
+              className="px-3.5 pt-2"
+            >
+              {section.title}
+            </Text>
+          )}
+          renderItem={({ item }) => (
+            <ListRow
+              title={getSourceName(item)}
+              subtitle={t(`reports.sourceHints.${item.id}`, { defaultValue: "" })}
+              leading={<IconTile icon={ENTITY_ICONS[item.id] ?? "clipboard-text-outline"} />}
+              onPress={() => onSelect(item)}
+            />
+          )}
+          ListEmptyComponent={
+            <Text color="muted" className="py-6 text-center">
+              {t("states.noResults")}
+            </Text>
+          }
+        />
+      </View>
+    </>
+  );
 }
 
 /** The first step of a new report: a form or an entity. */
 export function SourceSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const query = useReportSourcesQuery();
-  const title = t("reports.chooseSource");
-  if (!query.data) {
-    return (
-      <Sheet title={title} onClose={onClose}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Sheet>
-    );
+
+  function startReport({ id: source }: ReportSource): void {
+    onClose();
+    openReport({ source, datePreset: UNDATED_ENTITIES.includes(source) ? null : "last30Days" });
   }
+
   return (
-    <OptionSheet
-      title={title}
-      options={query.data.map((source) => ({
-        value: source.id,
-        label: getSourceName(source),
-        description: t(`reports.sourceHints.${source.title ? "form" : source.id}`, {
-          defaultValue: "",
-        }),
-      }))}
-      selectedValues={[]}
-      onSelect={(source) => openReport(buildInitialQuery(source))}
-      onClose={onClose}
-    />
+    <Sheet title={t("reports.chooseSource")} isScrollable={!query.data} onClose={onClose}>
+      <QueryState query={query}>
+        {(sources) => <SourceList sources={sources} onSelect={startReport} />}
+      </QueryState>
+    </Sheet>
   );
 }

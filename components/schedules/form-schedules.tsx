@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/button";
 import { EmptyState } from "~/components/ui/empty-state";
 import { flattenPages } from "~/components/ui/record-list";
+import type { FormStatus } from "~/lib/api/generated";
 import { useSchedulesQuery } from "~/services/schedules";
 
 import { ScheduleList } from "./schedule-list";
@@ -12,20 +13,21 @@ import { ScheduleSheet } from "./schedule-sheet";
 /** The builder's Schedule tab. */
 export function FormSchedules({
   formId,
-  isLive,
+  formStatus,
 }: {
   formId: string;
-  isLive: boolean;
+  formStatus: FormStatus;
 }): ReactElement {
   const { t } = useTranslation();
   const hasSchedules = flattenPages(useSchedulesQuery(formId).data).length > 0;
   const [isAdding, setIsAdding] = useState(false);
   const addSchedule = (): void => setIsAdding(true);
+  const isLive = formStatus === "published";
   if (!isLive && !hasSchedules) {
     return (
       <EmptyState
         icon="calendar-check-outline"
-        title={t("schedules.notLiveTitle")}
+        title={t(formStatus === "retired" ? "schedules.retiredTitle" : "schedules.notLiveTitle")}
         message={t("schedules.notLiveMessage")}
       />
     );

@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import { SiteSelector } from "~/components/sites/site-selector";
 import { Badge } from "~/components/ui/badge";
 import { Chip, ChipRow } from "~/components/ui/chip";
-import { RecordList } from "~/components/ui/record-list";
+import { flattenPages, RecordList } from "~/components/ui/record-list";
 import { Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
 import { TONES } from "~/components/ui/tones";
@@ -15,17 +15,18 @@ import { formatDateTime } from "~/lib/format/dates";
 import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";
 import { mergeClasses } from "~/lib/theme/class-names";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import {
   useOccurrenceCountsQuery,
   useOccurrencesQuery,
+  useSchedulesQuery,
   type OccurrenceFilters,
 } from "~/services/schedules";
 import { useSiteSelection } from "~/services/sites";
 
+import { getRangeDates, PROGRESS_RANGES, type ProgressRange } from "./progress-ranges";
 import { useNow } from "./use-now";
-import { useOrganisationDay } from "./use-organisation-day";
 
-const RANGE_DAY_COUNTS = [1, 7, 30];
 const GROUP_NAMES = ["done", "due", "missed"] as const;
 type GroupName = (typeof GROUP_NAMES)[number];
 const GROUP_STATUSES: Record<GroupName, OccurrenceStatus[]> = {
@@ -54,11 +55,11 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
   return (
     <View className="flex-row gap-2 lg:gap-3">
       {GROUP_NAMES.map((name) => {
-        const { background, color } = TONES[STATUS_TONES[name]];
         const total = GROUP_STATUSES[name].reduce(
           (sum, status) => sum + (counts?.[status] ?? 0),
           0,
         );
+        const { background, color } = TONES[total > 0 ? STATUS_TONES[name] : "neutral"];
         const isSelected = name === selected;
         return (
           <Pressable
@@ -68,7 +69,7 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
             accessibilityState={{ selected: isSelected }}
             onPress={() => onSelect(isSelected ? null : name)}
             className={mergeClasses(
-              "flex-1 rounded-2xl border-2 px-3 py-2 active:opacity-70",
+              "flex-1 rounded-2xl border-2 px-2.5 py-2 active:opacity-70",
               background,
               isSelected ? "border-primary" : "border-transparent",
             )}
@@ -89,10 +90,11 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
 export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const [dayCount, setDayCount] = useState(7);
+  const [range, setRange] = useState<ProgressRange>("last7Days");
+  const hasSchedules = flattenPages(useSchedulesQuery().data).length > 0;
   const [group, setGroup] = useState<GroupName | null>(null);
   const filters = {
-    dateFrom: useOrganisationDay(1 - dayCount),
+    ...getRangeDates(range, useOrganisationDate()),
     siteId: useSiteSelection().selectedSite?.id,
   };
   const getAssignee = (item: OccurrenceOutput): string =>
@@ -109,20 +111,28 @@ export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <>
-      <SiteSelector />
-      <ChipRow>
-        {RANGE_DAY_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            label={count === 1 ? t("schedules.fromToday") : t("schedules.lastDays", { count })}
-            isSelected={count === dayCount}
-            onPress={() => setDayCount(count)}
-          />
-        ))}
-      </ChipRow>
+      <View className="gap-3 lg:flex-row-reverse lg:items-center lg:justify-between">
+        <View>
+          <SiteSelector />
+        </View>
+        <ChipRow>
+          {PROGRESS_RANGES.map((name) => (
+            <Chip
+              key={name}
+              label={t(`schedules.ranges.${name}`)}
+              isSelected={name === range}
+              onPress={() => setRange(name)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <StatusTotals filters={filters} selected={group} onSelect={setGroup} />
       <RecordList
-        query={useOccurrencesQuery(filters, group ? GROUP_STATUSES[group] : [])}
+        query={useOccurrencesQuery({
+          ...filters,
+          status: group ? GROUP_STATUSES[group] : [],
+          soonestFirst: range === "later",
+        })}
         getGroupTitle={(item) => formatDateTime(item.dueAt)}
         describeRow={(item) => ({
           title: item.formTitle,
@@ -145,8 +155,11 @@ export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
         empty={{
           icon: "calendar-check-outline",
           title: t("schedules.nothingDueTitle"),
-          message: t("schedules.emptyMessage"),
-          action: { label: t("schedules.add"), icon: "plus", onPress: onAdd },
+          message: t(hasSchedules ? "schedules.nothingDueMessage" : "schedules.emptyMessage"),
+          action:
+            hasSchedules && range !== "later"
+              ? { label: t("schedules.seeLater"), onPress: () => setRange("later") }
+              : { label: t("schedules.add"), icon: "plus", onPress: onAdd },
         }}
       />
     </>

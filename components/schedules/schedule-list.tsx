@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "~/components/ui/badge";
 import { IconTile } from "~/components/ui/icon-tile";
 import { RecordList } from "~/components/ui/record-list";
+import type { Column } from "~/components/ui/table";
 import { showToast } from "~/components/ui/toast";
 import type { ScheduleOutput } from "~/lib/api/generated";
 import { joinDetails } from "~/lib/format/text";
@@ -42,6 +43,12 @@ export function ScheduleList({
     return <Badge tone={STATE_TONES[state]} label={t(`schedules.states.${state}`)} />;
   };
 
+  const formColumn: Column<ScheduleOutput> = {
+    title: t("forms.form"),
+    flex: 2,
+    render: (schedule) => schedule.formTitle,
+  };
+
   function editSchedule(schedule: ScheduleOutput): void {
     if (schedule.stoppedAt) showToast(t("errors.schedule_stopped"), "neutral");
     else if (!schedule.canEdit) showToast(t("schedules.adminOnly"), "neutral");
@@ -54,11 +61,12 @@ export function ScheduleList({
         query={useSchedulesQuery(formId)}
         describeRow={(schedule) => ({
           title: formId ? describeRecurrence(schedule.recurrence) : schedule.formTitle,
-          subtitle: joinDetails(
+          subtitle: [
             !formId && describeRecurrence(schedule.recurrence),
-            describeWho(schedule),
-            describeSites(schedule),
-          ),
+            joinDetails(describeWho(schedule), describeSites(schedule)),
+          ]
+            .filter(Boolean)
+            .join("\n"),
           leading: (
             <IconTile
               icon="calendar-sync-outline"
@@ -68,7 +76,7 @@ export function ScheduleList({
           trailing: getScheduleState(schedule) === "running" ? undefined : renderState(schedule),
         })}
         columns={[
-          { title: t("forms.form"), flex: 2, render: (schedule) => schedule.formTitle },
+          ...(formId ? [] : [formColumn]),
           {
             title: t("schedules.frequency"),
             flex: 2,

@@ -1,18 +1,22 @@
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
+import { EmptyState } from "~/components/ui/empty-state";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { Notice } from "~/components/ui/notice";
 import { MultiSelectField, SelectField } from "~/components/ui/select-field";
+import { Sheet } from "~/components/ui/sheet";
 import { showToast } from "~/components/ui/toast";
 import type { ScheduleOutput } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { STAFF_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import {
   useCreateSchedule,
   useSchedulableFormsQuery,
@@ -30,7 +34,6 @@ import {
   scheduleSchema,
   type ScheduleValues,
 } from "./schedule-values";
-import { useOrganisationDay } from "./use-organisation-day";
 
 function StopButton({ id, onStopped }: { id: string; onStopped: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -66,6 +69,29 @@ function StopButton({ id, onStopped }: { id: string; onStopped: () => void }): R
   );
 }
 
+function NoFormsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useHasRole(["admin"]);
+
+  function openBuilder(): void {
+    onClose();
+    router.push("/builder");
+  }
+
+  return (
+    <Sheet title={t("schedules.add")} onClose={onClose}>
+      <EmptyState
+        icon="form-select"
+        title={t("schedules.noForms.title")}
+        message={t(isAdmin ? "schedules.noForms.forAdmin" : "schedules.noForms.forSupervisor")}
+        action={
+          isAdmin ? { label: t("schedules.noForms.openBuilder"), onPress: openBuilder } : undefined
+        }
+      />
+    </Sheet>
+  );
+}
+
 interface ScheduleSheetProps {
   /** A schedule to edit, or the fixed values of a new one. */
   initial: Partial<ScheduleOutput>;
@@ -86,7 +112,7 @@ export function ScheduleSheet({ initial, onClose }: ScheduleSheetProps): ReactEl
   };
   const form = useSubmitForm({
     schema: scheduleSchema,
-    defaultValues: createScheduleValues(initial, useOrganisationDay()),
+    defaultValues: createScheduleValues(initial, useOrganisationDate()),
     async onSubmit(input) {
       // For the API an empty list is every site of the organisation, which only an admin has.
       const isAllOwnSites = !isAdmin && input.siteIds?.length === 0;
@@ -103,6 +129,7 @@ export function ScheduleSheet({ initial, onClose }: ScheduleSheetProps): ReactEl
   const formSites = new Set(getFormSites(values.formId));
   const formError = forms.error ? describeError(forms.error) : getValueError(form, "formId");
   const audienceRoles = forms.data?.find((item) => item.id === values.formId)?.audienceRoles;
+  if (!initial.formId && forms.data?.length === 0) return <NoFormsSheet onClose={onClose} />;
   return (
     <FormSheet
       form={form}

@@ -16,6 +16,18 @@ export const WEEKDAYS = [
   "sunday",
 ] as const;
 
+const MIN_RANGE_DAY_COUNT = 3;
+
+/** "Mon to Fri" for consecutive days, and otherwise "Mon, Wed". */
+function describeWeekdays(weekdays: number[]): string {
+  const names = WEEKDAYS.filter((_, index) => weekdays.includes(index)).map((name) =>
+    i18n.t(`schedules.weekdays.${name}`),
+  );
+  const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) === names.length - 1;
+  if (!isConsecutive || names.length < MIN_RANGE_DAY_COUNT) return names.join(", ");
+  return i18n.t("schedules.weekdayRange", { first: names[0], last: names.at(-1) });
+}
+
 export function describeRecurrence({
   frequency,
   dueTime,
@@ -23,13 +35,10 @@ export function describeRecurrence({
   weekdays,
   monthDay,
 }: Recurrence): string {
-  const days = WEEKDAYS.filter((_, index) => weekdays?.includes(index)).map((name) =>
-    i18n.t(`schedules.weekdays.${name}`),
-  );
   return i18n.t(`schedules.recurrences.${frequency}`, {
     time: dueTime,
     date: dueOn ? formatDay(dueOn) : "",
-    days: days.join(", "),
+    days: describeWeekdays(weekdays ?? []),
     monthDay: monthDay ?? 1,
   });
 }

@@ -21,9 +21,9 @@ from crewmark.schedules.models import Occurrence
 from crewmark.schedules.schemas import OccurrenceCounts, OccurrenceOutput, OccurrenceStatus
 from crewmark.schedules.visibility import select_visible_occurrences
 
-LATEST_FIRST = Keyset(
-    col(Occurrence.due_at), col(Occurrence.id), value_types=tuple[Timestamp, UUID], descending=True
-)
+DUE_ORDER_COLUMNS = (col(Occurrence.due_at), col(Occurrence.id))
+SOONEST_FIRST = Keyset(*DUE_ORDER_COLUMNS, value_types=tuple[Timestamp, UUID])
+LATEST_FIRST = Keyset(*DUE_ORDER_COLUMNS, value_types=tuple[Timestamp, UUID], descending=True)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -104,14 +104,15 @@ async def list_occurrences(
     filters: OccurrenceFilter,
     statuses: list[OccurrenceStatus],
     paging: PageRequest,
+    *,
+    soonest_first: bool,
 ) -> Page[OccurrenceOutput]:
     statement = select_occurrences(manager, filters)
     if statuses:
         values = [status.value for status in statuses]
         statement = statement.where(statement.selected_columns.status.in_(values))
-    return await fetch_page(
-        db, statement, keyset=LATEST_FIRST, paging=paging, item_type=OccurrenceOutput
-    )
+    keyset = SOONEST_FIRST if soonest_first else LATEST_FIRST
+    return await fetch_page(db, statement, keyset=keyset, paging=paging, item_type=OccurrenceOutput)
 
 
 async def count_occurrences(

@@ -67,8 +67,11 @@ async def list_schedule_occurrences(
     filters: Filters,
     paging: Paging,
     status: Annotated[list[OccurrenceStatus] | None, Query()] = None,
+    soonest_first: Annotated[bool, Query(alias="soonestFirst")] = False,
 ) -> Page[OccurrenceOutput]:
-    return await occurrences.list_occurrences(db, manager, filters, status or [], paging)
+    return await occurrences.list_occurrences(
+        db, manager, filters, status or [], paging, soonest_first=soonest_first
+    )
 
 
 @router.get("/occurrence-counts")

@@ -40,6 +40,12 @@ async def test_late_arrival_counts_for_the_period_in_which_it_was_filled(
     assert await list_statuses(supervisor) == ["due", expected_status, "missed"]
 
 
+async def test_soonest_first_lists_the_earliest_due_time_first(supervisor, employee, form, site):
+    await create_schedule(supervisor, form, site, start_offset=-1)
+
+    assert await list_statuses(supervisor, soonestFirst=True) == ["missed", "due"]
+
+
 async def test_resubmission_stays_in_the_period_of_its_first_filling(
     supervisor, employee, form, site
 ):
