@@ -1,8 +1,6 @@
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { openNewForm } from "~/components/fill/use-start-form";
 import { Badge } from "~/components/ui/badge";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
@@ -11,12 +9,12 @@ import { OptionSheet } from "~/components/ui/option-sheet";
 import { Section } from "~/components/ui/section";
 import { joinDetails } from "~/lib/format/text";
 import type { DueItem } from "~/lib/schedules/due-items";
-import { useLocalSubmissions } from "~/services/outbox";
 import { useSiteNames, useSiteSelection } from "~/services/sites";
 
 import { describeDueTime } from "./schedule-text";
 import { useDueItems } from "./use-due-items";
 import { useNow } from "./use-now";
+import { useOpenDueForm } from "./use-open-due-form";
 
 const COLLAPSED_ITEM_COUNT = 3;
 
@@ -25,21 +23,12 @@ export function DueSection(): ReactElement | null {
   const now = useNow();
   const { selectedSite } = useSiteSelection();
   const getSiteName = useSiteNames();
-  const drafts = useLocalSubmissions().filter(
-    ({ status, revision }) => status === "draft" && revision === 1,
-  );
+  const openForm = useOpenDueForm();
   const items = useDueItems(now).filter(
     ({ siteIds }) => !selectedSite || siteIds.includes(selectedSite.id),
   );
   const [isExpanded, setIsExpanded] = useState(false);
   const [pendingItem, setPendingItem] = useState<DueItem | null>(null);
-
-  /** Resumes the form's draft at that site, if there is one. */
-  function openForm({ schedule: { formId } }: DueItem, siteId: string): void {
-    const draft = drafts.find((item) => item.templateId === formId && item.siteId === siteId);
-    if (draft) router.push(`/fill/${draft.id}`);
-    else openNewForm({ formId, siteId });
-  }
 
   function renderItem(item: DueItem): ReactElement {
     const { schedule, siteIds, isOverdue } = item;

@@ -1,53 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
+import { FORM, openBuilder, SAVE_ROUTE, waitForSave } from "../support/builder";
 import { createPage, Reply } from "../support/fake-api";
-import {
-  buildUser,
-  createSignedInPhone,
-  enterText,
-  launchApp,
-  pressButton,
-  setOnline,
-} from "../support/render-app";
-
-// Dragging needs the native gesture and animation runtimes; e2e/builder.spec.ts covers it.
-jest.mock("react-native-sortables", () => {
-  const { createElement, Fragment } = jest.requireActual("react");
-  const Grid = ({ data, renderItem }) =>
-    data.map((item) => createElement(Fragment, { key: item }, renderItem({ item })));
-  return { Grid, Handle: Fragment };
-});
-
-const FORM = {
-  id: "form-1",
-  title: "Gate check",
-  status: "draft",
-  version: 0,
-  draftRevision: 1,
-  hasUnpublishedChanges: true,
-  fields: [
-    { key: "notes", type: "text", label: "Notes" },
-    { key: "hours", type: "number", label: "Hours" },
-  ],
-};
-const SAVE_ROUTE = "PUT /forms/form-1";
-
-async function openBuilder({ role = "admin", url = "/builder/form-1" } = {}) {
-  const { api, device } = await createSignedInPhone(buildUser({ role }));
-  api
-    .setRoute("GET /forms/form-1", FORM)
-    .setRoute("GET /forms/summaries", createPage([]))
-    .setRoute(SAVE_ROUTE, ({ body }) => ({ ...body, draftRevision: body.draftRevision + 1 }));
-  launchApp(device, url);
-  return api;
-}
-
-function waitForSave(api, expectedBody) {
-  return waitFor(
-    () => expect(api.findRequests(SAVE_ROUTE).at(-1)?.body).toMatchObject(expectedBody),
-    { timeout: 3000 },
-  );
-}
+import { enterText, pressButton, setOnline } from "../support/render-app";
 
 it("autosaves a field's settings under the same key", async () => {
   const api = await openBuilder();
@@ -129,20 +84,47 @@ it("opens the field that a refused publish names", async () => {
   expect(screen.getAllByText("Min is above max")).not.toHaveLength(0);
 });
 
-it("loads the other admin's draft after a conflict", async () => {
-  const api = await openBuilder();
-  await pressButton("Settings", "tab");
-  api
-    .setRoute(SAVE_ROUTE, new Reply(409, { code: "stale_draft" }))
-    .setRoute("GET /forms/form-1", { ...FORM, title: "Their title", draftRevision: 2 });
-  await enterText("Title", "My title");
-  await waitForSave(api, { title: "My title" });
+describe("after another tab has saved the draft", () => {
+  async function openConflict() {
+    const api = await openBuilder();
+    await pressButton("Settings", "tab");
+    api
+      .setRoute(SAVE_ROUTE, ({ body }) =>
+        body.draftRevision === 2
+          ? { ...body, draftRevision: 3 }
+          : new Reply(409, { code: "stale_draft" }),
+      )
+      .setRoute("GET /forms/form-1", { ...FORM, title: "Their title", draftRevision: 2 });
+    await enterText("Title", "My title");
+    await waitForSave(api, { title: "My title" });
+    await pressButton("Choose");
+    return api;
+  }
 
-  await pressButton("Choose");
-  await pressButton("Load their draft");
+  it("loads the other draft without saving", async () => {
+    const api = await openConflict();
 
-  expect(await screen.findByDisplayValue("Their title")).toBeOnTheScreen();
-  expect(api.findRequests(SAVE_ROUTE)).toHaveLength(1);
+    await pressButton("Load the other draft");
+
+    expect(await screen.findByDisplayValue("Their title")).toBeOnTheScreen();
+    expect(api.findRequests(SAVE_ROUTE)).toHaveLength(1);
+  });
+
+  it("saves the local draft over the latest revision", async () => {
+    const api = await openConflict();
+
+    await pressButton("Keep mine");
+
+    await waitForSave(api, { title: "My title", draftRevision: 2 });
+  });
+});
+
+it("recognises a preset that was written in another language", async () => {
+  const field = { key: "belt", type: "choice", label: "Cinturón", options: ["Sí", "No"] };
+
+  await openBuilder({ form: { ...FORM, fields: [field] } });
+
+  expect(await screen.findByRole("button", { name: "Cinturón" })).toHaveTextContent(/Yes \/ No/);
 });
 
 it("saves an offline edit when the connection returns", async () => {

@@ -200,6 +200,23 @@ it("gives a client the shared reports without the overview", async () => {
   expect(api.findRequests("GET /reports/overview")).toEqual([]);
 });
 
+it("lists the saved reports in their own tab", async () => {
+  await openRoute("/reports");
+
+  await pressButton("Saved reports", "tab");
+
+  expect(await screen.findByRole("button", { name: /Forklift checks/ })).toBeOnTheScreen();
+});
+
+it("starts a form's report on the last 30 days", async () => {
+  const api = await openRoute("/reports");
+  await pressButton("New report");
+
+  await pressButton("Forklift check");
+
+  await expectLastQuery(api, { source: SOURCE.id, datePreset: "last30Days" });
+});
+
 it("opens the rows of an overview figure", async () => {
   const buildFigure = (count) => ({ count, countsBySite: {}, query: { source: SOURCE.id } });
   const overview = {

@@ -22,6 +22,22 @@ const FORM = {
   audienceRoles: ["employee"],
   fields: [{ key: "notes", type: "text", label: "Notes" }],
 };
+const SCHEDULE = {
+  id: "schedule-1",
+  formId: FORM.id,
+  formTitle: FORM.title,
+  siteIds: [SITE.id],
+  role: "employee",
+  assigneeNames: [],
+  completion: "eachPerson",
+  canEdit: true,
+  recurrence: {
+    frequency: "weekdays",
+    weekdays: [0, 1, 2, 3, 4],
+    startsOn: "2026-12-01",
+    dueTime: "10:00",
+  },
+};
 const getInstant = (hourOffset) => addHours(new Date(), hourOffset).toISOString();
 
 async function openHome(role) {
@@ -48,7 +64,7 @@ async function openHome(role) {
   return api;
 }
 
-async function openSchedules() {
+async function openSchedules({ forms = [FORM] } = {}) {
   const { api, device } = await createSignedInPhone(buildUser({ role: "supervisor" }));
   const missed = {
     id: "missed",
@@ -59,7 +75,8 @@ async function openSchedules() {
     status: "missed",
   };
   api
-    .setRoute("GET /schedules/forms", createPage([FORM]))
+    .setRoute("GET /schedules/forms", createPage(forms))
+    .setRoute("GET /schedules", createPage([SCHEDULE]))
     .setRoute("GET /schedules/occurrence-counts", { done: 3, doneLate: 1, due: 0, missed: 1 })
     .setRoute("GET /schedules/occurrences", ({ query }) =>
       createPage(
@@ -141,4 +158,63 @@ it("schedules a form for a supervisor's own sites", async () => {
     recurrence: { frequency: "weekly", weekdays: [1] },
   };
   await waitFor(() => expect(api.findRequests("POST /schedules")).toMatchObject([{ body }]));
+});
+
+it.each([
+  ["Today", { dateFrom: "2027-03-10", dateTo: "2027-03-10", soonestFirst: "false" }],
+  ["Last 7 days", { dateFrom: "2027-03-04", dateTo: "2027-03-10", soonestFirst: "false" }],
+  ["Due later", { dateFrom: "2027-03-11", soonestFirst: "true" }],
+])("requests the dates of the range %s", async (rangeName, expectedQuery) => {
+  const api = await openSchedules();
+  jest.setSystemTime(new Date("2027-03-10T12:00:00Z"));
+  await pressButton("Last 30 days");
+
+  await pressButton(rangeName);
+
+  const { query } = api.findRequests("GET /schedules/occurrences").at(-1);
+  expect(Object.fromEntries(query)).toEqual({ ...expectedQuery, siteId: SITE.id });
+});
+
+it("explains that no form can be scheduled yet", async () => {
+  await openSchedules({ forms: [] });
+
+  await pressButton("Schedule a form");
+
+  expect(await screen.findByText("No form to schedule")).toBeOnTheScreen();
+});
+
+describe("an existing schedule", () => {
+  async function openSchedule() {
+    const api = await openSchedules();
+    await pressButton("Schedules", "tab");
+    await pressButton(/Mon to Fri by 10:00/);
+    return api;
+  }
+
+  it("saves an edit and keeps the other settings", async () => {
+    const api = await openSchedule();
+    api.setRoute("PUT /schedules/schedule-1", SCHEDULE);
+    await pressButton("Wed");
+
+    await pressButton("Save");
+
+    const recurrence = { ...SCHEDULE.recurrence, weekdays: [0, 1, 3, 4] };
+    expect(api.findRequests("PUT /schedules/schedule-1")).toMatchObject([
+      { body: { role: "employee", siteIds: [SITE.id], recurrence } },
+    ]);
+  });
+
+  it("is listed as stopped once the stop is confirmed", async () => {
+    const api = await openSchedule();
+    const stopped = { ...SCHEDULE, stoppedAt: getInstant(0) };
+    api.setRoute("POST /schedules/schedule-1/stop", () => {
+      api.setRoute("GET /schedules", createPage([stopped]));
+      return stopped;
+    });
+    await pressButton("Stop this schedule");
+
+    await pressButton("Stop");
+
+    expect(await screen.findByText("Stopped")).toBeOnTheScreen();
+  });
 });
