@@ -3,7 +3,7 @@ import { fetch } from "expo/fetch";
 
 import { HttpError, UnexpectedResponseError } from "~/lib/api/errors";
 import { saveFile } from "~/lib/device/save-file";
-import { getActiveLanguage } from "~/lib/i18n";
+import { getActiveNumberLocale } from "~/lib/i18n";
 import { useSessionStore } from "~/lib/store/session";
 import { useCurrentUser } from "~/providers/account";
 import { useDeviceServices } from "~/providers/device";
@@ -38,7 +38,7 @@ export function useDownload() {
       credentials: "omit",
       headers: {
         Authorization: `Bearer ${token}`,
-        "Accept-Language": getActiveLanguage(),
+        "Accept-Language": getActiveNumberLocale(),
         "Content-Type": "application/json",
       },
       body: body ? JSON.stringify(body) : undefined,

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 
 import type { MediaKind } from "~/lib/api/generated";
 import type { LocalFile } from "~/lib/device/types";
+import { getActiveNumberLocale } from "~/lib/i18n";
 import { useSessionStore } from "~/lib/store/session";
 import { useDeviceServices } from "~/providers/device";
 
@@ -16,10 +17,11 @@ export interface MediaSource {
 export function useApiSource(path: string): MediaSource | null {
   const { apiUrl } = useDeviceServices();
   const token = useSessionStore((state) => state.token);
-  return useMemo(
-    () => (token ? { uri: apiUrl + path, headers: { Authorization: `Bearer ${token}` } } : null),
-    [apiUrl, path, token],
-  );
+  const locale = getActiveNumberLocale();
+  return useMemo(() => {
+    const headers = { Authorization: `Bearer ${token}`, "Accept-Language": locale };
+    return token ? { uri: apiUrl + path, headers } : null;
+  }, [apiUrl, locale, path, token]);
 }
 
 /** The file on this device if there is one, and otherwise the server's copy at `remotePath`. */

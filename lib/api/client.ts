@@ -1,7 +1,7 @@
 import { isAxiosError, type AxiosResponse } from "axios";
 import { Platform } from "react-native";
 
-import { getActiveLanguage } from "~/lib/i18n";
+import { getActiveNumberLocale } from "~/lib/i18n";
 import { useSessionStore } from "~/lib/store/session";
 
 import { enableConditionalRequests } from "./conditional-requests";
@@ -30,7 +30,8 @@ export function configureApiClient(apiUrl: string, session: SessionManager): voi
   client.instance.interceptors.request.clear();
   client.instance.interceptors.response.clear();
   client.instance.interceptors.request.use((request) => {
-    request.headers.set("Accept-Language", getActiveLanguage());
+    // The region decides the number separators in PDFs and maps.
+    request.headers.set("Accept-Language", getActiveNumberLocale());
     return request;
   });
   enableConditionalRequests(client.instance);

@@ -30,7 +30,7 @@ it("sends the chosen language with a request", async () => {
   await enterText("Correo", "sam@northgate.example");
   await pressButton("Enviar enlace");
 
-  expect(api.findRequests("POST /auth/reset")[0].headers["Accept-Language"]).toBe("es");
+  expect(api.findRequests("POST /auth/reset")[0].headers["Accept-Language"]).toBe("es-419");
 });
 
 it("restores the chosen language from the device", async () => {

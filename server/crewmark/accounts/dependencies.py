@@ -26,14 +26,15 @@ async def authenticate_user(db: Database, session_id: SessionId) -> Principal:
     return await load_principal(db, session_id)
 
 
-async def authenticate_uploader(session_id: SessionId) -> Principal:
-    """Uses its own transaction, so that a slow upload holds no database connection."""
+async def authenticate_user_without_transaction(session_id: SessionId) -> Principal:
+    """Opens no request transaction, so that a slow upload or rendering holds no connection."""
     async with begin_transaction() as db:
         return await load_principal(db, session_id)
 
 
 CurrentUser = Annotated[Principal, Depends(authenticate_user)]
-CurrentUploader = Annotated[Principal, Depends(authenticate_uploader)]
+CurrentUserWithoutTransaction = Annotated[Principal, Depends(authenticate_user_without_transaction)]
+CurrentUploader = CurrentUserWithoutTransaction
 
 
 class RoleGuard:

@@ -25,7 +25,7 @@ from crewmark.core.database import add_record, begin_transaction, fetch_rows
 from crewmark.core.errors import ConflictError, ForbiddenError, InvalidInputError, UnauthorizedError
 from crewmark.core.language import Language
 from crewmark.core.mail import send_mail
-from crewmark.core.mail_templates import RESET_TEMPLATES
+from crewmark.core.mail_templates import RESET_TEMPLATE
 from crewmark.core.principal import Role
 from crewmark.core.rate_limit import consume_rate_limit, reset_rate_limit
 from crewmark.core.settings import get_settings
@@ -123,7 +123,7 @@ async def send_reset_link(email: str, language: Language) -> None:
         expires_at = get_now() + RESET_LIFETIME
         db.add(PasswordReset(code_hash=hash_code(code), user_id=user.id, expires_at=expires_at))
     link = f"{get_settings().app_url}/reset-password?code={code}"
-    await send_mail(email, RESET_TEMPLATES[language], name=user.name, link=link)
+    await send_mail(email, RESET_TEMPLATE, language, name=user.name, link=link)
 
 
 async def set_password(db: AsyncSession, user_id: UUID, password: str) -> None:

@@ -4,6 +4,7 @@ import logging
 
 from pydantic import NameEmail
 
+from crewmark.core.language import Language, TextContext, get_translation
 from crewmark.core.mail_templates import MailTemplate
 from crewmark.core.settings import get_settings
 
@@ -12,7 +13,9 @@ SMTP_TIMEOUT_SECONDS = 15
 logger = logging.getLogger(__name__)
 
 
-async def send_mail(recipient: str, template: MailTemplate, **values: object) -> None:
+async def send_mail(
+    recipient: str, template: MailTemplate, language: Language, **values: object
+) -> None:
     """Run as a background task. A delivery failure is logged and fails no request."""
     # Imported on first use: these take 7 MiB of each process that loads them.
     from aiosmtplib import SMTPException
@@ -34,8 +37,8 @@ async def send_mail(recipient: str, template: MailTemplate, **values: object) ->
     )
     message = MessageSchema(
         recipients=[NameEmail("", recipient)],
-        subject=template.subject.format(**values),
-        body=template.body.format(**values),
+        subject=get_translation(template.subject, language, TextContext.MAIL).format(**values),
+        body=get_translation(template.body, language, TextContext.MAIL).format(**values),
         subtype=MessageType.plain,
     )
     try:

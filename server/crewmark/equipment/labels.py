@@ -16,12 +16,14 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.core.errors import InvalidInputError, NotFoundError
+from crewmark.core.language import Language, TextContext, get_translation
 from crewmark.core.principal import Principal
 from crewmark.core.settings import get_settings
 from crewmark.equipment.models import Equipment
 from crewmark.equipment.visibility import select_visible_equipment
 from crewmark.printing.style import BOLD_FONT, MUTED, NAVY, REGULAR_FONT, TEXT
 
+SHEET_TITLE = "Equipment labels"
 MAX_LABEL_COUNT = 1000
 COLUMN_COUNT, ROW_COUNT = 3, 7
 LEFT_MARGIN, TOP_MARGIN = 7.2 * mm, 15.1 * mm
@@ -85,10 +87,10 @@ def draw_label(canvas: Canvas, label: Label, left: float, top: float) -> None:
         y -= 1 * mm
 
 
-def render_labels(labels: list[Label]) -> bytes:
+def render_labels(labels: list[Label], language: Language) -> bytes:
     output = BytesIO()
     canvas = Canvas(output, pagesize=A4)
-    canvas.setTitle("Equipment labels")
+    canvas.setTitle(get_translation(SHEET_TITLE, language, TextContext.LABEL_SHEET))
     for index, label in enumerate(labels):
         row, column = divmod(index % (COLUMN_COUNT * ROW_COUNT), COLUMN_COUNT)
         if index and (row, column) == (0, 0):
@@ -100,7 +102,12 @@ def render_labels(labels: list[Label]) -> bytes:
 
 
 async def create_label_sheet(
-    db: AsyncSession, manager: Principal, *, site_id: UUID | None, item_id: UUID | None
+    db: AsyncSession,
+    manager: Principal,
+    language: Language,
+    *,
+    site_id: UUID | None,
+    item_id: UUID | None,
 ) -> bytes:
     """A code holds the item's address, which stays valid when its tag or name changes."""
     statement = select_visible_equipment(manager).where(
@@ -120,4 +127,4 @@ async def create_label_sheet(
     labels = [
         Label(f"{base_url}/{item.id}", item.name, item.serial, item.tag_id or "") for item in items
     ]
-    return await to_thread.run_sync(render_labels, labels)
+    return await to_thread.run_sync(render_labels, labels, language)

@@ -7,8 +7,9 @@ from crewmark.accounts.dependencies import CurrentAdmin, CurrentManager, Current
 from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLanguage
 from crewmark.core.pagination import Page, Paging
-from crewmark.core.responses import FILE_HEADERS, FILE_RESPONSES
+from crewmark.core.responses import FILE_RESPONSES, TRANSLATED_FILE_HEADERS
 from crewmark.equipment import labels, queries, service
 from crewmark.equipment.schemas import (
     EquipmentInput,
@@ -40,12 +41,13 @@ async def create_equipment(
 async def get_equipment_labels(
     db: Database,
     manager: CurrentManager,
+    language: RequestLanguage,
     site_id: Annotated[UUID | None, Query(alias="siteId")] = None,
     item_id: Annotated[UUID | None, Query(alias="equipmentId")] = None,
 ) -> Response:
     """A PDF of QR labels: for one item, or for the items that are not retired."""
-    sheet = await labels.create_label_sheet(db, manager, site_id=site_id, item_id=item_id)
-    return Response(sheet, media_type="application/pdf", headers=FILE_HEADERS)
+    sheet = await labels.create_label_sheet(db, manager, language, site_id=site_id, item_id=item_id)
+    return Response(sheet, media_type="application/pdf", headers=TRANSLATED_FILE_HEADERS)
 
 
 @router.get("/{id}")

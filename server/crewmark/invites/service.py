@@ -18,7 +18,7 @@ from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record
 from crewmark.core.language import Language
 from crewmark.core.mail import send_mail
-from crewmark.core.mail_templates import INVITE_TEMPLATES
+from crewmark.core.mail_templates import INVITE_TEMPLATE
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import STAFF_ROLES, Principal
 from crewmark.core.schemas import Line
@@ -102,7 +102,8 @@ async def revoke_invite(db: AsyncSession, admin: Principal, invite_id: UUID) -> 
 async def send_invite_mail(admin: Principal, invite: IssuedInvite, language: Language) -> None:
     await send_mail(
         invite.email,
-        INVITE_TEMPLATES[language],
+        INVITE_TEMPLATE,
+        language,
         name=invite.name,
         sender=admin.name,
         organisation=admin.organisation_name,

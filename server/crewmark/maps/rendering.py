@@ -8,10 +8,11 @@ from dataclasses import dataclass
 from enum import StrEnum
 from math import cos, floor, log10, radians, sin
 
+from crewmark.core.language import Locale, TextContext, get_translation
 from crewmark.maps.canvas import PIXELS_PER_POINT, MapCanvas, Point
 from crewmark.maps.tile_grid import compose_region
 from crewmark.printing.style import MUTED, NAVY, ORANGE, WARNING
-from crewmark.submissions.location import Location, Offset
+from crewmark.submissions.location import CompassDirection, Location, Offset
 
 WIDTH, HEIGHT = 400, 200
 # The plan uses the area to the left of the locator.
@@ -51,14 +52,21 @@ PALETTES = {
 }
 
 
-def format_distance(metres: float) -> str:
+def format_distance(metres: float, locale: Locale) -> str:
     if round(metres) < 1000:
         return f"{metres:.0f} m"
     kilometres = metres / 1000
-    return f"{round(kilometres, 1):g} km" if kilometres < 100 else f"{kilometres:,.0f} km"
+    if kilometres < 100:
+        return f"{locale.format_number(round(kilometres, 1), 'g')} km"
+    return f"{locale.format_number(kilometres, ',.0f')} km"
+
+
+def format_direction(direction: CompassDirection, locale: Locale) -> str:
+    return get_translation(direction.value, locale.language, TextContext.COMPASS)
 
 
 def format_coordinates(location: Location) -> str:
+    """With decimal points in every locale, which is the form that map apps accept."""
     return f"{location.fix.lat:.5f}, {location.fix.lng:.5f}"
 
 
@@ -94,17 +102,17 @@ def draw_fix_marker(canvas: MapCanvas, position: Point, radius: float) -> None:
     canvas.draw_circle(position, radius, ORANGE)
 
 
-def draw_scale_bar(canvas: MapCanvas, metres: float, length: float, colour: str) -> None:
+def draw_scale_bar(canvas: MapCanvas, text: str, length: float, colour: str) -> None:
     left, right, y = MARGIN + 4, MARGIN + 4 + length, HEIGHT - MARGIN - 2
     canvas.draw_line([(left, y - 5), (left, y), (right, y), (right, y - 5)], colour)
-    canvas.draw_text((right + 6, y - 2), format_distance(metres), colour, "lm")
+    canvas.draw_text((right + 6, y - 2), text, colour, "lm")
 
 
-def draw_north_arrow(canvas: MapCanvas, colour: str) -> None:
+def draw_north_arrow(canvas: MapCanvas, letter: str, colour: str) -> None:
     x, top = WIDTH - 22, 14
     canvas.draw_line([(x, top), (x, top + 15)], colour)
     canvas.draw_line([(x - 4, top + 5), (x, top), (x + 4, top + 5)], colour)
-    canvas.draw_text((x, top + 25), "N", colour)
+    canvas.draw_text((x, top + 25), letter, colour)
 
 
 def draw_locator(canvas: MapCanvas, location: Location, palette: Palette) -> None:
@@ -116,7 +124,7 @@ def draw_locator(canvas: MapCanvas, location: Location, palette: Palette) -> Non
     draw_fix_marker(canvas, LOCATOR_CENTRE, 3)
 
 
-def render_map(location: Location, theme: MapTheme = MapTheme.LIGHT) -> bytes:
+def render_map(location: Location, locale: Locale, theme: MapTheme = MapTheme.LIGHT) -> bytes:
     """Returns a PNG. Blocks; call it in a thread."""
     palette, offset, accuracy_m = PALETTES[theme], location.offset, location.fix.accuracy_m
     canvas = MapCanvas(WIDTH, HEIGHT, palette.background)
@@ -126,20 +134,21 @@ def render_map(location: Location, theme: MapTheme = MapTheme.LIGHT) -> bytes:
     for index in range(1, 5):
         canvas.draw_dashed_circle(site, index * scale_points, palette.ring)
     canvas.draw_circle(fix, accuracy_m / metres_per_point, f"{ORANGE}40")
-    accuracy_text = f"±{format_distance(accuracy_m)}"
+    accuracy_text = f"±{format_distance(accuracy_m, locale)}"
     if offset:
         # The two labels face away from each other, so that they cannot overlap.
         y_offset = -20 if fix[1] <= site[1] else 20
         canvas.draw_dashed_line(site, fix, palette.site)
         canvas.draw_square(site, 7, palette.site)
         draw_label(canvas, site, -y_offset, location.site_name, palette.site)
-        fix_text = f"{format_distance(offset.distance_m)} {offset.direction} · {accuracy_text}"
+        distance = format_distance(offset.distance_m, locale)
+        fix_text = f"{distance} {format_direction(offset.direction, locale)} · {accuracy_text}"
         draw_label(canvas, fix, y_offset, fix_text, palette.fix_text)
     else:
         draw_label(canvas, fix, -20, accuracy_text, palette.fix_text)
         draw_label(canvas, fix, 20, format_coordinates(location), palette.site)
     draw_fix_marker(canvas, fix, 5)
-    draw_scale_bar(canvas, scale_metres, scale_points, palette.muted)
-    draw_north_arrow(canvas, palette.muted)
+    draw_scale_bar(canvas, format_distance(scale_metres, locale), scale_points, palette.muted)
+    draw_north_arrow(canvas, format_direction(CompassDirection.N, locale), palette.muted)
     draw_locator(canvas, location, palette)
     return canvas.encode_png()

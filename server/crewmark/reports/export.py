@@ -12,7 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewmark.api_keys.dependencies import Reader
 from crewmark.core.database import get_engine
 from crewmark.core.errors import InvalidInputError, RateLimitedError
-from crewmark.core.responses import FILE_HEADERS
+from crewmark.core.language import Language
+from crewmark.core.responses import TRANSLATED_FILE_HEADERS
 from crewmark.reports.encoding import stream_csv, stream_json
 from crewmark.reports.rows import begin_snapshot, count_rows
 from crewmark.reports.schemas import ExportFormat, ReportQuery
@@ -22,7 +23,6 @@ MAX_EXPORT_ROW_COUNT = 50_000
 # An export holds a pooled connection for as long as its client takes to download it.
 MAX_CONCURRENT_EXPORTS = 4
 QUEUE_TIMEOUT_SECONDS = 15
-ENCODERS = {ExportFormat.CSV: stream_csv, ExportFormat.JSON: stream_json}
 MEDIA_TYPES = {ExportFormat.CSV: "text/csv", ExportFormat.JSON: "application/json"}
 EXPORT_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {
@@ -63,6 +63,7 @@ async def stream_export(
     reader: Reader,
     query: ReportQuery,
     export_format: ExportFormat,
+    language: Language,
 ) -> StreamingResponse:
     # Returns the request's connection to the pool, so that no export waits while holding one.
     await request_db.commit()
@@ -75,11 +76,13 @@ async def stream_export(
         raise InvalidInputError(
             "export_too_large", f"more than {MAX_EXPORT_ROW_COUNT} rows match; narrow the filters"
         )
+    is_csv = export_format is ExportFormat.CSV
+    chunks = stream_csv(db, report, language) if is_csv else stream_json(db, report)
     return StreamingResponse(
-        await stack.enter_async_context(aclosing(ENCODERS[export_format](db, report))),
+        await stack.enter_async_context(aclosing(chunks)),
         media_type=MEDIA_TYPES[export_format],
         headers={
-            **FILE_HEADERS,
+            **TRANSLATED_FILE_HEADERS,
             "Content-Disposition": f'attachment; filename="report.{export_format}"',
             "X-Row-Count": str(row_count),
         },

@@ -44,6 +44,8 @@ class Archive(SQLModel, table=True):
     requester_id: UUID = Field(foreign_key="users.id")
     date_from: date
     date_to: date
+    # The `Locale.tag` of the request.
+    locale: str = Field(sa_column_kwargs={"server_default": "en"})
     status: ArchiveStatus = Field(
         default=ArchiveStatus.QUEUED, sa_type=create_enum_type(ArchiveStatus), index=True
     )

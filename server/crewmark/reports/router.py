@@ -9,6 +9,7 @@ from crewmark.api_keys.dependencies import Reader, ReportReader
 from crewmark.audit.models import AuditResource, AuditVerb
 from crewmark.audit.recording import record_audit_entry
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLanguage
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.schemas import MAX_LINE_LENGTH
 from crewmark.reports import saved_reports, service
@@ -50,9 +51,12 @@ async def list_report_sources(db: Database, reader: CurrentReader) -> Page[Repor
 
 @router.get("/sources/{id}")
 async def get_report_source(
-    db: Database, reader: CurrentReader, id: Annotated[str, Path(max_length=MAX_LINE_LENGTH)]
+    db: Database,
+    reader: CurrentReader,
+    language: RequestLanguage,
+    id: Annotated[str, Path(max_length=MAX_LINE_LENGTH)],
 ) -> ReportSourceDetail:
-    return await catalogue.describe_source(db, reader, id)
+    return await catalogue.describe_source(db, reader, id, language)
 
 
 @router.get("/overview")
@@ -80,10 +84,11 @@ async def export_report(
     db: Database,
     stack: ResponseStack,
     reader: CurrentReader,
+    language: RequestLanguage,
     body: ReportQuery,
     format: ExportFormat = ExportFormat.CSV,
 ) -> StreamingResponse:
-    return await stream_export(db, stack, reader, body, format)
+    return await stream_export(db, stack, reader, body, format, language)
 
 
 @router.get("")
@@ -126,8 +131,9 @@ async def export_saved_report(
     db: Database,
     stack: ResponseStack,
     reader: CurrentReader,
+    language: RequestLanguage,
     id: UUID,
     format: ExportFormat = ExportFormat.CSV,
 ) -> StreamingResponse:
     query = await saved_reports.get_report(db, reader, id)
-    return await stream_export(db, stack, reader, query, format)
+    return await stream_export(db, stack, reader, query, format, language)

@@ -29,7 +29,7 @@ class Entity(StrEnum):
 
 
 class ColumnType(StrEnum):
-    """A `choice` holds a form's own options, and an `enum` holds keys that the app translates.
+    """A `choice` holds a form's own options, and an `enum` holds keys that `optionNames` names.
 
     A `site` or `form` cell holds a name, and its filter takes ids.
     """
@@ -98,6 +98,10 @@ def check_operator(value: Any) -> Any:
     return value
 
 
+def convert_empty_object(value: Any) -> Any:
+    return None if value == {} else value
+
+
 class ReportFilter(ApiModel):
     column: Line
     operator: Annotated[FilterOperator, BeforeValidator(check_operator)]
@@ -141,17 +145,24 @@ class ReportQuery(DateRange):
     columns: Annotated[list[Line], Field(max_length=MAX_COLUMN_COUNT)] | None = Field(
         default=None, description="Column keys in order. Absent or empty means every column."
     )
-    filters: Annotated[list[ReportFilter], Field(max_length=MAX_FILTER_COUNT)] | None = None
+    filters: Annotated[
+        Annotated[list[ReportFilter], Field(max_length=MAX_FILTER_COUNT)] | None,
+        BeforeValidator(convert_empty_object),
+    ] = Field(default=None, description="Absent, null, `[]` and `{}` all mean no filters.")
     chart: ChartSettings | None = None
 
 
 class ReportColumn(ApiModel):
     key: str
     type: ColumnType
-    label: str | None = Field(description="An answer's label. The app names the other columns.")
+    name: str = Field(description="`label`, or a built-in column's name in the request's language.")
+    label: str | None = Field(description="An answer's label; null for a built-in column.")
     unit: str | None
     operators: list[FilterOperator]
     options: list[str]
+    option_names: dict[str, str] = Field(
+        description="The names of an enum's options in the request's language."
+    )
     flagged_options: list[str]
     unscored_options: list[str]
     is_repeated: bool = Field(description="Cells list one value per row of a repeating group.")

@@ -15,7 +15,7 @@ from crewmark.forms.value_rules import GpsFix
 from crewmark.media.thumbnails import render_jpeg
 from crewmark.printing.style import CANVAS, DANGER_TINT
 from crewmark.submission_pdfs import layout
-from crewmark.submission_pdfs.content import PdfContent, format_number_answer
+from crewmark.submission_pdfs.content import PdfContent
 from crewmark.submission_pdfs.layout import create_heading, create_paragraph, create_row
 
 MAX_PHOTO_COUNT = 200
@@ -61,7 +61,7 @@ class AnswerPrinter:
     def format_value(self, field: RowField, value: Any) -> str:
         match field.type:
             case FieldType.NUMBER:
-                return format_number_answer(field, value)
+                return self.content.format_number_answer(field, value)
             case FieldType.DATE:
                 return self.content.format_date_answer(field, value)
             case FieldType.CHECKBOX:

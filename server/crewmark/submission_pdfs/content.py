@@ -3,11 +3,10 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
-from pathlib import Path
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from crewmark.core.language import Language, translate_text
+from crewmark.core.language import Locale, TextContext, get_translation
 from crewmark.forms.definition import DateMode, RowField
 from crewmark.media.models import Media
 from crewmark.record_links.schemas import LinkedRecord, QualificationWarning, WarningCode
@@ -15,7 +14,6 @@ from crewmark.submissions.location import Location
 from crewmark.submissions.models import SubmissionStatus
 from crewmark.submissions.schemas import SubmissionDetail
 
-CATALOGUE_DIRECTORY = Path(__file__).parent
 MONTH_NAMES = ("Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec")
 STATUS_LABELS = {
     SubmissionStatus.SUBMITTED: "Submitted",
@@ -43,11 +41,11 @@ class PdfContent:
     links: dict[str, LinkedRecord]
     """By answer path."""
     media: dict[UUID, Media]
-    language: Language
+    locale: Locale
 
     def translate_text(self, template: str, **values: object) -> str:
         """`template` is fixed English wording in `str.format` syntax, never a user's text."""
-        return translate_text(template, self.language, CATALOGUE_DIRECTORY).format(**values)
+        return get_translation(template, self.locale.language, TextContext.PDF).format(**values)
 
     def format_instant(self, instant: datetime) -> str:
         local = instant.astimezone(ZoneInfo(self.timezone))
@@ -69,9 +67,9 @@ class PdfContent:
             text = f"{text} ({self.format_date(warning.since)})"
         return self.translate_text("Warning: {text}", text=text)
 
-
-def format_number_answer(field: RowField, value: float) -> str:
-    return f"{Decimal(str(value)).normalize():,f} {field.unit or ''}".strip()
+    def format_number_answer(self, field: RowField, value: float) -> str:
+        number = self.locale.format_number(Decimal(str(value)).normalize(), ",f")
+        return f"{number} {field.unit or ''}".strip()
 
 
 def format_score(score: float) -> str:

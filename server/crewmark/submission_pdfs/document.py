@@ -79,7 +79,7 @@ def create_location(content: PdfContent) -> Iterator[Flowable]:
     accuracy = content.translate_text("Accurate to {metres:.0f} m", metres=location.fix.accuracy_m)
     lines = [rendering.format_coordinates(location), accuracy]
     if offset := location.offset:
-        distance = rendering.format_distance(offset.distance_m)
+        distance = rendering.format_distance(offset.distance_m, content.locale)
         direction = content.translate_text(offset.direction.value)
         lines.append(
             content.translate_text(
@@ -90,7 +90,7 @@ def create_location(content: PdfContent) -> Iterator[Flowable]:
             )
         )
     width = layout.VALUE_WIDTH
-    image = layout.create_image(rendering.render_map(location), width, width)
+    image = layout.create_image(rendering.render_map(location, content.locale), width, width)
     yield create_row("\n".join(lines), [image], label_style=layout.BODY)
 
 

@@ -177,7 +177,7 @@ def build_document(story: list[Flowable], content: PdfContent, *, source_text: s
         title=content.submission.title,
         author=content.organisation_name,
         creator="Crewmark",
-        lang=content.language.value,
+        lang=content.locale.language.value,
     )
     has_missing_glyphs = CODE_POINT_PATTERN.search(replace_missing_glyphs(source_text)) is not None
     frame = PageFrame(content, has_missing_glyphs)

@@ -3,10 +3,10 @@ from uuid import UUID
 from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Response
 
-from crewmark.accounts.dependencies import CurrentUploader
+from crewmark.accounts.dependencies import CurrentUserWithoutTransaction
 from crewmark.core.database import begin_transaction
-from crewmark.core.language import RequestLanguage
-from crewmark.core.responses import FILE_HEADERS, FILE_RESPONSES
+from crewmark.core.language import RequestLocale
+from crewmark.core.responses import FILE_RESPONSES, TRANSLATED_FILE_HEADERS
 from crewmark.submission_pdfs.document import render_document
 from crewmark.submission_pdfs.service import load_pdf_content
 
@@ -17,11 +17,14 @@ pdf_limiter = CapacityLimiter(2)
 
 @router.get("/submissions/{id}/pdf", response_class=Response, responses=FILE_RESPONSES)
 async def get_submission_pdf(
-    principal: CurrentUploader, language: RequestLanguage, id: UUID
+    principal: CurrentUserWithoutTransaction, locale: RequestLocale, id: UUID
 ) -> Response:
     # The transaction ends first, so that rendering holds no database connection.
     async with begin_transaction() as db:
-        content = await load_pdf_content(db, principal, id, language)
-    headers = {**FILE_HEADERS, "Content-Disposition": f'attachment; filename="submission-{id}.pdf"'}
+        content = await load_pdf_content(db, principal, id, locale)
+    headers = {
+        **TRANSLATED_FILE_HEADERS,
+        "Content-Disposition": f'attachment; filename="submission-{id}.pdf"',
+    }
     document = await to_thread.run_sync(render_document, content, limiter=pdf_limiter)
     return Response(document, media_type="application/pdf", headers=headers)

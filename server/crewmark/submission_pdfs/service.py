@@ -4,7 +4,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from crewmark.core.language import Language
+from crewmark.core.language import Locale
 from crewmark.core.principal import Principal
 from crewmark.media.models import Media
 from crewmark.record_links.service import list_linked_records
@@ -15,7 +15,7 @@ from crewmark.submissions.models import SubmissionMedia
 
 
 async def load_pdf_content(
-    db: AsyncSession, principal: Principal, submission_id: UUID, language: Language
+    db: AsyncSession, principal: Principal, submission_id: UUID, locale: Locale
 ) -> PdfContent:
     submission = await get_submission(db, principal, submission_id)
     links = await list_linked_records(db, principal, submission_id)
@@ -31,13 +31,13 @@ async def load_pdf_content(
         location=await load_location(db, submission),
         links={link.path: link for link in links},
         media={item.id: item for item in await db.exec(media)},
-        language=language,
+        locale=locale,
     )
 
 
 async def render_submission_pdf(
-    db: AsyncSession, principal: Principal, submission_id: UUID
+    db: AsyncSession, principal: Principal, submission_id: UUID, locale: Locale
 ) -> bytes:
     """The current revision as `principal` may read it. Raises NotFoundError outside that."""
-    content = await load_pdf_content(db, principal, submission_id, Language.ENGLISH)
+    content = await load_pdf_content(db, principal, submission_id, locale)
     return await run_in_threadpool(render_document, content)

@@ -11,9 +11,10 @@ SPANISH_HEADERS = {"Accept-Language": "es"}
     [
         ("", "en"),
         ("es", "es"),
-        ("ES-419", "es"),
-        ("en-GB,es;q=0.9", "en"),
-        ("en;q=0.5, es-MX;q=0.8", "es"),
+        ("ES-419", "es-419"),
+        ("es-Latn-AR-u-nu-latn", "es-AR"),
+        ("en-GB,es;q=0.9", "en-GB"),
+        ("en;q=0.5, es-MX;q=0.8", "es-MX"),
         ("pt-BR,es;q=0.7", "es"),
         ("es;q=0", "en"),
         ("es;q=high", "en"),
@@ -21,7 +22,22 @@ SPANISH_HEADERS = {"Accept-Language": "es"}
     ],
 )
 def test_accept_language_selects_the_supported_language_of_highest_weight(header, expected):
-    assert parse_accept_language(header) == expected
+    assert parse_accept_language(header).tag == expected
+
+
+@pytest.mark.parametrize(
+    ("header", "expected"),
+    [
+        ("", "12,345.5"),
+        ("en-DE", "12,345.5"),
+        ("es-419", "12,345.5"),
+        ("es-MX", "12,345.5"),
+        ("es-AR", "12.345,5"),
+        ("es", "12.345,5"),
+    ],
+)
+def test_spanish_number_has_the_separators_of_its_region(header, expected):
+    assert parse_accept_language(header).format_number(12345.5, ",") == expected
 
 
 async def test_invite_mail_is_in_the_language_of_the_request(admin, mail_sink):

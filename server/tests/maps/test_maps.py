@@ -3,6 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from crewmark.core.language import Locale
+from crewmark.maps.canvas import MapCanvas
 from crewmark.maps.rendering import format_distance
 from crewmark.maps.tile_grid import Surface, compose_region
 from crewmark.submissions.location import compute_offset
@@ -53,7 +55,7 @@ def test_tiles_show_the_surface_at_a_point(lat, lng, expected):
     ("metres", "expected"), [(72.4, "72 m"), (999.6, "1 km"), (2340, "2.3 km"), (2e6, "2,000 km")]
 )
 def test_distance_has_a_readable_unit(metres, expected):
-    assert format_distance(metres) == expected
+    assert format_distance(metres, Locale()) == expected
 
 
 async def test_detail_holds_the_first_gps_answer(admin):
@@ -74,6 +76,20 @@ async def test_map_renders_for_extreme_fixes(admin, position, fix):
     response = await admin.get(f"{path}/map")
 
     assert Image.open(BytesIO(response.content)).size == (1200, 600)
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"), [("en", "1.3 km W · ±8 m"), ("es-AR", "1,3 km O · ±8 m")]
+)
+async def test_map_is_in_the_language_of_the_request(admin, monkeypatch, language, expected):
+    site = await create_site(admin, lat=53, lng=-2)
+    path = await submit_fixes(admin, site, first=build_fix(53, -2.02))
+    texts = []
+    monkeypatch.setattr(MapCanvas, "draw_text", lambda _, _position, text, *__: texts.append(text))
+
+    await admin.get(f"{path}/map", headers={"Accept-Language": language})
+
+    assert expected in texts
 
 
 async def test_map_without_a_gps_answer_returns_404(employee, submission):

@@ -76,6 +76,27 @@ async def test_archive_holds_the_pdfs_and_csvs_of_its_site_and_dates(
     assert archive.read(pdf_name).startswith(b"%PDF")
 
 
+async def test_archive_is_in_the_language_of_its_request(supervisor, site, source):
+    response = await supervisor.post(
+        "/reports/archives", json=build_request(site), headers={"Accept-Language": "es-MX"}
+    )
+    archive_id = UUID(response.json()["id"])
+
+    await building.build_archive({}, archive_id)
+
+    archive = ZipFile(BytesIO((await download_archive(supervisor, archive_id)).content))
+    *csv_names, pdf_name = archive.namelist()
+    assert csv_names == [
+        "envíos.csv",
+        "capacitación.csv",
+        "confirmaciones de lectura.csv",
+        "acciones.csv",
+    ]
+    assert parse_csv(archive.read("envíos.csv"))[0]["Estado"] == "Enviado"
+    assert pdf_name.startswith("envíos/")
+    assert b"/Lang (es)" in archive.read(pdf_name)
+
+
 async def test_repeated_job_notifies_the_requester_once(supervisor, archive_id):
     await building.build_archive({}, archive_id)
     await building.build_archive({}, archive_id)

@@ -6,7 +6,7 @@ import pytest
 from benchmarks.report_data import insert_submissions
 from crewmark.core.database import get_engine
 from crewmark.reports import export
-from crewmark.reports.schemas import ExportFormat
+from crewmark.reports.encoding import stream_csv
 from tests.support.clients import register_admin
 from tests.support.factories import create_site, publish_form, read_json, submit_form
 from tests.support.reports import (
@@ -122,12 +122,12 @@ async def test_50000_rows_export_and_50001_are_refused(admin, check_form, site):
 async def test_submission_that_arrives_after_the_count_is_not_exported(
     admin, source, check_form, site, monkeypatch
 ):
-    async def submit_then_stream(db, report):
+    async def submit_then_stream(*arguments):
         await submit_form(admin, check_form, site)
-        async for chunk in export.stream_csv(db, report):
+        async for chunk in stream_csv(*arguments):
             yield chunk
 
-    monkeypatch.setitem(export.ENCODERS, ExportFormat.CSV, submit_then_stream)
+    monkeypatch.setattr(export, "stream_csv", submit_then_stream)
 
     response = await admin.post("/reports/export", json={"source": source})
 

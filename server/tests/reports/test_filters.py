@@ -122,3 +122,14 @@ async def test_missing_signature_matches_no(admin, employee, site):
     result = await run_report(admin, form["id"], filters=[build_filter("sign", "equals", False)])
 
     assert result["rowCount"] == 1
+
+
+@pytest.mark.parametrize("filters", [None, [], {}], ids=["null", "array", "object"])
+async def test_empty_filters_match_every_row(admin, source, filters):
+    assert (await run_report(admin, source, filters=filters))["rowCount"] == 4
+
+
+async def test_filters_as_a_non_empty_object_return_422(admin, source):
+    response = await admin.post("/reports/run", json={"source": source, "filters": {"notes": "A"}})
+
+    assert (response.status_code, response.json()["fields"]) == (422, {"filters": "list_type"})

@@ -68,6 +68,19 @@ async def test_pdf_is_in_the_language_of_the_request(employee, submission, read_
     assert expected in await read_pdf_text(employee, submission)
 
 
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [("en", "12,345.5 kg"), ("es-MX", "12,345.5 kg"), ("es-CL", "12.345,5 kg")],
+)
+async def test_number_follows_the_locale(admin, site, read_pdf_text, language, expected):
+    field = {"key": "load", "type": "number", "label": "Load", "unit": "kg"}
+    form = await publish_form(admin, fields=[field])
+    submission = await submit_form(admin, form, site, answers={"load": 12345.5})
+    admin.headers["Accept-Language"] = language
+
+    assert expected in await read_pdf_text(admin, submission)
+
+
 async def test_markup_in_an_answer_stays_text(employee, form, site, read_pdf_text):
     submission = await submit_form(employee, form, site, answers={"notes": "<b>José</i> & co"})
 

@@ -15,6 +15,7 @@ from crewmark.accounts.models import User
 from crewmark.accounts.principals import SELECT_ACTIVE_PRINCIPALS, build_principal
 from crewmark.core.clock import get_now
 from crewmark.core.database import begin_transaction, fetch_record, fetch_rows
+from crewmark.core.language import Language, TextContext, get_translation, parse_accept_language
 from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.principal import MANAGER_ROLES, Principal
 from crewmark.media.storage import EncryptedFile
@@ -89,31 +90,35 @@ async def load_requester(db: AsyncSession, archive: Archive) -> Principal:
     return requester
 
 
-async def list_pdf_names(db: AsyncSession, report: Report) -> dict[UUID, str]:
+async def list_pdf_names(db: AsyncSession, report: Report, language: Language) -> dict[UUID, str]:
+    directory = get_translation("submissions", language, TextContext.ARCHIVE)
     keys = ("submissionId", "submittedAt", "form")
     names = {}
     async for batch in RowReader(db, report, map(report.source.get_column, keys)).iterate_batches():
         for submission_id, submitted_at, title in zip(*(batch[key] for key in keys), strict=True):
             day = submitted_at.partition("T")[0]
             safe_title = UNSAFE_NAME_PATTERN.sub(" ", title)[:MAX_TITLE_LENGTH].strip()
-            names[UUID(submission_id)] = f"submissions/{day} {safe_title} {submission_id}.pdf"
+            names[UUID(submission_id)] = f"{directory}/{day} {safe_title} {submission_id}.pdf"
     return names
 
 
 async def write_archive(archive: Archive, file: EncryptedFile) -> dict[str, Any]:
     """Return the columns that describe the finished file."""
+    locale = parse_accept_language(archive.locale)
     async with begin_transaction() as db:
         await begin_snapshot(db)
         requester = await load_requester(db, archive)
         writer = EncryptedZipWriter(file, get_now().astimezone(ZoneInfo(requester.timezone)))
         reports = build_csv_reports(requester, archive)
-        for name, report in reports.items():
-            await writer.add_stream(name, stream_csv(db, report))
-        pdf_names = await list_pdf_names(db, reports["submissions.csv"])
+        for stem, report in reports.items():
+            name = f"{get_translation(stem, locale.language, TextContext.ARCHIVE)}.csv"
+            await writer.add_stream(name, stream_csv(db, report, locale.language))
+        pdf_names = await list_pdf_names(db, reports["submissions"], locale.language)
     reported_at = get_now()
     for index, (submission_id, name) in enumerate(pdf_names.items()):
         async with begin_transaction() as db:
-            await writer.add_bytes(name, await render_submission_pdf(db, requester, submission_id))
+            document = await render_submission_pdf(db, requester, submission_id, locale)
+            await writer.add_bytes(name, document)
             if get_now() - reported_at >= PROGRESS_INTERVAL:
                 reported_at = get_now()
                 await update_archive(

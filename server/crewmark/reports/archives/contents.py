@@ -56,28 +56,28 @@ def build_submissions_report(principal: Principal, archive: Archive) -> Report:
 
 
 def build_csv_reports(principal: Principal, archive: Archive) -> dict[str, Report]:
-    """By file name. Training, acknowledgements and actions include what carried into the period."""
+    """By file stem. Training, acknowledgements and actions include what carried into the period."""
     reader = Reader(principal, is_api_key=False)
     period, site_id = Period(archive.date_from, archive.date_to), archive.site_id
     is_site_holder = or_(
         col(Employee.site_id) == site_id, literal(site_id) == func.any(COMPANY_SITE_IDS)
     )
     return {
-        "submissions.csv": build_submissions_report(principal, archive),
-        "training.csv": build_archive_report(
+        "submissions": build_submissions_report(principal, archive),
+        "training": build_archive_report(
             principal,
             build_training_source(reader),
             period,
             is_site_holder,
             end_column="expiresOn",
         ),
-        "acknowledgements.csv": build_archive_report(
+        "acknowledgements": build_archive_report(
             principal,
             build_acknowledgements_source(reader),
             Period(None, period.last_day),
             match_site_members(site_id),
         ),
-        "actions.csv": build_archive_report(
+        "actions": build_archive_report(
             principal,
             build_actions_source(reader),
             period,

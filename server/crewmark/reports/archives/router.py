@@ -5,6 +5,7 @@ from fastapi.responses import StreamingResponse
 
 from crewmark.accounts.dependencies import CurrentManager
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLocale
 from crewmark.core.pagination import Page, Paging
 from crewmark.core.responses import FILE_HEADERS, FILE_RESPONSES
 from crewmark.reports.archives import service
@@ -22,9 +23,10 @@ async def list_archives(
 
 @router.post("", status_code=202)
 async def create_archive(
-    db: Database, manager: CurrentManager, body: ArchiveInput
+    db: Database, manager: CurrentManager, locale: RequestLocale, body: ArchiveInput
 ) -> ArchiveOutput:
-    return await service.request_archive(db, manager, body)
+    """The archive is built in the language of this request."""
+    return await service.request_archive(db, manager, body, locale)
 
 
 @router.get("/{id}/file", response_class=StreamingResponse, responses=FILE_RESPONSES)

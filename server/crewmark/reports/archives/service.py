@@ -11,6 +11,7 @@ from crewmark.accounts.models import User
 from crewmark.core.clock import get_now
 from crewmark.core.database import add_record, fetch_record, fetch_rows
 from crewmark.core.errors import ConflictError, InvalidInputError
+from crewmark.core.language import Locale
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
 from crewmark.core.redis import get_redis, send_after_commit
@@ -66,7 +67,7 @@ async def check_pending_count(db: AsyncSession, manager: Principal) -> None:
 
 
 async def request_archive(
-    db: AsyncSession, manager: Principal, body: ArchiveInput
+    db: AsyncSession, manager: Principal, body: ArchiveInput, locale: Locale
 ) -> ArchiveOutput:
     if body.date_from > body.date_to:
         message = f"dateFrom={body.date_from} is after dateTo={body.date_to}"
@@ -74,7 +75,11 @@ async def request_archive(
     site = await fetch_record(db, select_visible_sites(manager).where(Site.id == body.site_id))
     await check_pending_count(db, manager)
     archive = Archive(
-        org_id=manager.org_id, requester_id=manager.id, submission_count=0, **body.model_dump()
+        org_id=manager.org_id,
+        requester_id=manager.id,
+        locale=locale.tag,
+        submission_count=0,
+        **body.model_dump(),
     )
     report = build_submissions_report(manager, archive)
     archive.submission_count = await count_rows(db, report, MAX_SUBMISSION_COUNT + 1)

@@ -9,11 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewmark.api_keys.dependencies import Reader
 from crewmark.core.database import fetch_rows
 from crewmark.core.errors import ForbiddenError, InvalidInputError
+from crewmark.core.language import Language
 from crewmark.core.principal import MANAGER_ROLES, Role
 from crewmark.forms.models import FormTemplate
 from crewmark.forms.value_rules import is_uuid
 from crewmark.reports.columns import Source
 from crewmark.reports.filters import OPERATORS
+from crewmark.reports.names import get_column_name, get_option_names
 from crewmark.reports.schemas import Entity, ReportColumn, ReportSource, ReportSourceDetail
 from crewmark.reports.sources.acknowledgements import build_acknowledgements_source
 from crewmark.reports.sources.actions import build_actions_source
@@ -67,16 +69,20 @@ async def list_sources(db: AsyncSession, reader: Reader) -> list[ReportSource]:
     ]
 
 
-async def describe_source(db: AsyncSession, reader: Reader, source_id: str) -> ReportSourceDetail:
+async def describe_source(
+    db: AsyncSession, reader: Reader, source_id: str, language: Language
+) -> ReportSourceDetail:
     source = await load_source(db, reader, source_id)
     columns = [
         ReportColumn(
             key=column.key,
             type=column.type,
+            name=get_column_name(column, language),
             label=column.label,
             unit=column.unit,
             operators=OPERATORS[column.type],
             options=list(column.options),
+            option_names=get_option_names(column, language),
             flagged_options=list(column.flagged_options),
             unscored_options=list(column.unscored_options),
             is_repeated=column.is_repeated,
