@@ -7,7 +7,7 @@ import { expect, PASSWORD, test } from "./support/fixtures";
 const MAX_TAB_COUNT = 60;
 
 /** Presses Tab until `target` has the focus. */
-async function tabTo(target: Locator) {
+async function moveFocus(target: Locator) {
   await target.waitFor();
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await target.evaluate((element) => element === document.activeElement)) return;
@@ -17,12 +17,12 @@ async function tabTo(target: Locator) {
 }
 
 async function pressKeyOn(target: Locator, key = "Enter") {
-  await tabTo(target);
+  await moveFocus(target);
   await target.page().keyboard.press(key);
 }
 
-async function typeInto(target: Locator, text: string) {
-  await tabTo(target);
+async function enterText(target: Locator, text: string) {
+  await moveFocus(target);
   await target.page().keyboard.type(text);
 }
 
@@ -45,12 +45,12 @@ test("an employee signs in, fills in a form and submits it by keyboard alone", a
   });
   const page = await openApp(null, "wide");
 
-  await typeInto(page.getByRole("textbox", { name: "Email" }), employee.user.email);
-  await typeInto(page.getByLabel("Password", { exact: true }), PASSWORD);
+  await enterText(page.getByRole("textbox", { name: "Email" }), employee.user.email);
+  await enterText(page.getByLabel("Password", { exact: true }), PASSWORD);
   await page.keyboard.press("Enter");
   await pressKeyOn(page.getByRole("link", { name: "Forms", exact: true }));
   await pressKeyOn(findButton(page, /^Gate check/));
-  await typeInto(page.getByLabel("Notes"), "Hinge is loose");
+  await enterText(page.getByLabel("Notes"), "Hinge is loose");
   await pressKeyOn(findButton(page, "Date: Choose a date"));
   await pressKeyOn(findButton(page, "Today"));
   await pressKeyOn(page.getByRole("radio", { name: "Pass" }), "Space");
@@ -75,7 +75,7 @@ test("Escape closes a sheet and returns the focus to its button", async ({ admin
 test("the focused control has a visible outline", async ({ openApp }) => {
   const button = findButton(await openApp(null, "wide"), "Sign in");
 
-  await tabTo(button);
+  await moveFocus(button);
 
   await expect(button).toHaveCSS("outline", "rgb(0, 34, 124) solid 2px");
 });
