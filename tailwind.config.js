@@ -1,13 +1,21 @@
 const path = require("node:path");
+const { borderRadius, spacing } = require("tailwindcss/defaultTheme");
 
 const palette = require("./lib/theme/palette.json");
 
-function mapColors(colors, mapEntry) {
-  return Object.fromEntries(Object.entries(colors).map(mapEntry));
+function mapEntries(record, mapEntry) {
+  return Object.fromEntries(Object.entries(record).map(mapEntry));
+}
+
+function convertToPixels(scale) {
+  return mapEntries(scale, ([name, size]) => [
+    name,
+    size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
+  ]);
 }
 
 function declareVariables(colors) {
-  return { ":root": mapColors(colors, ([name, value]) => [`--${name}`, value]) };
+  return { ":root": mapEntries(colors, ([name, value]) => [`--${name}`, value]) };
 }
 
 /** @type {import('tailwindcss').Config} */
@@ -17,8 +25,11 @@ module.exports = {
   darkMode: "class",
   presets: [require("nativewind/preset")],
   theme: {
+    // Only text is in rem, so that a browser's font size setting acts as a phone's does.
+    spacing: convertToPixels(spacing),
+    borderRadius: convertToPixels(borderRadius),
     extend: {
-      colors: mapColors(palette.light, ([name]) => [name, `var(--${name})`]),
+      colors: mapEntries(palette.light, ([name]) => [name, `var(--${name})`]),
       // Android selects a weight of a bundled font by family name only.
       fontFamily: {
         inter: "Inter-Regular",

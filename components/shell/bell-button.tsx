@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "~/components/ui/icon-button";
 import { useUnreadCount } from "~/services/notifications";
 
-export function BellButton(): ReactElement {
+export function BellButton({ onNavigate }: { onNavigate?: () => void }): ReactElement {
   const { t } = useTranslation();
   const count = useUnreadCount();
   return (
@@ -13,7 +13,10 @@ export function BellButton(): ReactElement {
       icon="bell-outline"
       label={count > 0 ? t("notifications.unread", { count }) : t("modules.notifications")}
       count={count}
-      onPress={() => router.navigate("/notifications")}
+      onPress={() => {
+        onNavigate?.();
+        router.navigate("/notifications");
+      }}
     />
   );
 }

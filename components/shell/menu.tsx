@@ -28,12 +28,16 @@ function MenuItem({ label, icon, color, onPress }: MenuItemProps): ReactElement 
       aria-current={isCurrent ? "page" : undefined}
       onPress={onPress}
       className={mergeClasses(
-        "min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:bg-control web:hover:bg-control web:lg:min-h-9",
+        "min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-1 active:bg-control web:hover:bg-control web:lg:min-h-9",
         isCurrent && "bg-primary-tint",
       )}
     >
       <Icon name={icon} color={color ?? "muted"} />
-      <Text variant={isCurrent ? "label" : "value"} color={color} className="flex-1 lg:text-[15px]">
+      <Text
+        variant={isCurrent ? "label" : "value"}
+        color={color}
+        className="flex-1 lg:text-[0.9375rem]"
+      >
         {label}
       </Text>
     </LinkPressable>

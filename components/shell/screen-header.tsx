@@ -1,13 +1,19 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ButtonScaleLimitContext } from "~/components/ui/button";
 import { IconButton } from "~/components/ui/icon-button";
 import { Text } from "~/components/ui/text";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 
 import { BellButton } from "./bell-button";
 import { DrawerButton } from "./drawer";
 import { navigateBack } from "./navigation";
+
+const MAX_FONT_SCALE = 1.4;
+const ONE_BUTTON_WIDTH = 48;
+const TWO_BUTTON_WIDTH = 104;
 
 export interface HeaderProps {
   title: string;
@@ -25,10 +31,13 @@ export function BackButton(): ReactElement {
 }
 
 export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElement {
+  // A narrow header has no room for a title and three buttons, so its bell moves into the drawer.
+  const hasBell = !useIsNarrow() || title === "";
+  const [trailingWidth, setTrailingWidth] = useState(hasBell ? TWO_BUTTON_WIDTH : ONE_BUTTON_WIDTH);
   return (
     <View className="flex-row items-center justify-between gap-2 px-4 pb-3 pt-2">
-      {/* Both sides are two buttons wide, which centres the title; a long one takes from the left. */}
-      <View className="min-w-12 max-w-[104px] grow-[1000] flex-row">
+      {/* Sides of equal width centre the title; a long title takes from the left. */}
+      <View className="min-w-12 grow-[1000] flex-row" style={{ maxWidth: trailingWidth }}>
         {leading ?? <BackButton />}
       </View>
       {title !== "" && (
@@ -37,19 +46,24 @@ export function PhoneHeader({ title, leading, actions }: HeaderProps): ReactElem
           variant="label"
           color="primary"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          className="min-w-0 shrink grow text-center text-[17px]"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="min-w-0 shrink grow text-center text-[1.0625rem]"
         >
           {title}
         </Text>
       )}
-      <View className="min-w-[104px] max-w-[45%] flex-row items-center justify-end gap-2">
-        {actions ?? (
-          <>
-            <BellButton />
-            <DrawerButton />
-          </>
-        )}
+      <View
+        onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
+        className="min-w-12 max-w-[45%] flex-row items-center justify-end gap-2"
+      >
+        <ButtonScaleLimitContext value={MAX_FONT_SCALE}>
+          {actions ?? (
+            <>
+              {hasBell && <BellButton />}
+              <DrawerButton hasBell={!hasBell} />
+            </>
+          )}
+        </ButtonScaleLimitContext>
       </View>
     </View>
   );

@@ -15,9 +15,9 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactEleme
   const { background, color } = TONES[tone];
   return (
     <View className="shrink flex-row">
-      <View className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${background}`}>
+      <View className={`shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-1 ${background}`}>
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="smallStrong" color={color} className="shrink">
+        <Text variant="smallStrong" color={color} numberOfLines={2} className="shrink">
           {label}
         </Text>
       </View>

@@ -1,13 +1,16 @@
 import { cva } from "class-variance-authority";
-import type { ReactElement } from "react";
+import { createContext, use, type ReactElement } from "react";
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
 
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 import { mergeClasses } from "~/lib/theme/class-names";
 import { useThemeColors } from "~/lib/theme/colors";
 
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
+// Above this text size the label needs the icon's room.
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 const LABEL_COLORS = {
   primary: "on-fill",
   danger: "on-fill",
@@ -33,16 +36,19 @@ const buttonVariants = cva(
   },
 );
 
+/** The `maxFontSizeMultiplier` of the buttons in a bar that has no room to grow. */
+export const ButtonScaleLimitContext = createContext<number | undefined>(undefined);
+
 export interface ButtonAction {
   label: string;
   icon?: IconName;
+  isLoading?: boolean;
   onPress: () => void;
 }
 
 interface ButtonProps extends ButtonAction, Omit<PressableProps, "onPress" | "children"> {
   variant?: keyof typeof LABEL_COLORS;
   size?: "regular" | "compact";
-  isLoading?: boolean;
 }
 
 export function Button({
@@ -58,6 +64,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const color = LABEL_COLORS[variant];
   const colors = useThemeColors();
+  const hasIconRoom = useFontScale() <= MAX_FONT_SCALE_WITH_ICON || variant === "link";
   return (
     <Pressable
       role="button"
@@ -73,10 +80,11 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} size={20} />}
+      {icon && hasIconRoom && !isLoading && <Icon name={icon} color={color} size={20} />}
       <Text
         variant={size === "compact" ? "captionStrong" : "label"}
         color={color}
+        maxFontSizeMultiplier={use(ButtonScaleLimitContext)}
         className="shrink text-center"
       >
         {label}

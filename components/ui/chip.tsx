@@ -21,15 +21,15 @@ export function Chip({
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
-      className="min-h-12 justify-center active:opacity-70"
+      className="justify-center py-1.5 active:opacity-70"
     >
       <View
         className={mergeClasses(
-          "min-h-9 flex-row items-center gap-1 rounded-full border px-3.5",
+          "min-h-9 max-w-xs flex-row items-center gap-1 rounded-full border px-3.5 py-0.5",
           isSelected ? "border-primary bg-primary-tint" : "border-border bg-surface",
         )}
       >
-        <Text variant="captionStrong" color={color}>
+        <Text variant="captionStrong" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>
         {icon && <Icon name={icon} size={18} color={color} />}

@@ -1,17 +1,16 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "./button";
-import { Sheet } from "./sheet";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 
-export interface ConfirmSheetProps {
-  title: string;
-  description?: string;
+import { Button } from "./button";
+import { Sheet, type SheetProps } from "./sheet";
+
+export interface ConfirmSheetProps extends Omit<SheetProps, "footer"> {
   confirmLabel: string;
   isDestructive?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
-  onClose: () => void;
 }
 
 export function ConfirmSheet({
@@ -22,20 +21,22 @@ export function ConfirmSheet({
   ...sheet
 }: PropsWithChildren<ConfirmSheetProps>): ReactElement {
   const { t } = useTranslation();
+  // The buttons stack when a label needs more than half of a narrow sheet.
+  const buttonClasses = useIsNarrow() ? "min-w-[40%] max-w-full grow" : "flex-1";
   const footer = (
     <>
       <Button
         variant="outline"
         label={t("common.cancel")}
         onPress={sheet.onClose}
-        className="flex-1"
+        className={buttonClasses}
       />
       <Button
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}
         isLoading={isLoading}
         onPress={onConfirm}
-        className="flex-1"
+        className={buttonClasses}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { mergeClasses } from "~/lib/theme/class-names";
 
+import { useErrorScroll } from "./error-scroll";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -42,8 +43,9 @@ export function FieldFrame({
   isRequired,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  const fieldRef = useErrorScroll(error);
   return (
-    <View className="gap-2">
+    <View ref={fieldRef} collapsable={false} className="gap-2">
       <View>
         <Text variant="label">
           {label}

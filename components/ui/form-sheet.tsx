@@ -2,14 +2,16 @@ import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet, type ConfirmSheetProps } from "./confirm-sheet";
-import { Notice } from "./notice";
 
-interface FormSheetProps extends Omit<ConfirmSheetProps, "onConfirm" | "isLoading"> {
+interface FormSheetProps extends Omit<
+  ConfirmSheetProps,
+  "onConfirm" | "isLoading" | "error" | "submitCount"
+> {
   form: {
     submit: () => Promise<unknown>;
     isSubmitting: boolean;
     submitError: string | undefined;
-    formState: { isDirty: boolean };
+    formState: { isDirty: boolean; submitCount: number };
   };
 }
 
@@ -22,16 +24,17 @@ export function FormSheet({
 }: PropsWithChildren<FormSheetProps>): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { isDirty } = form.formState;
+  const { isDirty, submitCount } = form.formState;
   return (
     <ConfirmSheet
       {...sheet}
       isLoading={form.isSubmitting}
+      error={form.submitError}
+      submitCount={submitCount}
       onConfirm={form.submit}
       onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
     >
       {children}
-      <Notice message={form.submitError} />
       {isConfirmingDiscard && (
         <ConfirmSheet
           isDestructive

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
+
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
 
 // `trailing` moves below the text when it would leave the text less than this.
 const MIN_TEXT_WIDTH = 136;
-const MAX_WIDTH_SCALE = 1.5;
 const ROW_CLASSES = "min-h-[68px] flex-row items-center gap-3 px-3.5 py-3";
 
 interface ListRowProps {
@@ -25,10 +26,10 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
-  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
-      {leading}
+      {leading && <View className="min-h-11 justify-center self-start">{leading}</View>}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow" style={{ flexBasis }}>
           <Text variant="label" numberOfLines={4}>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isConnectionFailure, parseFailure } from "~/lib/api/errors";
@@ -38,7 +38,13 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   const { data, error } = query;
   const { status } = parseFailure(error);
   const isOffline = isConnectionFailure(error);
-  const retry = { label: t("common.retry"), onPress: () => void query.refetch() };
+  const [isRetrying, setIsRetrying] = useState(false);
+  const retry = { label: t("common.retry"), isLoading: isRetrying, onPress: retryQuery };
+
+  function retryQuery(): void {
+    setIsRetrying(true);
+    void query.refetch().finally(() => setIsRetrying(false));
+  }
 
   if (status === 403) return <UnavailableState reason="forbidden" />;
   if (status === 404) return <UnavailableState reason="notFound" />;
@@ -61,6 +67,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   return (
     <EmptyState
       icon={isOffline ? "cloud-off-outline" : "alert-circle-outline"}
+      tone={isOffline ? "neutral" : "warning"}
       title={t(isOffline ? "states.offlineTitle" : "states.errorTitle")}
       message={isOffline ? t("states.offlineMessage") : describeError(error)}
       action={{ ...retry, icon: "refresh" }}

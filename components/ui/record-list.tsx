@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import type { Page } from "~/lib/api/pagination";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { mergeClasses } from "~/lib/theme/class-names";
+import { useThemeColors } from "~/lib/theme/colors";
 
 import { EmptyState, type EmptyStateProps } from "./empty-state";
 import { ListRow } from "./list-row";
@@ -15,10 +16,12 @@ import { Text } from "./text";
 
 // Lets the last row scroll clear of a floating button and the home bar.
 const CONTENT_STYLE = { paddingBottom: 112 };
+const EMPTY_CONTENT_STYLE = { flexGrow: 1, paddingBottom: 80 };
 
 export interface ListQuery<Item> extends QueryResult<Item[] | { pages: Page<Item>[] }> {
   hasNextPage?: boolean;
   isFetching?: boolean;
+  isFetchingNextPage?: boolean;
   fetchNextPage?: () => Promise<unknown>;
 }
 
@@ -54,6 +57,7 @@ export function RecordList<Item extends { id: string }>({
   header,
 }: RecordListProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const colors = useThemeColors();
   const tableColumns = useIsWide() ? columns : undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = flattenPages(query.data);
@@ -109,7 +113,7 @@ export function RecordList<Item extends { id: string }>({
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.id}
-          contentContainerStyle={CONTENT_STYLE}
+          contentContainerStyle={items.length > 0 ? CONTENT_STYLE : EMPTY_CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -119,6 +123,15 @@ export function RecordList<Item extends { id: string }>({
           onRefresh={refreshItems}
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
           ListHeaderComponent={header}
+          ListFooterComponent={
+            query.isFetchingNextPage ? (
+              <ActivityIndicator
+                aria-label={t("states.loading")}
+                color={colors.primary}
+                className="pt-4"
+              />
+            ) : null
+          }
           ListEmptyComponent={<EmptyState {...(isFiltered ? noResults : empty)} />}
         />
       )}

@@ -32,7 +32,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground web:outline-none"
+        className="min-w-0 flex-1 py-3 font-inter text-[1rem] text-foreground web:text-ellipsis web:outline-none"
       />
       {value !== "" && (
         <IconButton

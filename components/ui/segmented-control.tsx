@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
           hitSlop={{ top: 4, bottom: 4 }}
           onPress={() => onChange(option.value)}
           className={mergeClasses(
-            "min-h-10 max-w-full grow items-center justify-center rounded-full px-1.5 active:opacity-70 lg:px-5",
+            "min-h-10 max-w-full grow items-center justify-center rounded-full px-1.5 py-1 active:opacity-70 lg:px-5",
             option.value === value && "bg-primary",
           )}
         >

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,8 @@ import { useFocusRestoration } from "~/lib/theme/web-document";
 
 import { AppModal } from "./app-modal";
 import { IconButton } from "./icon-button";
+import { Notice } from "./notice";
+import { SheetBody } from "./sheet-body";
 import { Text } from "./text";
 
 const PANEL_STYLE = { width: "100%", maxWidth: 576, flexShrink: 1 } as const;
@@ -29,12 +31,16 @@ export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   description?: string;
   onClose: () => void;
   /** Buttons that stay visible below the content. */
   footer?: ReactNode;
+  /** The message of a failed action, which stays visible above the buttons. */
+  error?: string;
+  /** The number of submit attempts. Each one scrolls to the first field with an error. */
+  submitCount?: number;
   /** False when `children` hold their own list. */
   isScrollable?: boolean;
 }
@@ -45,6 +51,8 @@ export function Sheet({
   description,
   onClose,
   footer,
+  error,
+  submitCount = 0,
   isScrollable = true,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
@@ -53,6 +61,16 @@ export function Sheet({
   const isWide = useIsWide();
   const isMotionReduced = useReducedMotion();
   useFocusRestoration();
+  const content = (
+    <>
+      {description ? (
+        <Text variant="caption" color="muted">
+          {description}
+        </Text>
+      ) : null}
+      {children}
+    </>
+  );
   return (
     <AppModal transparent animationType="fade" label={title} onClose={onClose}>
       <Backdrop onPress={onClose} />
@@ -78,23 +96,19 @@ export function Sheet({
                   onPress={onClose}
                 />
               </View>
-              {description ? (
-                <Text variant="caption" color="muted" className="px-4 pb-2">
-                  {description}
-                </Text>
-              ) : null}
               {isScrollable ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-4 px-4 py-1"
-                >
-                  {children}
-                </ScrollView>
+                <SheetBody submitCount={submitCount}>{content}</SheetBody>
               ) : (
-                <View className="shrink gap-3 px-4 py-1">{children}</View>
+                <View className="shrink gap-3 px-4 py-1">{content}</View>
               )}
-              {footer ? <View className="flex-row gap-3 px-4 pt-3">{footer}</View> : null}
+              {error ? (
+                <View className="px-4 pt-3">
+                  <Notice message={error} />
+                </View>
+              ) : null}
+              {footer ? (
+                <View className="flex-row flex-wrap-reverse gap-3 px-4 pt-3">{footer}</View>
+              ) : null}
             </View>
           </Animated.View>
         </View>

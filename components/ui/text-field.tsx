@@ -37,7 +37,7 @@ export function TextField({
           secureTextEntry={secureTextEntry && !isRevealed}
           textAlignVertical={props.multiline ? "top" : "center"}
           className={mergeClasses(
-            "min-w-0 flex-1 self-stretch py-3 font-inter text-[16px] text-foreground web:outline-none",
+            "min-w-0 flex-1 self-stretch py-3 font-inter text-[1rem] text-foreground web:outline-none",
             props.multiline && "min-h-28",
           )}
           {...props}

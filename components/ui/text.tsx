@@ -1,16 +1,22 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 import { mergeClasses } from "~/lib/theme/class-names";
 
 const textVariants = cva("", {
   variants: {
     variant: {
-      title: "font-inter-bold text-[26px] leading-8 tracking-tight",
+      title: "font-inter-bold text-[1.625rem] leading-8 tracking-tight",
       heading: "font-inter-bold text-lg leading-6",
-      label: "font-inter-semibold text-base leading-[22px]",
-      value: "font-inter-medium text-base leading-[22px]",
+      label: "font-inter-semibold text-base leading-[1.375rem]",
+      value: "font-inter-medium text-base leading-[1.375rem]",
       body: "font-inter text-base leading-6",
       captionStrong: "font-inter-semibold text-sm",
       caption: "font-inter text-sm",
@@ -33,8 +39,15 @@ const textVariants = cva("", {
 type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
 export type TextColor = NonNullable<TextProps["color"]>;
 
+/** React Native for Web ignores `maxFontSizeMultiplier`. */
+function ScaleLimitedText({ style, ...props }: NativeTextProps): ReactElement {
+  const zoom = Math.min(1, (props.maxFontSizeMultiplier ?? Infinity) / useFontScale());
+  return <NativeText {...props} style={[style, { zoom } as TextStyle]} />;
+}
+
 export function Text({ variant, color, className, ...props }: TextProps): ReactElement {
-  return (
-    <NativeText className={mergeClasses(textVariants({ variant, color }), className)} {...props} />
-  );
+  const classes = mergeClasses(textVariants({ variant, color }), className);
+  if (Platform.OS === "web" && props.maxFontSizeMultiplier)
+    return <ScaleLimitedText className={classes} {...props} />;
+  return <NativeText className={classes} {...props} />;
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
 
@@ -42,6 +42,7 @@ export function showToast(message: string, tone: Tone = "success", action?: Butt
   };
   if (tone === "success") playOutcomeHaptic("success");
   if (tone === "danger") playOutcomeHaptic("error");
+  AccessibilityInfo.announceForAccessibility(message);
   latestToast = {
     params: { type: "notice", text1: message, props: { tone, action: closingAction } },
     expiresAt: Date.now() + visibilityTime,

@@ -12,6 +12,7 @@ export interface Display {
   width: number;
   height: number;
   colorScheme: "light" | "dark";
+  fontScale?: number;
 }
 
 /** Moves one page between screens without reloading the app. */
@@ -58,8 +59,12 @@ export class ScreenBrowser {
     }
   }
 
-  async setDisplay({ colorScheme, ...viewport }: Display) {
+  async setDisplay({ colorScheme, fontScale = 1, ...viewport }: Display) {
     await this.page.setViewportSize(viewport);
+    await this.page.evaluate((scale) => {
+      document.documentElement.style.fontSize = `${scale * 100}%`;
+      dispatchEvent(new Event("resize"));
+    }, fontScale);
     await this.page.emulateMedia({ colorScheme });
     await this.waitUntilSettled();
   }
