@@ -15,7 +15,7 @@ from crewmark.worker import WorkerSettings
 
 app = create_app()
 # The mail sink is not running yet, so each invite would log an error.
-logging.getLogger("crewmark.core.mail").disabled = True
+logging.getLogger("crewmark.core.mail").setLevel(logging.CRITICAL)
 traveller = time_machine.travel(datetime.now(UTC)).start()
 
 
