@@ -3,19 +3,20 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { accountEmailSchema } from "~/components/account/account-schemas";
 import { AccountScreen } from "~/components/account/account-screen";
 import { NEW_PASSWORD_INPUT_PROPS } from "~/components/account/new-password-props";
 import { Button } from "~/components/ui/button";
 import { EMAIL_INPUT_PROPS, FormTextField } from "~/components/ui/form-text-field";
 import { Notice } from "~/components/ui/notice";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { emailSchema, lineSchema, newPasswordSchema } from "~/lib/input-schemas";
+import { lineSchema, newPasswordSchema } from "~/lib/input-schemas";
 import { useSessionActions } from "~/services/accounts";
 
 const schema = z.object({
   organisationName: lineSchema,
   name: lineSchema,
-  email: emailSchema,
+  email: accountEmailSchema,
   password: newPasswordSchema,
 });
 
@@ -37,6 +38,7 @@ export default function RegisterRoute(): ReactElement {
         autoCapitalize="words"
         autoComplete="organization"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("name")}
       />
       <FormTextField
@@ -46,6 +48,7 @@ export default function RegisterRoute(): ReactElement {
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("email")}
       />
       <FormTextField
@@ -54,6 +57,7 @@ export default function RegisterRoute(): ReactElement {
         label={t("account.email")}
         {...EMAIL_INPUT_PROPS}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("password")}
       />
       <FormTextField

@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
+import { accountEmailSchema, currentPasswordSchema } from "~/components/account/account-schemas";
 import { AccountScreen } from "~/components/account/account-screen";
 import { Button } from "~/components/ui/button";
 import { EMAIL_INPUT_PROPS, FormTextField } from "~/components/ui/form-text-field";
 import { Notice } from "~/components/ui/notice";
 import { Text } from "~/components/ui/text";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { emailSchema } from "~/lib/input-schemas";
 import { useSessionStore } from "~/lib/store/session";
 import { useSessionActions } from "~/services/accounts";
 
-const schema = z.object({ email: emailSchema, password: z.string().min(1, "required") });
+const schema = z.object({ email: accountEmailSchema, password: currentPasswordSchema });
 
 export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export default function SignInRoute(): ReactElement {
         onSubmitEditing={form.submit}
       />
       <Notice message={form.submitError} action={form.isUnreachable ? retry : undefined} />
-      <View className="gap-1 pt-3">
+      <View className="gap-1 pt-2">
         <Button label={t("account.signIn")} isLoading={form.isSubmitting} onPress={form.submit} />
         <Button
           variant="link"

@@ -37,22 +37,22 @@ export function AccountScreen({
         contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
       >
         <View className="grow items-center lg:justify-center lg:py-8">
-          <View className="w-full max-w-[460px] grow gap-4 px-6 pb-4 pt-2 lg:grow-0 lg:rounded-3xl lg:border lg:border-border lg:bg-surface lg:p-10">
-            {hasBackButton && (
-              <View className="absolute left-4 top-2 z-10 lg:top-4">
+          <View className="w-full max-w-[460px] grow gap-4 px-6 pb-4 pt-2 lg:grow-0 lg:rounded-3xl lg:border lg:border-border lg:bg-surface lg:px-10 lg:pb-10 lg:pt-4">
+            <View className="-mx-2 -mb-4 min-h-12 flex-row items-center lg:-mx-6">
+              {hasBackButton && (
                 <IconButton
                   icon="chevron-left"
                   label={t("common.back")}
                   onPress={() => navigateBack("/sign-in")}
                 />
+              )}
+              <View className="flex-1 items-end">
+                <LanguagePicker variant="link" />
               </View>
-            )}
-            <View className="absolute right-4 top-2 z-10 lg:top-4">
-              <LanguagePicker variant="link" />
             </View>
-            <View
-              className={`items-center gap-2 pb-4 lg:pt-0 ${hasBackButton ? "pt-10" : "pt-20"}`}
-            >
+            {/* Collapses on a short phone, so that the buttons stay in view. */}
+            <View className="-mb-4 max-h-10 grow" />
+            <View className="items-center gap-2 pb-2">
               <Logo size={hasBackButton ? 56 : 84} />
               <Text role="heading" variant="title" className="pt-2 text-center">
                 {title}

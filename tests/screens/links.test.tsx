@@ -1,5 +1,6 @@
 import { screen, waitFor } from "expo-router/testing-library";
 
+import { FakeApi, Reply } from "../support/fake-api";
 import { createFakeDevice } from "../support/fake-device";
 import {
   buildUser,
@@ -11,10 +12,27 @@ import {
 
 const NEW_USER = buildUser({ id: "77777777-7777-4777-8777-777777777777", name: "Lee Tran" });
 
-it("fills in the code of a reset link", async () => {
+async function savePasswordWithExpiredLink() {
+  const failure = { code: "invalid_code", fields: { code: "invalid_code" } };
+  const api = new FakeApi().setRoute("POST /auth/reset/confirm", new Reply(422, failure));
   launchApp(createFakeDevice(), "/reset-password?code=ABCD-EFGH");
+  await enterText("Choose a password", "correct horse battery");
+  await pressButton("Save password");
+  return api;
+}
 
-  expect(await screen.findByDisplayValue("ABCD-EFGH")).toBeOnTheScreen();
+it("sends the code of a reset link", async () => {
+  const api = await savePasswordWithExpiredLink();
+
+  expect(api.findRequests("POST /auth/reset/confirm")[0].body.code).toBe("ABCD-EFGH");
+});
+
+it("offers a new link when a reset link has expired", async () => {
+  await savePasswordWithExpiredLink();
+
+  await pressButton("Get a new link");
+
+  expect(await screen.findByRole("button", { name: "Send link" })).toBeOnTheScreen();
 });
 
 it("accepts an invite link on a phone where someone else is signed in", async () => {
