@@ -1,11 +1,15 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement, type Ref } from "react";
-import { PixelRatio, Platform, View, type GestureResponderEvent } from "react-native";
+import {
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
+import { View, type GestureResponderEvent } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from "./rasterise-svg";
 
 export interface Drawing {
   /** SVG path data, one string per stroke. */
@@ -34,23 +38,6 @@ export function useDrawing(): Drawing {
   };
 }
 
-/** Resolves to a PNG data URI of `size` pixels. */
-export function rasteriseSvg(svg: Svg | null, size: Size): Promise<string> {
-  // iOS takes the size in points; Android and browsers take it in pixels.
-  const scale = Platform.OS === "ios" ? PixelRatio.get() : 1;
-  const options = {
-    width: Math.floor(size.width / scale),
-    height: Math.floor(size.height / scale),
-  };
-  return new Promise((resolve, reject) => {
-    if (!svg) return reject(new Error("svg is not mounted"));
-    svg.toDataURL((base64) => {
-      if (base64) resolve(`data:image/png;base64,${base64}`);
-      else reject(new Error("toDataURL returned no data"));
-    }, options);
-  });
-}
-
 interface DrawingCanvasProps {
   label: string;
   drawing: Drawing;
@@ -59,6 +46,8 @@ interface DrawingCanvasProps {
   color: string;
   strokeWidth: number;
   svgRef: Ref<Svg>;
+  /** Receives a copy of the drawing without `children`, which lies hidden below them. */
+  strokesOnlyRef?: Ref<Svg>;
 }
 
 /** The largest area of `size`'s aspect ratio that fits its parent, drawn on with one finger. */
@@ -69,6 +58,7 @@ export function DrawingCanvas({
   color,
   strokeWidth,
   svgRef,
+  strokesOnlyRef,
   children,
 }: PropsWithChildren<DrawingCanvasProps>): ReactElement {
   const [bounds, setBounds] = useState(size);
@@ -90,6 +80,30 @@ export function DrawingCanvas({
     setVisibleStroke("");
   }
 
+  function renderSvg(ref: Ref<Svg>, background?: ReactNode): ReactElement {
+    return (
+      <Svg
+        ref={ref}
+        width={size.width * scale}
+        height={size.height * scale}
+        viewBox={`0 0 ${size.width} ${size.height}`}
+      >
+        {background}
+        {[...drawing.strokes, visibleStroke].filter(Boolean).map((stroke, index) => (
+          <Path
+            key={index}
+            d={stroke}
+            fill="none"
+            stroke={color}
+            strokeWidth={strokeWidth}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        ))}
+      </Svg>
+    );
+  }
+
   return (
     <View
       className="absolute inset-0 items-center justify-center overflow-hidden"
@@ -108,27 +122,12 @@ export function DrawingCanvas({
         onResponderTerminate={finishStroke}
       >
         {/* Never the touch target, so that locations are relative to the parent. */}
-        <View pointerEvents="none">
-          <Svg
-            ref={svgRef}
-            width={size.width * scale}
-            height={size.height * scale}
-            viewBox={`0 0 ${size.width} ${size.height}`}
-          >
-            {children}
-            {[...drawing.strokes, visibleStroke].filter(Boolean).map((stroke, index) => (
-              <Path
-                key={index}
-                d={stroke}
-                fill="none"
-                stroke={color}
-                strokeWidth={strokeWidth}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            ))}
-          </Svg>
-        </View>
+        {strokesOnlyRef && (
+          <View pointerEvents="none" className="absolute">
+            {renderSvg(strokesOnlyRef)}
+          </View>
+        )}
+        <View pointerEvents="none">{renderSvg(svgRef, children)}</View>
       </View>
     </View>
   );

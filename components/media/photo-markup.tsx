@@ -9,9 +9,10 @@ import { Notice } from "~/components/ui/notice";
 import { loadInlinePhoto, preparePhoto } from "~/lib/device/photos";
 import { FIXED_COLORS } from "~/lib/theme/colors";
 
-import { DrawingCanvas, rasteriseSvg, useDrawing } from "./drawing-canvas";
+import { DrawingCanvas, useDrawing } from "./drawing-canvas";
 import { DrawingTools } from "./drawing-tools";
 import { MediaModal } from "./media-modal";
+import { rasteriseSvgWithImage } from "./rasterise-svg";
 import { useCaptureTask } from "./use-capture-task";
 
 const STROKE_WIDTH_FRACTION = 0.012;
@@ -26,6 +27,7 @@ interface PhotoMarkupProps {
 export function PhotoMarkup({ uri, onCapture, onClose }: PhotoMarkupProps): ReactElement {
   const { t } = useTranslation();
   const svg = useRef<Svg>(null);
+  const strokesOnlySvg = useRef<Svg>(null);
   const drawing = useDrawing();
   const { isRunning, hasFailed, runTask } = useCaptureTask();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
@@ -40,14 +42,15 @@ export function PhotoMarkup({ uri, onCapture, onClose }: PhotoMarkupProps): Reac
 
   async function saveMarkup(): Promise<void> {
     if (!photo) return;
-    await onCapture(await preparePhoto(await rasteriseSvg(svg.current, photo)));
+    const dataUri = await rasteriseSvgWithImage(svg.current, strokesOnlySvg.current, photo);
+    await onCapture(await preparePhoto(dataUri));
     onClose();
   }
 
   const footer = (
     <>
       {isError && <Notice message={t("media.openFailed")} />}
-      {hasFailed && <Notice message={t("media.captureFailed")} />}
+      {hasFailed && <Notice message={t("media.markUpFailed")} />}
       <DrawingTools drawing={drawing} />
       <Button
         label={t("common.save")}
@@ -71,6 +74,7 @@ export function PhotoMarkup({ uri, onCapture, onClose }: PhotoMarkupProps): Reac
           color={FIXED_COLORS.orange}
           strokeWidth={Math.max(photo.width, photo.height) * STROKE_WIDTH_FRACTION}
           svgRef={svg}
+          strokesOnlyRef={strokesOnlySvg}
         >
           <Image href={photo.dataUri} width={photo.width} height={photo.height} />
         </DrawingCanvas>

@@ -9,8 +9,9 @@ import { Sheet } from "~/components/ui/sheet";
 import { prepareSignature } from "~/lib/device/photos";
 import { FIXED_COLORS } from "~/lib/theme/colors";
 
-import { DrawingCanvas, rasteriseSvg, useDrawing } from "./drawing-canvas";
+import { DrawingCanvas, useDrawing } from "./drawing-canvas";
 import { DrawingTools } from "./drawing-tools";
+import { rasteriseSvg } from "./rasterise-svg";
 import { useCaptureTask } from "./use-capture-task";
 
 const SIGNATURE_SIZE = { width: 900, height: 500 };

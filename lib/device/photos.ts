@@ -5,6 +5,7 @@ import {
   type ImageResult,
   type SaveOptions,
 } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
 const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.75;
@@ -50,16 +51,20 @@ export async function loadInlinePhoto(sourceUri: string): Promise<InlinePhoto> {
   return { dataUri: `data:image/jpeg;base64,${base64}`, width, height };
 }
 
-function waitMilliseconds(delayMs: number): Promise<void> {
+export function waitMilliseconds(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
+
+const usedCameras = new WeakSet<CameraView>();
 
 /** In a browser, `onCameraReady` fires before the first frame, so an early capture is retried. */
 export async function capturePhoto(camera: CameraView, attempt = 1): Promise<string> {
   try {
     const { uri } = await camera.takePictureAsync();
-    if (attempt === 1) return await preparePhoto(uri);
-    // A retry gets the stream's first frame, which can be black.
+    // A retry, or a browser's first capture, can get the stream's first frame, which is black.
+    const mayBeFirstFrame = attempt > 1 || (Platform.OS === "web" && !usedCameras.has(camera));
+    usedCameras.add(camera);
+    if (!mayBeFirstFrame) return await preparePhoto(uri);
     await waitMilliseconds(EXPOSURE_SETTLE_MS);
     return await preparePhoto((await camera.takePictureAsync()).uri);
   } catch (error) {

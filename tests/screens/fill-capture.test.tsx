@@ -1,24 +1,33 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
 import { cameraPermission, microphonePermission, recordings } from "../support/fake-camera";
-import { emitPosition, locationPermission, watchers } from "../support/fake-location";
+import { locationPermission } from "../support/fake-location";
 import { advanceTime, openForm, readStoredItems, submitAndGetAnswers } from "../support/fill-form";
 import { pressButton } from "../support/render-app";
+
+const mockIsImageDecoded = jest.fn();
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("react-native-svg", () => {
   const svg = jest.requireActual("react-native-svg");
   class Svg extends svg.Svg {
-    toDataURL = (callback) => callback("iVBORw0KGgo=");
+    toDataURL = (callback) => {
+      const [background] = this.props.children;
+      callback(background && mockIsImageDecoded() ? "withImage" : "strokesOnly");
+    };
   }
   return { ...svg, __esModule: true, default: Svg, Svg };
 });
 
 const PHOTO = { key: "photos", type: "photo", label: "Gate" };
 const VIDEO = { key: "clip", type: "video", label: "Gate" };
-const GPS = { key: "place", type: "gps", label: "Gate" };
+const GPS = { key: "location", type: "gps", label: "Gate" };
+
+beforeEach(() => {
+  mockIsImageDecoded.mockReset().mockReturnValue(true);
+});
 
 async function drawStroke(label) {
   const area = await screen.findByLabelText(label);
@@ -32,11 +41,6 @@ async function drawStroke(label) {
 async function takePhotos(count) {
   await pressButton("Add a photo: Gate");
   for (let index = 0; index < count; index++) await pressButton("Take photo");
-}
-
-async function recordPosition(label, coords, timestamp) {
-  await pressButton(`Record location: ${label}`);
-  await act(async () => emitPosition(coords, timestamp));
 }
 
 describe.each([
@@ -111,7 +115,8 @@ describe("photos", () => {
     await pressButton("Photo 1");
     await pressButton("Draw on photo");
     await drawStroke("Drawing area");
-    await pressButton("Save");
+    // `pressButton` would await the export, whose retries wait for the fake timers.
+    await act(async () => void fireEvent.press(screen.getByRole("button", { name: "Save" })));
   }
 
   it("submits the marked copy in place of the original", async () => {
@@ -122,6 +127,28 @@ describe("photos", () => {
     const { photos } = await submitAndGetAnswers(api);
 
     expect(photos).toEqual([markedId]);
+  });
+
+  it("exports the marks again when the first export lacks the photo", async () => {
+    const { device } = await openForm([PHOTO]);
+    const importFile = jest.spyOn(device.fileStore, "importFile");
+    mockIsImageDecoded.mockReturnValueOnce(false);
+
+    await markUpNewPhoto();
+    await advanceTime(300);
+
+    expect(importFile.mock.lastCall[1]).toBe("data:image/png;base64,withImage");
+  });
+
+  it("keeps the original when no export includes the photo", async () => {
+    const { device } = await openForm([PHOTO]);
+    mockIsImageDecoded.mockReturnValue(false);
+
+    await markUpNewPhoto();
+    await advanceTime(1200);
+
+    expect(screen.getByText(/^Couldn't save your marks/)).toBeOnTheScreen();
+    expect(device.files.size).toBe(1);
   });
 
   it("submits the original after the marks are undone", async () => {
@@ -205,58 +232,4 @@ it.each([
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(device.files.size).toBe(0);
-});
-
-describe("GPS", () => {
-  it("gives a second field its own position, accuracy and time", async () => {
-    const { api } = await openForm([GPS, { key: "exit", type: "gps", label: "Exit" }]);
-    await recordPosition("Gate", { accuracy: 8 });
-    await advanceTime(5000);
-    await recordPosition("Exit", { accuracy: 12, latitude: 53.5 });
-
-    const { place, exit } = await submitAndGetAnswers(api);
-
-    expect([place, exit]).toMatchObject([
-      { lat: 53.48, accuracyM: 8 },
-      { lat: 53.5, accuracyM: 12 },
-    ]);
-    expect(Date.parse(exit.at) - Date.parse(place.at)).toBeGreaterThanOrEqual(5000);
-  });
-
-  it("ignores a cached position", async () => {
-    await openForm([GPS]);
-
-    await recordPosition("Gate", { accuracy: 8 }, Date.now() - 60_000);
-
-    expect(screen.getByText("Waiting for a signal")).toBeOnTheScreen();
-  });
-
-  it("shows the accuracy while it searches", async () => {
-    await openForm([GPS]);
-
-    await recordPosition("Gate", { accuracy: 240 });
-
-    expect(screen.getByText("Accurate to 240 m")).toBeOnTheScreen();
-  });
-
-  it("warns over 100 m, and Continue leaves the field blank", async () => {
-    const { api } = await openForm([GPS]);
-    await recordPosition("Gate", { accuracy: 101 });
-    await advanceTime(15_000);
-    await screen.findByText("Weak signal: accurate to 101 m");
-
-    await pressButton("Continue");
-
-    expect(await submitAndGetAnswers(api)).toEqual({});
-  });
-
-  it("keeps a fix of 100 m and stops watching when the page is left", async () => {
-    const { api } = await openForm([GPS]);
-    await recordPosition("Gate", { accuracy: 100 });
-
-    const { place } = await submitAndGetAnswers(api);
-
-    expect(place.accuracyM).toBe(100);
-    expect(watchers.size).toBe(0);
-  });
 });

@@ -1,6 +1,9 @@
 import { ImageManipulator } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
 import { capturePhoto, preparePhoto } from "~/lib/device/photos";
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   [4032, 3024, [[{ width: 2048 }]]],
@@ -30,10 +33,23 @@ it("stores the decoder's upright copy of a photo with EXIF orientation 6 or 8", 
 });
 
 it("discards the first frame of a camera that was not ready", async () => {
-  jest.restoreAllMocks();
   const takePictureAsync = jest
     .fn()
     .mockRejectedValueOnce({ code: "ERR_CAMERA_NOT_READY" })
+    .mockResolvedValueOnce({ uri: "black.jpg" })
+    .mockResolvedValueOnce({ uri: "exposed.jpg" });
+  jest.useFakeTimers();
+
+  const capture = capturePhoto({ takePictureAsync });
+  await jest.runAllTimersAsync();
+
+  expect(await capture).toBe("exposed.jpg");
+});
+
+it("discards a browser's first frame even when the camera was ready", async () => {
+  jest.replaceProperty(Platform, "OS", "web");
+  const takePictureAsync = jest
+    .fn()
     .mockResolvedValueOnce({ uri: "black.jpg" })
     .mockResolvedValueOnce({ uri: "exposed.jpg" });
   jest.useFakeTimers();
