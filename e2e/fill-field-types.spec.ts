@@ -32,7 +32,7 @@ const EVERY_TYPE: FormInput = {
       visibleWhen: { fieldKey: "hoses", operator: "equals", value: "Fail" },
     },
     { key: "hours", type: "number", label: "Hour meter", unit: "hours" },
-    { key: "place", type: "gps", label: "Location" },
+    { key: "location", type: "gps", label: "Location" },
     { key: "details", type: "page", label: "Details" },
     { key: "truck", type: "recordLink", label: "Truck", linkEntity: "equipment" },
     { key: "start", type: "date", dateMode: "time", label: "Shift start" },
@@ -67,7 +67,7 @@ test("acceptance 4: with location denied, a GPS field shows a prompt and the dra
 }) => {
   await createPublishedForm(admin, {
     title: "Gate check",
-    fields: [{ key: "place", type: "gps", label: "Location" }],
+    fields: [{ key: "location", type: "gps", label: "Location" }],
   });
   // The context is granted the camera and the microphone only, which denies everything else.
   const page = await openApp(employee);
@@ -128,7 +128,7 @@ test("every field type is filled in, accepted and shown", async ({
     hoses: "Fail",
     photos: [MEDIA_ID],
     hours: 4182.5,
-    place: { lat: 53.48, lng: -2.25, accuracyM: 8, at: expect.any(String) },
+    location: { lat: 53.48, lng: -2.25, accuracyM: 8, at: expect.any(String) },
     truck: truck.id,
     start: "07:30",
     seen: expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/),

@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
@@ -49,24 +48,28 @@ export function AnswerList({ fields, evaluation, onEdit }: AnswerListProps): Rea
     );
   }
 
-  function renderRow(group: FormField, row: Answers, index: number): ReactElement {
+  function renderRow(group: FormField, row: Answers, index: number): ReactElement[] {
     const prefix = `${group.key}.${index}.`;
-    return (
-      <View key={prefix}>
-        <Text variant="captionStrong" color="primary" className="bg-primary-tint px-3.5 py-2">
-          {joinDetails(group.label, t("answers.row", { number: index + 1 }))}
-        </Text>
-        {group.fields
-          ?.filter((field) => isQuestion(field) && visiblePaths.has(prefix + field.key))
-          .map((field) => renderAnswer(field, prefix + field.key, row[field.key]))}
-      </View>
+    const heading = (
+      <Text
+        key={prefix}
+        variant="captionStrong"
+        color="primary"
+        className="bg-primary-tint px-3.5 py-2"
+      >
+        {joinDetails(group.label, t("answers.row", { number: index + 1 }))}
+      </Text>
     );
+    const answers = (group.fields ?? [])
+      .filter((field) => isQuestion(field) && visiblePaths.has(prefix + field.key))
+      .map((field) => renderAnswer(field, prefix + field.key, row[field.key]));
+    return [heading, ...answers];
   }
 
   function renderField(field: FormField): ReactElement | ReactElement[] {
     const value = evaluation.answers[field.key];
     return field.type === "group" && isRowList(value) && value.length > 0
-      ? value.map((row, index) => renderRow(field, row, index))
+      ? value.flatMap((row, index) => renderRow(field, row, index))
       : renderAnswer(field, field.key, value);
   }
 

@@ -13,6 +13,8 @@ export type AnswerForm = UseFormReturn<FormValues>;
 /** What a field needs from its form. The value must be stable, or typing renders every field. */
 export interface FillEnvironment {
   form: AnswerForm;
+  /** Absent in the builder's preview. */
+  siteId?: string;
   /** Registers a captured file with the draft. */
   addFile: (file: LocalFile) => void;
   scrollToView: (view: View) => void;

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +25,9 @@ import { FillContext, useAnswerForm, type FillEnvironment } from "./fill-context
 import { FormPageView, useVisiblePages } from "./form-page-view";
 import { LeaveGuard } from "./leave-guard";
 import { useDraftEditor } from "./use-draft-editor";
+
+/** Keeps the page's heading in view above its first field. */
+const SCROLL_MARGIN = 80;
 
 interface Step {
   /** A page index. The step after the last page is the review. */
@@ -54,13 +58,16 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
   const environment = useMemo<FillEnvironment>(
     () => ({
       form,
+      siteId: draft.siteId,
       addFile: (file) => editor.addFile(file),
       scrollToView(view) {
         if (!content.current) return;
-        view.measureLayout(content.current, (_x, y) => scrollView.current?.scrollTo({ y }));
+        view.measureLayout(content.current, (_x, y) =>
+          scrollView.current?.scrollTo({ y: Math.max(y - SCROLL_MARGIN, 0) }),
+        );
       },
     }),
-    [editor, form],
+    [draft.siteId, editor, form],
   );
 
   useEffect(() => {
@@ -86,7 +93,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
   async function submitDraft(): Promise<void> {
     if (!(await editor.submitDraft())) return;
     void queue.sendDueItems();
-    showToast(t("fill.submitted"));
+    showToast(t(onlineManager.isOnline() ? "fill.submittedOnline" : "fill.submitted"));
     router.dismissTo("/forms?tab=submissions");
   }
 
@@ -161,7 +168,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
               message={draft.failure && describeErrorCode(draft.failure.code)}
             />
             {isReviewing ? (
-              <AnswerReview fields={draft.fields} values={form.getValues()} onEdit={showField} />
+              <AnswerReview draft={draft} values={form.getValues()} onEdit={showField} />
             ) : (
               <FormPageView pages={pages} pageIndex={step.index} targetPath={step.targetPath} />
             )}

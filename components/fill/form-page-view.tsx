@@ -45,7 +45,7 @@ export function FormPageView({ pages, pageIndex, targetPath }: FormPageViewProps
       {pages.length > 1 && (
         <View className="gap-2">
           <View className="flex-row items-center gap-3">
-            <Text variant="heading" className="flex-1">
+            <Text variant="heading" className="min-w-0 flex-1">
               {page?.title}
             </Text>
             <Text variant="caption" color="muted">

@@ -16,9 +16,10 @@ export function buildForm(fields, version = 1) {
 }
 
 /** Opens a new form with `fields`, against an API that accepts everything. */
-export async function openForm(fields) {
+export async function openForm(fields, site = SITE) {
   const phone = await createSignedInPhone();
   phone.api
+    .setRoute("GET /sites", createPage([site]))
     .setRoute("GET /forms", createPage([buildForm(fields)]))
     .setRoute("POST /media", ({ body }) => ({ id: body.get("id") }))
     .setRoute("POST /submissions", ({ body }) => ({ id: body.id, status: "submitted" }));

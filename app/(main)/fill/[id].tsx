@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useLayoutEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { FillForm } from "~/components/fill/fill-form";
@@ -33,6 +34,7 @@ function DraftResolver({
   id: string;
   onResolve: (draft: SubmissionItem) => void;
 }): ReactElement {
+  const { t } = useTranslation();
   const { formId, siteId, equipmentId } = useLocalSearchParams<Partial<NewFormParams>>();
   const isLoaded = useStore(useOutboxServices().outbox.store, (state) => state.isLoaded);
   const items = useLocalSubmissions();
@@ -57,7 +59,7 @@ function DraftResolver({
     );
   }
   return (
-    <Screen title="">
+    <Screen title={t("forms.form")}>
       <QueryState query={forms}>
         {() => (isLoaded && !resolved ? <UnavailableState reason="notFound" /> : <SkeletonRows />)}
       </QueryState>

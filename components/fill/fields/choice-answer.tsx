@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getOptionAppearance } from "~/components/answers/option-tone";
@@ -26,6 +27,7 @@ export function ChoiceAnswer({
   value,
   onChange,
 }: InputProps<string | string[]>): ReactElement {
+  const { t } = useTranslation();
   const options = field.options ?? [];
   const selected = [value ?? []].flat();
 
@@ -44,7 +46,10 @@ export function ChoiceAnswer({
   }
 
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame
+      {...frame}
+      helpText={frame.helpText || (field.multiple ? t("fill.chooseAll") : null)}
+    >
       <View
         role={field.multiple ? "group" : "radiogroup"}
         aria-label={field.label}

@@ -27,7 +27,7 @@ export function DateAnswer({ field, frame, value, onChange }: InputProps<string>
           onChangeText={(text) => onChange(formatTimeInput(text))}
         />
       ) : (
-        <View className="gap-2">
+        <View className="gap-3">
           <DateField
             {...frame}
             error={date ? undefined : frame.error}
@@ -38,6 +38,7 @@ export function DateAnswer({ field, frame, value, onChange }: InputProps<string>
             {...timeProps}
             label={t("fill.time")}
             aria-label={t("fill.timeOf", { label })}
+            isRequired={frame.isRequired}
             error={date ? frame.error : undefined}
             value={time}
             onChangeText={(text) => onChange(joinDateTime(date, formatTimeInput(text)))}

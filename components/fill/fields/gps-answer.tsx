@@ -10,10 +10,12 @@ import { FieldFrame } from "~/components/ui/field-frame";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
-import { describeFix } from "~/lib/format/gps";
+import { describeFix, describeSiteDistance } from "~/lib/format/gps";
 import { MAX_GPS_ACCURACY_METRES, type GpsFix } from "~/lib/forms/value-rules";
 import { useThemeColors } from "~/lib/theme/colors";
+import { useSitesQuery } from "~/services/sites";
 
+import { useFillEnvironment } from "../fill-context";
 import type { InputProps } from "./input-props";
 import { useGpsCapture } from "./use-gps-capture";
 
@@ -21,6 +23,8 @@ export function GpsAnswer({ frame, value, onChange }: InputProps<GpsFix>): React
   const { t } = useTranslation();
   const colors = useThemeColors();
   const { status, accuracyM, startSearch, stopSearch } = useGpsCapture(onChange);
+  const { siteId } = useFillEnvironment();
+  const site = useSitesQuery().data?.find(({ id }) => id === siteId);
   const { label } = frame;
   const metres = Math.ceil(accuracyM ?? 0);
 
@@ -78,12 +82,14 @@ export function GpsAnswer({ frame, value, onChange }: InputProps<GpsFix>): React
         />
       );
     }
+    const distance = describeSiteDistance(value, site);
+    const tone = distance?.isOnSite === false ? "warning" : "success";
     return (
       <RowGroup>
         <ListRow
-          title={t("gps.recorded")}
+          title={distance?.text ?? t("gps.recorded")}
           subtitle={describeFix(value)}
-          leading={<IconTile icon="crosshairs-gps" tone="success" />}
+          leading={<IconTile icon="crosshairs-gps" tone={tone} />}
           trailing={
             <Button
               variant="link"
