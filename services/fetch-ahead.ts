@@ -10,11 +10,15 @@ import { useFormsQuery } from "./forms";
 import { useEquipmentCatalogueQuery } from "./record-links";
 import { useSitesQuery } from "./sites";
 
-/** The number of records of each type that are on this device; undefined for none or no access. */
-export type OfflineCounts = Record<"forms" | "sites" | "people" | "equipment", number | undefined>;
+interface OfflineContents {
+  /** The number of records of each type on this device; undefined for none or no access. */
+  counts: Record<"forms" | "sites" | "people" | "equipment", number | undefined>;
+  /** When the oldest of them was fetched, in epoch milliseconds; 0 until all have been. */
+  syncedAt: number;
+}
 
 /** Keeps what offline work needs in the persisted cache, before any screen asks for it. */
-export function useFetchAhead(): OfflineCounts {
+export function useFetchAhead(): OfflineContents {
   const queryClient = useQueryClient();
   const assignedActions = useAssignedActionsQuery().data?.pages[0]?.items;
   useActionsQuery({ status: "open" });
@@ -28,11 +32,18 @@ export function useFetchAhead(): OfflineCounts {
     }
   }, [assignedActions, queryClient]);
 
+  const forms = useFormsQuery();
+  const sites = useSitesQuery();
+  const people = useAssigneesQuery();
+  const equipment = useEquipmentCatalogueQuery({ enabled: useHasRole(STAFF_ROLES) });
+  const enabledQueries = [forms, sites, people, equipment].filter((query) => query.isEnabled);
   return {
-    forms: useFormsQuery().data?.length,
-    sites: useSitesQuery().data?.length,
-    people: useAssigneesQuery().data?.length,
-    equipment: useEquipmentCatalogueQuery({ enabled: useHasRole(STAFF_ROLES) }).data?.records
-      .length,
+    counts: {
+      forms: forms.data?.length,
+      sites: sites.data?.length,
+      people: people.data?.length,
+      equipment: equipment.data?.records.length,
+    },
+    syncedAt: Math.min(...enabledQueries.map((query) => query.dataUpdatedAt)),
   };
 }

@@ -1,5 +1,8 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { LanguagePicker } from "~/components/settings/language-picker";
 import { formatTimezone, OrganisationSheet } from "~/components/settings/organisation-sheet";
@@ -13,10 +16,10 @@ import { SyncSummary } from "~/components/sync/sync-summary";
 import { Avatar } from "~/components/ui/avatar";
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
-import { DetailRow } from "~/components/ui/detail-row";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
 import { joinDetails } from "~/lib/format/text";
 import { useCurrentUser } from "~/providers/account";
 import { useActiveSites } from "~/services/sites";
@@ -34,7 +37,7 @@ export default function SettingsRoute(): ReactElement {
       <RowGroup>
         <ListRow
           title={user.name}
-          subtitle={joinDetails(t(`roles.${user.role}`), user.email)}
+          subtitle={user.email}
           leading={<Avatar name={user.name} />}
           onPress={() => setSheet("profile")}
         />
@@ -49,18 +52,30 @@ export default function SettingsRoute(): ReactElement {
         <RowGroup>
           <ListRow
             title={user.organisationName}
-            subtitle={t("settings.timezoneNamed", { name: formatTimezone(user.timezone) })}
+            subtitle={joinDetails(
+              t(`roles.${user.role}`),
+              t("settings.timezoneNamed", { name: formatTimezone(user.timezone) }),
+            )}
             leading={<IconTile icon="domain" />}
             onPress={user.role === "admin" ? () => setSheet("organisation") : undefined}
           />
           {hasSites && (
-            <DetailRow label={t("sites.choose")}>
-              <SiteSelector />
-            </DetailRow>
+            <ListRow
+              title={t("sites.site")}
+              leading={<IconTile icon="map-marker-outline" />}
+              trailing={
+                <View className="max-w-full">
+                  <SiteSelector />
+                </View>
+              }
+            />
           )}
         </RowGroup>
       </Section>
-      <Section title={t("modules.sync")}>
+      <Section
+        title={t("modules.sync")}
+        action={{ label: t("settings.syncDetails"), onPress: () => router.push("/sync") }}
+      >
         <SyncSummary />
         <SyncNowButton />
       </Section>
@@ -71,6 +86,9 @@ export default function SettingsRoute(): ReactElement {
         onPress={() => setSheet("signOut")}
         className="mt-3"
       />
+      <Text variant="small" color="muted" className="pt-1 text-center">
+        {t("settings.version", { version: Constants.expoConfig?.version })}
+      </Text>
       {sheet === "profile" && <ProfileSheet onClose={closeSheet} />}
       {sheet === "password" && <PasswordSheet onClose={closeSheet} />}
       {sheet === "organisation" && <OrganisationSheet onClose={closeSheet} />}

@@ -19,7 +19,7 @@ const CONTENT_TYPES = [
 
 export function OfflineContents(): ReactElement {
   const { t } = useTranslation();
-  const counts = { ...useFetchAhead(), documents: useOfflineDocumentCount().savedCount };
+  const counts = { ...useFetchAhead().counts, documents: useOfflineDocumentCount().savedCount };
   const storedTypes = CONTENT_TYPES.filter(({ name }) => counts[name]);
   return (
     <Section title={t("sync.readyOffline")}>

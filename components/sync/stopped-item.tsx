@@ -9,11 +9,14 @@ import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { IconButton } from "~/components/ui/icon-button";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
+import { Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
 import { describeErrorCode } from "~/lib/format/errors";
 import type { OutboxItem } from "~/lib/sync/items";
 import { canResendItem } from "~/lib/sync/resend";
 import { useDiscardItem, useResendItem } from "~/services/outbox";
+
+import { describeContents } from "./item-details";
 
 /** A failed or refused item, with its reason and what the user can do about it. */
 export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
@@ -30,9 +33,12 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
     <Card variant="danger" className="gap-0 p-0">
       <ListRow
         title={item.title}
-        subtitle={describeErrorCode(item.failure?.code ?? "unknown")}
+        subtitle={describeContents(item)}
         leading={<IconTile icon="alert-outline" tone="danger" />}
       />
+      <Text variant="caption" color="danger" className="px-3.5 pb-3">
+        {describeErrorCode(item.failure?.code ?? "unknown")}
+      </Text>
       <View className="flex-row flex-wrap items-center justify-end gap-2 px-3.5 pb-3.5">
         {isEditable && (
           <Button

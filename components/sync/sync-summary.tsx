@@ -8,8 +8,8 @@ import { ProgressBar } from "~/components/ui/progress-bar";
 import { Text } from "~/components/ui/text";
 import { formatDateTime } from "~/lib/format/dates";
 import { useIsOnline } from "~/lib/hooks/use-is-online";
+import { useFetchAhead } from "~/services/fetch-ahead";
 import { useUnsentItems, useUploadState } from "~/services/outbox";
-import { useSitesQuery } from "~/services/sites";
 
 import { computeFraction, describeUnsentCount } from "./item-details";
 
@@ -18,7 +18,7 @@ export function SyncSummary(): ReactElement {
   const items = useUnsentItems();
   const isOnline = useIsOnline();
   const { activeItems, deliveredCount } = useUploadState();
-  const { dataUpdatedAt } = useSitesQuery();
+  const { syncedAt } = useFetchAhead();
   const queued = items.filter(({ status }) => status === "queued");
   const isSending = isOnline && queued.some(({ id }) => id in activeItems);
   const total = deliveredCount + queued.length;
@@ -29,7 +29,8 @@ export function SyncSummary(): ReactElement {
 
   function describeStatus(): string {
     if (isSending) return t("sync.sending", { number: deliveredCount + 1, total });
-    return items.length > 0 ? describeUnsentCount(items) : t("sync.allSent");
+    if (queued.length > 0) return describeUnsentCount(queued);
+    return items.length > 0 ? t("sync.notSent", { count: items.length }) : t("sync.allSent");
   }
 
   return (
@@ -45,9 +46,9 @@ export function SyncSummary(): ReactElement {
         )}
       </View>
       {isSending && <ProgressBar fraction={completed / total} label={describeStatus()} />}
-      {dataUpdatedAt > 0 && (
+      {syncedAt > 0 && (
         <Text variant="caption" color="muted">
-          {t("sync.lastUpdated", { time: formatDateTime(new Date(dataUpdatedAt).toISOString()) })}
+          {t("sync.lastFullSync", { time: formatDateTime(new Date(syncedAt).toISOString()) })}
         </Text>
       )}
     </Card>

@@ -43,7 +43,7 @@ function buildSubmissionBody(item: SubmissionItem): SubmissionInput {
 
 /** `getToken` must return the token of the items' owner, or reject. */
 export function createTransport(fileStore: FileStore, getToken: () => Promise<string>): Transport {
-  function auth(): Promise<string> {
+  function resolveToken(): Promise<string> {
     return getToken().catch((error: unknown) => {
       throw isAxiosError(error) ? error : new TokenUnavailableError(String(error));
     });
@@ -52,10 +52,12 @@ export function createTransport(fileStore: FileStore, getToken: () => Promise<st
   async function requestReceipt<Receipt extends { id?: string }>(
     expectedId: string,
     signal: AbortSignal | undefined,
-    sendRequest: (options: RequestControls & { auth: typeof auth }) => Promise<{ data: Receipt }>,
+    sendRequest: (
+      options: RequestControls & { auth: typeof resolveToken },
+    ) => Promise<{ data: Receipt }>,
   ): Promise<Receipt> {
     const { data } = await runWithStallTimeout(
-      (controls) => sendRequest({ ...controls, auth }),
+      (controls) => sendRequest({ ...controls, auth: resolveToken }),
       signal,
     );
     if (data.id !== expectedId) {

@@ -69,6 +69,24 @@ it("discards a refused form only after confirmation", async () => {
   expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
 });
 
+it("claims no full sync while the forms have not been fetched", async () => {
+  const { api, device } = await createSignedInPhone(buildUser({ role: "vendor" }));
+  api.setRoute("GET /forms", new Reply(500));
+
+  launchApp(device, "/sync");
+
+  await screen.findByText("1 site");
+  expect(screen.queryByText(/^Last full sync/)).toBeNull();
+});
+
+it("shows the time of the last full sync", async () => {
+  const { device } = await createSignedInPhone(buildUser({ role: "vendor" }));
+
+  launchApp(device, "/sync");
+
+  expect(await screen.findByText(/^Last full sync: Today/)).toBeOnTheScreen();
+});
+
 it("reports an unreadable item", async () => {
   const { device, user } = await createSignedInPhone();
   await AsyncStorage.setItem(`outbox:${user.id}:a`, "{cut");

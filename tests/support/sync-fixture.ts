@@ -14,6 +14,10 @@ export const MEBIBYTE = 1024 * 1024;
 /** What `interceptRequest` may return besides a Reply. */
 export const OFFLINE = "offline";
 export const LOST_RESPONSE = "lostResponse";
+export const PENDING_RESPONSE = new Promise(() => undefined);
+/** File contents for `submitForm`. */
+export const PHOTO = { photo: Buffer.from("jpeg") };
+export const VIDEO = { video: Buffer.alloc(8 * MEBIBYTE) };
 
 export class FakeStorage {
   values = new Map();
