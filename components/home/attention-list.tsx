@@ -2,23 +2,16 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActionAttentionItems } from "~/components/actions/use-attention-items";
-import { useDocumentAttentionItems } from "~/components/documents/use-attention-items";
-import { useTrainingAttentionItems } from "~/components/roster/use-attention-items";
-import { useSubmissionAttentionItems } from "~/components/submissions/use-attention-items";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
 
+import { useAttentionItems } from "./use-attention-items";
+
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
-  const items = [
-    ...useSubmissionAttentionItems(),
-    ...useActionAttentionItems(),
-    ...useDocumentAttentionItems(),
-    ...useTrainingAttentionItems(),
-  ];
+  const items = useAttentionItems();
   if (items.length === 0) return null;
   return (
     <Section title={t("home.needsYou")}>

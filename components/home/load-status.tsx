@@ -6,6 +6,7 @@ import { Notice } from "~/components/ui/notice";
 import { SkeletonRows } from "~/components/ui/skeleton";
 import { isConnectionFailure, parseFailure } from "~/lib/api/errors";
 import { useIsOnline } from "~/lib/hooks/use-is-online";
+import { useHasRole } from "~/providers/account";
 import { useDueSchedulesQuery } from "~/services/schedules";
 import { useSubmissionCountsQuery } from "~/services/submissions";
 
@@ -14,13 +15,15 @@ export function LoadStatus(): ReactElement | null {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isClient = useHasRole(["client"]);
   const queries = [useDueSchedulesQuery(), useSubmissionCountsQuery()];
   const hasFailed = queries.some(
     ({ error }) => isConnectionFailure(error) || (parseFailure(error).status ?? 0) >= 500,
   );
 
   if (!isOnline) {
-    return <Notice tone="neutral" icon="cloud-off-outline" message={t("home.offline")} />;
+    const message = t(isClient ? "home.offlineClient" : "home.offline");
+    return <Notice tone="neutral" icon="cloud-off-outline" message={message} />;
   }
   if (hasFailed) {
     const retry = { label: t("common.retry"), onPress: () => void queryClient.invalidateQueries() };

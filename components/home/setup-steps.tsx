@@ -1,13 +1,16 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Badge } from "~/components/ui/badge";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
+import { ProgressBar } from "~/components/ui/progress-bar";
 import { flattenPages } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
 import { useFormSummariesQuery } from "~/services/form-builder";
 import { useSitesQuery } from "~/services/sites";
 import { useInvitesQuery, useUsersQuery } from "~/services/users";
@@ -25,13 +28,21 @@ export function SetupSteps(): ReactElement | null {
   const hasForm = flattenPages(forms).some((form) => form.version > 0);
   const steps = [
     { name: "site", href: "/sites", icon: "map-marker-outline", isDone: sites.length > 0 },
-    { name: "team", href: "/team", icon: "account-plus-outline", isDone: hasTeam },
     { name: "form", href: "/builder", icon: "form-select", isDone: hasForm },
+    { name: "team", href: "/team", icon: "account-plus-outline", isDone: hasTeam },
   ] as const;
-  if (steps.every((step) => step.isDone)) return null;
+  const doneCount = steps.filter((step) => step.isDone).length;
+  if (doneCount === steps.length) return null;
+  const progress = t("home.setup.progress", { done: doneCount, total: steps.length });
   return (
     <Section title={t("home.setup.title")}>
       <RowGroup>
+        <View className="gap-2 p-3.5">
+          <Text variant="caption" color="muted">
+            {progress}
+          </Text>
+          <ProgressBar fraction={doneCount / steps.length} label={progress} />
+        </View>
         {steps.map(({ name, href, icon, isDone }) => (
           <ListRow
             key={name}

@@ -176,6 +176,14 @@ describe("starting a form that has a draft", () => {
   });
 });
 
+it("marks a form that has a draft in the Forms list", async () => {
+  await saveNotes("Half done");
+
+  await act(async () => router.push("/forms"));
+
+  expect(await screen.findByRole("button", { name: /Gate check.*Draft/ })).toBeOnTheScreen();
+});
+
 it("deletes a discarded draft with its photo", async () => {
   const { device } = await openForm([{ key: "photos", type: "photo", label: "Gate" }]);
   await pressButton("Add a photo: Gate");

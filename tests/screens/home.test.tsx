@@ -50,6 +50,32 @@ it("describes Forms to a client without a count of zero", async () => {
   expect(await screen.findByRole("link", { name: /Read and sign off/ })).toBeOnTheScreen();
 });
 
+it("says that no forms are due to an employee without open work", async () => {
+  await openHome("employee", { "GET /schedules/due": createPage([]) });
+
+  expect(await screen.findByText("No forms are due")).toBeOnTheScreen();
+});
+
+it("does not say that no forms are due when that could not be loaded", async () => {
+  await openHome("employee", { "GET /schedules/due": new Reply(500, {}) });
+
+  await screen.findByText(LOAD_FAILED, {}, { timeout: 5000 });
+
+  expect(screen.queryByText("No forms are due")).toBeNull();
+});
+
+it("tells a vendor without a site to ask the admin", async () => {
+  await openHome("vendor", { "GET /sites": createPage([]) });
+
+  expect(await screen.findByText(/Ask your admin to add you/)).toBeOnTheScreen();
+});
+
+it("asks a vendor without certificates to add them", async () => {
+  await openHome("vendor", { "GET /certifications": { records: [], missingCourseNames: [] } });
+
+  expect(await screen.findByText("Add your certificates")).toBeOnTheScreen();
+});
+
 it("keeps administration off the tiles and in the menu", async () => {
   await openHome("admin");
   expect(screen.queryByRole("link", { name: /^Team/ })).toBeNull();
