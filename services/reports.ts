@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import {
   listArchives,
@@ -51,8 +52,10 @@ export function useReportSourcesQuery() {
   return useQuery({ ...listReportSourcesOptions(), select: (page) => page.items });
 }
 
+/** The server names the columns; naming the header puts the language in the query key. */
 export function useReportSourceQuery(id: string) {
-  return useQuery(getReportSourceOptions({ path: { id } }));
+  const headers = { "Accept-Language": useTranslation().i18n.language };
+  return useQuery(getReportSourceOptions({ path: { id }, headers }));
 }
 
 export function useOverviewQuery(query: { datePreset: DatePreset; siteId?: string }) {

@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Notice } from "~/components/ui/notice";
 import { MultiSelectField, SelectField } from "~/components/ui/select-field";
+import { Text } from "~/components/ui/text";
 import { TextField } from "~/components/ui/text-field";
 import { SwitchField } from "~/components/ui/toggles";
 import type { FormField } from "~/lib/api/generated";
@@ -18,6 +19,7 @@ import { getFieldKind, ROW_KINDS } from "./field-types";
 import { LineSetting, ListSetting, NumberSetting } from "./setting-inputs";
 
 const MAX_COURSE_COUNT = 20;
+const MAX_SINGLE_LINE_LABEL_LENGTH = 32;
 const DATE_MODES = ["date", "time", "dateTime"] as const;
 const LINK_ENTITIES = ["employee", "equipment", "company"] as const;
 
@@ -35,6 +37,7 @@ function NumberSettings({ field, onChange }: SettingsProps): ReactElement {
           <View key={bound} className="flex-1">
             <NumberSetting
               label={t(`builder.${bound}`)}
+              placeholder={t("builder.optional")}
               value={field[bound]}
               onChange={(value) => onChange({ [bound]: value })}
             />
@@ -160,13 +163,24 @@ export function FieldSettings({ field }: { field: FormField }): ReactElement {
   const updateField = (changes: Partial<FormField>): void =>
     builder.updateField(field.key, changes);
   const kind = getFieldKind(field);
+  // Fixed at mount, because a browser replaces the input, and drops its focus, when this changes.
+  const [isLongLabel] = useState(field.label.length > MAX_SINGLE_LINE_LABEL_LENGTH);
+  const error = problem && describeFieldCode(problem);
+  const isLabelProblem = problem === "no_label";
+  const hint = t(`builder.kindHints.${kind}`, { defaultValue: "" });
   return (
     <>
-      <Notice message={problem && describeFieldCode(problem)} />
+      {hint ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+      <Notice message={isLabelProblem ? null : error} />
       <TextField
         label={t(kind === "page" ? "builder.pageTitle" : "builder.label")}
         autoFocus={field.label === ""}
-        multiline={kind === "instruction"}
+        error={isLabelProblem ? error : undefined}
+        multiline={kind === "instruction" || isLongLabel}
         maxLength={MAX_TEXT_LENGTH}
         value={field.label}
         onChangeText={(label) => updateField({ label })}

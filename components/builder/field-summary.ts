@@ -55,14 +55,19 @@ function describeRange({ min, max }: FormField): string {
   return maxText ? i18n.t("builder.summary.max", { max: maxText }) : "";
 }
 
+function describeKind(field: FormField): string {
+  const { type, linkEntity, dateMode } = field;
+  if (type === "recordLink" && linkEntity) return i18n.t(`builder.linkEntities.${linkEntity}`);
+  if (type === "date" && dateMode) return i18n.t(`builder.dateModes.${dateMode}`);
+  return i18n.t(`fieldTypes.${getFieldKind(field)}`);
+}
+
 /** For example "Number · 0 to 99,999 · required". */
 export function describeField(field: FormField, fields: FormField[]): string {
   const kind = getFieldKind(field);
   const courses = field.requiredCourses?.join(", ");
   return joinDetails(
-    kind === "recordLink" && field.linkEntity
-      ? i18n.t(`builder.linkEntities.${field.linkEntity}`)
-      : i18n.t(`fieldTypes.${kind}`),
+    describeKind(field),
     kind === "choice" && i18n.t("builder.summary.options", { count: field.options?.length ?? 0 }),
     kind === "number" && describeRange(field),
     courses && i18n.t("builder.summary.courses", { courses }),

@@ -59,6 +59,7 @@ function PublishButton({ isCompact }: { isCompact: boolean }): ReactElement {
       const { code, fields } = parseFailure(error);
       if (code === "form_incomplete") builder.showProblems(fields);
       if (code === "stale_draft") autosave.reportFailure(error);
+      else if ("settings.fields" in fields) showToast(t("errors.no_questions"), "danger");
       else showErrorToast(error);
     }
   }

@@ -87,7 +87,7 @@ export function FormLibraryScreen(): ReactElement {
       {tab === "own" ? (
         <OwnFormList onBrowseStarters={() => setTab("starters")} />
       ) : (
-        <StarterList />
+        <StarterList onCopied={() => setTab("own")} />
       )}
       {isCreating && (
         <TitleSheet

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/button";
 import { Notice } from "~/components/ui/notice";
 import { Sheet } from "~/components/ui/sheet";
-import { showErrorToast } from "~/components/ui/toast";
+import { showErrorToast, showToast } from "~/components/ui/toast";
 import { getForm } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
 
@@ -18,6 +18,11 @@ export function SaveNotice(): ReactElement | null {
   const error = useFormDraft((state) => state.error);
   const id = useFormDraft((state) => state.stored.id);
   const [isResolving, setIsResolving] = useState(false);
+
+  // The notice may be scrolled out of view, or covered by a field's sheet.
+  useEffect(() => {
+    if (status === "conflict") showToast(t("builder.conflict.notSaved"), "warning");
+  }, [status, t]);
 
   function resolveConflict(winner: "local" | "remote"): void {
     setIsResolving(false);

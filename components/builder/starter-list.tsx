@@ -57,9 +57,11 @@ function FieldOutline({ fields }: { fields: FormField[] }): ReactElement {
 
 function StarterSheet({
   starter,
+  onCopied,
   onClose,
 }: {
   starter: StarterForm;
+  onCopied: () => void;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -71,7 +73,7 @@ function StarterSheet({
       { body: starter },
       {
         onSuccess({ id }) {
-          onClose();
+          onCopied();
           router.push(`/builder/${id}`);
         },
       },
@@ -97,11 +99,11 @@ function StarterSheet({
     <Sheet
       title={starter.title}
       description={t(`builder.starters.${starter.id}`)}
+      error={createForm.error ? describeError(createForm.error) : undefined}
       footer={footer}
       onClose={onClose}
     >
       <Notice tone="primary" message={t("builder.starterHint")} />
-      <Notice message={createForm.error && describeError(createForm.error)} />
       <FieldOutline fields={starter.fields} />
       {isPreviewing && (
         <PreviewSheet fields={starter.fields} onClose={() => setIsPreviewing(false)} />
@@ -110,7 +112,7 @@ function StarterSheet({
   );
 }
 
-export function StarterList(): ReactElement {
+export function StarterList({ onCopied }: { onCopied: () => void }): ReactElement {
   const { t } = useTranslation();
   const query = useStarterFormsQuery();
   const [openStarter, setOpenStarter] = useState<StarterForm | null>(null);
@@ -133,7 +135,13 @@ export function StarterList(): ReactElement {
           message: t("builder.emptyMessage"),
         }}
       />
-      {openStarter && <StarterSheet starter={openStarter} onClose={() => setOpenStarter(null)} />}
+      {openStarter && (
+        <StarterSheet
+          starter={openStarter}
+          onCopied={onCopied}
+          onClose={() => setOpenStarter(null)}
+        />
+      )}
     </>
   );
 }

@@ -37,29 +37,17 @@ function TriggerCard({ trigger, error, onChange, onRemove }: TriggerCardProps): 
   return (
     <Card variant={error ? "danger" : "plain"}>
       <Notice message={error} />
-      <View className="gap-3 lg:flex-row">
-        <View className="lg:flex-1">
-          <SelectField
-            label={t("builder.triggers.event")}
-            options={TRIGGER_EVENTS.map((value) => ({
-              value,
-              label: t(`builder.triggers.events.${value}`),
-            }))}
-            value={trigger.onEvent}
-            onChange={(onEvent) => onChange({ ...trigger, onEvent })}
-          />
-        </View>
-        <View className="lg:flex-1">
-          <SelectField
-            label={t("builder.triggers.role")}
-            options={AUDIENCE_ROLES.map((value) => ({ value, label: t(`builder.roles.${value}`) }))}
-            value={trigger.notifyRole}
-            onChange={(notifyRole) => onChange({ ...trigger, notifyRole })}
-          />
-        </View>
-      </View>
+      <SelectField
+        label={t("builder.triggers.event")}
+        options={TRIGGER_EVENTS.map((value) => ({
+          value,
+          label: t(`builder.triggers.events.${value}`),
+        }))}
+        value={trigger.onEvent}
+        onChange={(onEvent) => onChange({ ...trigger, onEvent })}
+      />
       {trigger.onEvent === "fieldValue" && (
-        <>
+        <View className="gap-3 border-l-2 border-primary-border pl-3">
           <SelectField
             label={t("builder.question")}
             options={questions.map((field) => ({ value: field.key, label: getFieldTitle(field) }))}
@@ -75,8 +63,14 @@ function TriggerCard({ trigger, error, onChange, onRemove }: TriggerCardProps): 
               onChange={(value) => onChange({ ...trigger, equals: value?.toString() || null })}
             />
           )}
-        </>
+        </View>
       )}
+      <SelectField
+        label={t("builder.triggers.role")}
+        options={AUDIENCE_ROLES.map((value) => ({ value, label: t(`builder.roles.${value}`) }))}
+        value={trigger.notifyRole}
+        onChange={(notifyRole) => onChange({ ...trigger, notifyRole })}
+      />
       <Button
         variant="link"
         size="compact"

@@ -11,6 +11,7 @@ import { FormSheet } from "~/components/ui/form-sheet";
 import { SelectField } from "~/components/ui/select-field";
 import { showToast } from "~/components/ui/toast";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
+import { choiceSchema, dateSchema } from "~/lib/input-schemas";
 import { useOrganisationDate } from "~/providers/organisation-date";
 import { useCreateArchive } from "~/services/reports";
 import { useSiteSelection, useSitesQuery } from "~/services/sites";
@@ -18,9 +19,8 @@ import { useSiteSelection, useSitesQuery } from "~/services/sites";
 const DEFAULT_MONTH_COUNT = 3;
 const DATE_LABELS = { dateFrom: "reports.dates.from", dateTo: "reports.dates.to" } as const;
 
-const choiceSchema = z.string().min(1, "choice_required");
 const schema = z
-  .object({ siteId: choiceSchema, dateFrom: choiceSchema, dateTo: choiceSchema })
+  .object({ siteId: choiceSchema, dateFrom: dateSchema, dateTo: dateSchema })
   .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo, {
     path: ["dateTo"],
     message: "range_reversed",

@@ -8,7 +8,7 @@ import { SelectField } from "~/components/ui/select-field";
 import { Sheet } from "~/components/ui/sheet";
 import type { ChartSettings, ReportColumn, ReportSourceDetail } from "~/lib/api/generated";
 
-import { getColumnName, isDateColumn } from "./labels";
+import { isDateColumn } from "./labels";
 
 const TYPES = ["bar", "line"] as const;
 const MEASURES = ["count", "sum", "average"] as const;
@@ -23,7 +23,7 @@ interface ChartSheetProps {
 }
 
 function buildOption(column: ReportColumn): Option {
-  return { value: column.key, label: getColumnName(column) };
+  return { value: column.key, label: column.name };
 }
 
 export function ChartSheet({ source, value, onApply, onClose }: ChartSheetProps): ReactElement {

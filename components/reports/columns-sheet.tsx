@@ -11,8 +11,6 @@ import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import type { ReportColumn, ReportQuery, ReportSourceDetail } from "~/lib/api/generated";
 
-import { getColumnName } from "./labels";
-
 /** The columns that `keys` names, in that order. Without keys, a report has them all. */
 export function selectColumns(
   { columns }: ReportSourceDetail,
@@ -48,7 +46,7 @@ export function ColumnsSheet({ source, value, onApply, onClose }: ColumnsSheetPr
   }
 
   function renderColumn({ item, index }: { item: ReportColumn; index: number }): ReactElement {
-    const name = getColumnName(item);
+    const { name } = item;
     const isSelected = selectedKeys.includes(item.key);
     return (
       <View className="flex-row items-center">

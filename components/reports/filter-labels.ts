@@ -4,7 +4,7 @@ import { i18n } from "~/lib/i18n";
 import { useReportSourcesQuery } from "~/services/reports";
 import { useSitesQuery } from "~/services/sites";
 
-import { formatValue, getColumnName, isDateColumn } from "./labels";
+import { formatValue, isDateColumn } from "./labels";
 
 const MAX_LISTED_VALUE_COUNT = 2;
 
@@ -46,7 +46,7 @@ export function describeFilter(
   options: Option[],
 ): string {
   const { operator } = filter;
-  const parts = { column: getColumnName(column), operator: getOperatorName(column, operator) };
+  const parts = { column: column.name, operator: getOperatorName(column, operator) };
   if (!hasOperand(operator)) return i18n.t("reports.filters.withoutValue", parts);
   const value = describeOperand(column, filter, options);
   const isMatch = operator === "in" || operator === "equals";

@@ -7,11 +7,12 @@ import { MultiSelectField, SelectField } from "~/components/ui/select-field";
 import { Sheet } from "~/components/ui/sheet";
 import { TextField } from "~/components/ui/text-field";
 import type { FilterOperator, ReportColumn, ReportFilter } from "~/lib/api/generated";
+import { describeFieldCode } from "~/lib/format/errors";
 import { formatNumberInput, parseNumber } from "~/lib/forms/numbers";
 import { lineSchema } from "~/lib/input-schemas";
 
 import { getOperatorName, hasOperand, useFilterOptions } from "./filter-labels";
-import { getColumnName, isDateColumn } from "./labels";
+import { isDateColumn } from "./labels";
 
 interface OperandInputProps {
   column: ReportColumn;
@@ -39,6 +40,12 @@ function parseOperand(column: ReportColumn, input: string[]): ReportFilter["valu
   if (column.operators.includes("in")) return input;
   if (column.type === "number") return parseNumber(text);
   return column.type === "boolean" ? text === "true" : (lineSchema.safeParse(text).data ?? null);
+}
+
+function getOperandErrorCode(column: ReportColumn): string {
+  if (column.operators.includes("in") || column.type === "boolean") return "choice_required";
+  if (isDateColumn(column)) return "date_required";
+  return column.type === "number" ? "invalid_number" : "required";
 }
 
 function OperandInput({
@@ -97,7 +104,6 @@ export function FilterSheet({ columns, value, onApply, onClose }: FilterSheetPro
   const operators = column ? listOperators(column) : [];
   const operator = operators.find((item) => item === chosenOperator) ?? operators[0];
   const operand = column && parseOperand(column, input);
-  const operandError = column?.type === "number" ? "errors.invalid_number" : "errors.required";
 
   function selectColumn(key: string): void {
     setColumnKey(key);
@@ -130,11 +136,11 @@ export function FilterSheet({ columns, value, onApply, onClose }: FilterSheetPro
     >
       <SelectField
         label={t("reports.filters.column")}
-        options={columns.map((item) => ({ value: item.key, label: getColumnName(item) }))}
+        options={columns.map((item) => ({ value: item.key, label: item.name }))}
         value={columnKey}
         onChange={selectColumn}
         helpText={column?.isRepeated ? t("reports.filters.groupHint") : undefined}
-        error={isAttempted && !column ? t("errors.required") : undefined}
+        error={isAttempted && !column ? t("errors.choice_required") : undefined}
       />
       {column && (
         <SelectField
@@ -148,7 +154,11 @@ export function FilterSheet({ columns, value, onApply, onClose }: FilterSheetPro
         <OperandInput
           column={column}
           input={input}
-          error={isAttempted && operand === null ? t(operandError) : undefined}
+          error={
+            isAttempted && operand === null
+              ? describeFieldCode(getOperandErrorCode(column))
+              : undefined
+          }
           onChange={setInput}
           onSubmit={applyFilter}
         />

@@ -23,10 +23,6 @@ export function getSourceName({ id, title }: ReportSource): string {
   return title ?? i18n.t(`reports.entities.${id}`, { defaultValue: id });
 }
 
-export function getColumnName({ key, label }: ReportColumn): string {
-  return label ?? i18n.t(`reports.columnNames.${key}`, { defaultValue: key });
-}
-
 export function isDateColumn({ type }: ReportColumn): boolean {
   return type === "date" || type === "dateTime";
 }
@@ -42,7 +38,7 @@ export function formatValue(column: ReportColumn, value: Cell): string {
   }
   if (isDateColumn(column)) return formatDateAnswer(value.slice(0, LOCAL_MINUTE_LENGTH));
   if (column.key === REFERENCE_KEY) return value.slice(0, REFERENCE_LENGTH).toUpperCase();
-  if (column.type === "enum") return i18n.t(`reports.values.${value}`, { defaultValue: value });
+  if (column.type === "enum") return column.optionNames[value] ?? value;
   return value;
 }
 
@@ -75,11 +71,11 @@ export function describeChart(
   const what =
     measure === "count" || !measured
       ? subject
-      : i18n.t(`reports.chart.subjects.${measure}`, { column: getColumnName(measured) });
+      : i18n.t(`reports.chart.subjects.${measure}`, { column: measured.name });
   return group && !isDateColumn(group)
     ? i18n.t("reports.chart.titles.group", {
         what,
-        group: group.label ?? getColumnName(group).toLocaleLowerCase(i18n.language),
+        group: group.label ?? group.name.toLocaleLowerCase(i18n.language),
       })
     : i18n.t(`reports.chart.titles.${interval}`, { what });
 }

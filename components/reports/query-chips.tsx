@@ -9,7 +9,7 @@ import { ColumnsSheet, selectColumns } from "./columns-sheet";
 import { DateRangeSheet } from "./date-range-sheet";
 import { describeFilter, useFilterOptions } from "./filter-labels";
 import { FilterSheet } from "./filter-sheet";
-import { describeDateRange, getColumnName } from "./labels";
+import { describeDateRange } from "./labels";
 
 const MAX_FILTER_COUNT = 20;
 
@@ -87,7 +87,7 @@ export function QueryChips({ source, query, onChange }: QueryChipsProps): ReactE
       </ChipRow>
       {editor === "dates" && dateColumn && (
         <DateRangeSheet
-          columnName={getColumnName(dateColumn)}
+          columnName={dateColumn.name}
           value={query}
           onApply={applyChange}
           onClose={closeEditor}

@@ -10,7 +10,7 @@ import { Text } from "~/components/ui/text";
 import type { ReportRow } from "~/lib/api/generated";
 
 import { CellView } from "./cell-view";
-import { formatCell, getColumnName } from "./labels";
+import { formatCell } from "./labels";
 import type { ResultListProps } from "./result-table";
 
 const BRIEF_DETAIL_COUNT = 4;
@@ -60,7 +60,7 @@ export function ResultCards({
           {shownColumns.map((column) => (
             <View key={column.key} className="flex-row items-center gap-3">
               <Text variant="caption" color="muted" numberOfLines={2} className="flex-1">
-                {getColumnName(column)}
+                {column.name}
               </Text>
               <View className="max-w-[60%] flex-row">
                 <CellView isAlignedRight column={column} cell={item.values[column.key]} />

@@ -6,7 +6,6 @@ import { Text } from "~/components/ui/text";
 import type { ColumnType, ReportColumn, ReportRow } from "~/lib/api/generated";
 
 import { CellView } from "./cell-view";
-import { getColumnName } from "./labels";
 
 const MIN_WIDTHS: Record<ColumnType, number> = {
   text: 184,
@@ -87,7 +86,7 @@ export function ResultTable({
                   numberOfLines={2}
                   className={column.type === "number" ? "text-right" : ""}
                 >
-                  {getColumnName(column)}
+                  {column.name}
                 </Text>
               </View>
             ))}

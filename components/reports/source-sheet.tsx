@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import type { IconName } from "~/components/ui/icon";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { QueryState } from "~/components/ui/query-state";
 import { SearchField } from "~/components/ui/search-field";
+import { SegmentedControl } from "~/components/ui/segmented-control";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import type { ReportSource } from "~/lib/api/generated";
@@ -16,6 +17,7 @@ import { useReportSourcesQuery } from "~/services/reports";
 import { getSourceName } from "./labels";
 import { openReport } from "./query-param";
 
+const GROUPS = ["forms", "entities"] as const;
 const MIN_SEARCHABLE_COUNT = 12;
 const ENTITY_ICONS: Record<string, IconName> = {
   submissions: "clipboard-check-outline",
@@ -46,35 +48,32 @@ function SourceList({
   onSelect: (source: ReportSource) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const forms = sources.filter(({ title }) => title !== null);
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>(
+    forms.length > 0 ? "forms" : "entities",
+  );
   const [search, setSearch] = useState("");
-  const matches = sources.filter((source) => matchesSearch(getSourceName(source), search));
-  const sections = [
-    { title: t("reports.sourceGroups.forms"), data: matches.filter(({ title }) => title) },
-    { title: t("reports.sourceGroups.entities"), data: matches.filter(({ title }) => !title) },
-  ];
+  const listed =
+    group === "forms"
+      ? forms.filter((form) => matchesSearch(getSourceName(form), search))
+      : sources.filter(({ title }) => title === null);
   return (
     <>
-      {sources.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField label={t("common.search")} value={search} onChange={setSearch} />
+      {forms.length > 0 && (
+        <SegmentedControl
+          options={GROUPS.map((value) => ({ value, label: t(`reports.sourceGroups.${value}`) }))}
+          value={group}
+          onChange={setGroup}
+        />
+      )}
+      {group === "forms" && forms.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField label={t("forms.search")} value={search} onChange={setSearch} />
       )}
       <View className="-mx-3.5 shrink">
-        <SectionList
-          sections={sections.filter(({ data }) => data.length > 0)}
-          keyExtractor={({ id }) => id}
-          initialNumToRender={20}
+        <FlatList
+          data={listed}
+          initialNumToRender={15}
           keyboardShouldPersistTaps="handled"
-          stickySectionHeadersEnabled={false}
-          renderSectionHeader={({ section }) => (
-            <Text
-              role="heading"
-              aria-level={3}
-              variant="captionStrong"
-              color="muted"
-              className="px-3.5 pt-2"
-            >
-              {section.title}
-            </Text>
-          )}
           renderItem={({ item }) => (
             <ListRow
               title={getSourceName(item)}

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "~/components/ui/badge";
-import { IconTile } from "~/components/ui/icon-tile";
 import { RecordList } from "~/components/ui/record-list";
 import type { Column } from "~/components/ui/table";
 import { showToast } from "~/components/ui/toast";
@@ -67,12 +66,6 @@ export function ScheduleList({
           ]
             .filter(Boolean)
             .join("\n"),
-          leading: (
-            <IconTile
-              icon="calendar-sync-outline"
-              tone={schedule.stoppedAt ? "neutral" : "primary"}
-            />
-          ),
           trailing: getScheduleState(schedule) === "running" ? undefined : renderState(schedule),
         })}
         columns={[

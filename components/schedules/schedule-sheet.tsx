@@ -61,9 +61,8 @@ function StopButton({ id, onStopped }: { id: string; onStopped: () => void }): R
           isLoading={stopSchedule.isPending}
           onConfirm={() => stopSchedule.mutate({ path: { id } }, { onSuccess: confirmStop })}
           onClose={() => setIsConfirming(false)}
-        >
-          <Notice message={stopSchedule.error && describeError(stopSchedule.error)} />
-        </ConfirmSheet>
+          error={stopSchedule.error ? describeError(stopSchedule.error) : undefined}
+        />
       )}
     </>
   );

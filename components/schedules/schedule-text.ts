@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
 import type { Recurrence, ScheduleOutput } from "~/lib/api/generated";
-import { formatDay, formatTime } from "~/lib/format/dates";
+import { formatDay, formatTime, formatWithPattern } from "~/lib/format/dates";
 import { i18n } from "~/lib/i18n";
 
 /** The index is the API's weekday number. */
@@ -17,6 +17,11 @@ export const WEEKDAYS = [
 ] as const;
 
 const MIN_RANGE_DAY_COUNT = 3;
+
+function formatWeekday(weekday: number): string {
+  // 1 January 2024 was a Monday.
+  return formatWithPattern(`2024-01-0${weekday + 1}`, "EEEE");
+}
 
 /** "Mon to Fri" for consecutive days, and otherwise "Mon, Wed". */
 function describeWeekdays(weekdays: number[]): string {
@@ -39,6 +44,7 @@ export function describeRecurrence({
     time: dueTime,
     date: dueOn ? formatDay(dueOn) : "",
     days: describeWeekdays(weekdays ?? []),
+    weekday: formatWeekday(weekdays?.[0] ?? 0),
     monthDay: monthDay ?? 1,
   });
 }

@@ -41,7 +41,7 @@ export const scheduleSchema = valuesSchema
       role: values.assigneeKind === "role" && !values.role && "choice_required",
       userIds: values.assigneeKind === "people" && values.userIds.length === 0 && "choice_required",
       companyId: values.assigneeKind === "company" && !values.companyId && "choice_required",
-      "recurrence.startsOn": !startsOn && "choice_required",
+      "recurrence.startsOn": !startsOn && "date_required",
       "recurrence.weekdays": hasWeekdays && weekdays.length === 0 && "choice_required",
       "recurrence.dueOn": frequency === "once" && (dueOn ?? "") < startsOn && "due_before_start",
     };

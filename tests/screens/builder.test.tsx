@@ -84,6 +84,16 @@ it("opens the field that a refused publish names", async () => {
   expect(screen.getAllByText("Min is above max")).not.toHaveLength(0);
 });
 
+it("asks for a question when an empty form is published", async () => {
+  const api = await openBuilder({ form: { ...FORM, fields: [] } });
+  const refusal = { code: "form_incomplete", fields: { "settings.fields": "no_questions" } };
+  api.setRoute("POST /forms/form-1/publish", new Reply(422, refusal));
+
+  await pressButton("Publish version 1");
+
+  expect(await screen.findByText("Add at least one question")).toBeOnTheScreen();
+});
+
 describe("after another tab has saved the draft", () => {
   async function openConflict() {
     const api = await openBuilder();

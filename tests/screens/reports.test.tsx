@@ -23,6 +23,7 @@ function buildColumn(key, type, overrides = {}) {
     key,
     type,
     label: null,
+    optionNames: {},
     unit: null,
     operators,
     isRepeated: false,
@@ -36,9 +37,9 @@ const SOURCE = {
   title: "Forklift check",
   dateColumn: "submittedAt",
   columns: [
-    buildColumn("submittedAt", "dateTime"),
-    buildColumn("hours", "number", { label: "Hour meter", unit: "h" }),
-    buildColumn("status", "enum"),
+    buildColumn("submittedAt", "dateTime", { name: "Submitted" }),
+    buildColumn("hours", "number", { name: "Hour meter", label: "Hour meter", unit: "h" }),
+    buildColumn("status", "enum", { name: "Status", optionNames: { signedOff: "Signed off" } }),
   ],
 };
 const REPORT = {

@@ -133,7 +133,7 @@ it("asks for a form and a role before saving a schedule", async () => {
 
   await pressButton("Save");
 
-  expect(await screen.findAllByText("Make a choice")).toHaveLength(2);
+  expect(await screen.findAllByText("Choose one")).toHaveLength(2);
 });
 
 it("schedules a form for a supervisor's own sites", async () => {
@@ -162,12 +162,12 @@ it("schedules a form for a supervisor's own sites", async () => {
 
 it.each([
   ["Today", { dateFrom: "2027-03-10", dateTo: "2027-03-10", soonestFirst: "false" }],
-  ["Last 7 days", { dateFrom: "2027-03-04", dateTo: "2027-03-10", soonestFirst: "false" }],
+  ["7 days", { dateFrom: "2027-03-04", dateTo: "2027-03-10", soonestFirst: "false" }],
   ["Due later", { dateFrom: "2027-03-11", soonestFirst: "true" }],
 ])("requests the dates of the range %s", async (rangeName, expectedQuery) => {
   const api = await openSchedules();
   jest.setSystemTime(new Date("2027-03-10T12:00:00Z"));
-  await pressButton("Last 30 days");
+  await pressButton("30 days");
 
   await pressButton(rangeName);
 

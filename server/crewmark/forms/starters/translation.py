@@ -1,12 +1,10 @@
 """Rewrites a starter form's wording with the catalogue of a language."""
 
-from pathlib import Path
 from typing import Any
 
-from crewmark.core.language import Language, translate_text
+from crewmark.core.language import Language, TextContext, get_translation
 from crewmark.forms.schemas import StarterForm
 
-CATALOGUE_DIRECTORY = Path(__file__).parent
 # Conditions (`value`) and triggers (`equals`) name an option by its text, so they change with it.
 TEXT_ATTRIBUTES = {
     "title",
@@ -28,7 +26,7 @@ def translate_node(node: Any, language: Language, attribute: str = "") -> Any:
     if isinstance(node, list):
         return [translate_node(child, language, attribute) for child in node]
     if isinstance(node, str) and attribute in TEXT_ATTRIBUTES:
-        return translate_text(node, language, CATALOGUE_DIRECTORY)
+        return get_translation(node, language, TextContext.STARTER_FORM)
     return node
 
 
