@@ -64,7 +64,7 @@ test("the assignee closes an action from Home with a note and a photo", async ({
   await page.getByLabel("What was done").fill("Rail refitted");
   await takePhoto(page, "Photos");
 
-  await pressButton(page, "Mark as done");
+  await page.getByRole("dialog").getByRole("button", { name: "Close action" }).click();
 
   await expect(findText(page, "Closed")).toBeVisible();
   expect((await getAction({ client, path: { id } })).data.closingPhotoIds).toHaveLength(1);

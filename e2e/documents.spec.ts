@@ -10,6 +10,7 @@ import {
   publishDocumentVersion,
 } from "~/lib/api/generated";
 
+import { chooseFile } from "./support/files";
 import { expect, findText, pressButton, test as baseTest } from "./support/fixtures";
 
 const TITLE = "Working at height";
@@ -22,10 +23,8 @@ function uploadPdf(admin: ApiUser, version: number) {
   return uploadBytes(admin, "document", createPdf(version));
 }
 
-async function chooseFile(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (await chooser).setFiles({ name, mimeType: "application/pdf", buffer });
+function choosePdf(page: Page, name: string, buffer: Buffer) {
+  return chooseFile(page, "Choose a file", { name, mimeType: "application/pdf", buffer });
 }
 
 function findAcknowledgeButton(page: Page) {
@@ -53,7 +52,7 @@ test("acceptance 7: a new version asks for acknowledgement again", async ({
   await office.goto(`/documents/${documentId}`);
 
   await pressButton(office, /Publish new version/);
-  await chooseFile(office, "height.pdf", createPdf(2));
+  await choosePdf(office, "height.pdf", createPdf(2));
   await office.getByLabel("What changed").fill("Tools must be tethered");
   await pressButton(office, "Publish");
 
@@ -92,11 +91,11 @@ test("an offline acknowledgement of version 1 does not count for version 2", asy
 test("an admin adds a document after a wrong file is refused", async ({ admin, openApp }) => {
   const page = await openApp(admin, "wide");
   await page.goto("/documents");
-  await page.getByRole("button", { name: "Add document" }).first().click();
-  await chooseFile(page, "notes.pdf", Buffer.from("<html>Not a PDF</html>"));
+  await page.getByRole("button", { name: "Add a document" }).first().click();
+  await choosePdf(page, "notes.pdf", Buffer.from("<html>Not a PDF</html>"));
   await expect(findText(page, "This file isn't a PDF, JPEG or PNG.")).toBeVisible();
 
-  await chooseFile(page, "Lifting plan.pdf", createPdf(1));
+  await choosePdf(page, "Lifting plan.pdf", createPdf(1));
   await page.getByRole("textbox", { name: "Folder" }).fill("Plans");
   await pressButton(page, "Publish");
 

@@ -75,7 +75,7 @@ export function useAssigneeNames(): (userId: string) => string {
 
 export const useUpdateAction = () => useApiMutation(updateActionMutation(), TAGS);
 
-function toPhotoFiles(photoIds: string[] = []): LocalFile[] {
+function buildPhotoFiles(photoIds: string[] = []): LocalFile[] {
   return photoIds.map((id) => ({ id, kind: "photo" }));
 }
 
@@ -84,7 +84,7 @@ export function useRaiseAction(): (input: Omit<ActionInput, "id">) => Promise<vo
   const enqueueRequest = useEnqueueRequest();
   return (input) => {
     const id = randomUUID();
-    const files = toPhotoFiles(input.photoIds);
+    const files = buildPhotoFiles(input.photoIds);
     return enqueueRequest({
       id,
       title: input.description,
@@ -106,7 +106,7 @@ export function useCloseAction(): (action: ActionSummary, closure: ActionClosure
       url: getCloseUrl(id),
       body,
       tags: TAGS,
-      files: toPhotoFiles(body.photoIds),
+      files: buildPhotoFiles(body.photoIds),
     });
 }
 

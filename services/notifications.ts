@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { listNotifications } from "~/lib/api/generated";
+import { listNotifications, type ListNotificationsData } from "~/lib/api/generated";
 import {
   countUnreadNotificationsOptions,
   listNotificationsQueryKey,
@@ -11,8 +11,10 @@ import {
 import { useApiMutation } from "./mutation";
 import { usePagedQuery } from "./paged-query";
 
-export const useNotificationsQuery = () =>
-  usePagedQuery(listNotificationsQueryKey(), (cursor) => listNotifications({ query: { cursor } }));
+export const useNotificationsQuery = (query: ListNotificationsData["query"]) =>
+  usePagedQuery(listNotificationsQueryKey({ query }), (cursor) =>
+    listNotifications({ query: { ...query, cursor } }),
+  );
 
 export const useUnreadCount = () => useQuery(countUnreadNotificationsOptions()).data?.count ?? 0;
 

@@ -1,9 +1,10 @@
+import { isPast } from "date-fns/isPast";
 import { isToday } from "date-fns/isToday";
 import { isTomorrow } from "date-fns/isTomorrow";
 import { isYesterday } from "date-fns/isYesterday";
 import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
-import type { ComponentProps } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import type { ListRow } from "~/components/ui/list-row";
 import type { ActionInput, ActionSummary } from "~/lib/api/generated";
@@ -60,7 +61,14 @@ export function describeDueDate(dueOn: string): string {
   if (isToday(parseISO(dueOn))) return i18n.t("actions.dueToday");
   if (isTomorrow(parseISO(dueOn))) return i18n.t("actions.dueTomorrow");
   if (isYesterday(parseISO(dueOn))) return i18n.t("actions.dueYesterday");
-  return i18n.t("actions.dueDay", { day: formatDay(dueOn) });
+  const key = isPast(parseISO(dueOn)) ? "actions.duePastDay" : "actions.dueDay";
+  return i18n.t(key, { day: formatDay(dueOn) });
+}
+
+/** Only what stands out gets a badge, which leaves the row's width to the description. */
+function renderBadge({ state, priority }: ActionRow): ReactElement | undefined {
+  if (state !== "open") return <ActionStateBadge state={state} />;
+  return priority === "high" ? <PriorityBadge priority={priority} /> : undefined;
 }
 
 export function describeActionRow(row: ActionRow): ComponentProps<typeof ListRow> {
@@ -69,12 +77,7 @@ export function describeActionRow(row: ActionRow): ComponentProps<typeof ListRow
     title: row.description,
     subtitle: joinDetails(row.assigneeName, dateText),
     leading: <ActionTile state={row.state} />,
-    trailing:
-      row.state === "open" ? (
-        <PriorityBadge priority={row.priority} />
-      ) : (
-        <ActionStateBadge state={row.state} />
-      ),
+    trailing: renderBadge(row),
   };
 }
 

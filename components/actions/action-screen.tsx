@@ -8,6 +8,7 @@ import { Notice } from "~/components/ui/notice";
 import { QueryState } from "~/components/ui/query-state";
 import { showToast } from "~/components/ui/toast";
 import { describeErrorCode } from "~/lib/format/errors";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
 import type { RequestItem } from "~/lib/sync/items";
 import { useActionQuery, useUnsentActions, useUpdateAction } from "~/services/actions";
 
@@ -39,6 +40,7 @@ function UnsentClosureNotice({ closure }: { closure: RequestItem }): ReactElemen
 
 export function ActionScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const query = useActionQuery(id);
   const updateAction = useUpdateAction();
   const closure = useUnsentActions().closures.find((item) => item.id === id);
@@ -59,11 +61,13 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
     showToast(t("actions.saved"));
   }
 
-  const footer = action?.status === "open" && !closure && (
+  const size = isWide ? "compact" : "regular";
+  const buttons = action?.status === "open" && !closure && (
     <>
       {action.canEdit && (
         <Button
           variant="outline"
+          size={size}
           icon="pencil-outline"
           label={t("actions.editShort")}
           onPress={() => setOpenSheet("edit")}
@@ -73,12 +77,13 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
         icon="check"
         label={t("actions.close")}
         onPress={() => setOpenSheet("close")}
-        className="flex-1"
+        size={size}
+        className={isWide ? undefined : "flex-1"}
       />
     </>
   );
   return (
-    <Screen title={t("actions.title")} footer={footer} onRefresh={query.refetch}>
+    <Screen title={t("actions.title")} onRefresh={query.refetch} {...(isWide ? { actions: buttons } : { footer: buttons })}>
       {closure && <UnsentClosureNotice closure={closure} />}
       <QueryState query={query}>{(data) => <ActionView action={data} />}</QueryState>
       {action && openSheet === "close" && <CloseSheet action={action} onClose={closeSheet} />}

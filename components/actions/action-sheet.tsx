@@ -2,18 +2,19 @@ import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { PropsWithChildren, ReactElement } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { SiteField } from "~/components/sites/sites-field";
+import { BoundField } from "~/components/ui/bound-field";
 import { DateField } from "~/components/ui/date-field";
 import { FieldFrame } from "~/components/ui/field-frame";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
+import type { Option } from "~/components/ui/option";
 import { SegmentedControl } from "~/components/ui/segmented-control";
 import { SelectField } from "~/components/ui/select-field";
-import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { textSchema } from "~/lib/input-schemas";
 import { useCurrentUser } from "~/providers/account";
@@ -46,7 +47,7 @@ interface ActionSheetProps {
   initialValues: Partial<ActionValues>;
   hasPhotos?: boolean;
   /** The flagged answers that the action can be about, by path. */
-  answerOptions?: { value: string; label: string }[];
+  answerOptions?: Option[];
   onSave: (values: ActionValues) => Promise<unknown>;
   onClose: () => void;
 }
@@ -80,26 +81,35 @@ export function ActionSheet({
   });
   const { control } = form;
   const siteId = useWatch({ control, name: "siteId" });
-  const assigneeOptions = colleagues
-    .filter(({ role, siteIds }) => role === "admin" || siteIds.includes(siteId))
-    .map(({ id, name, role }) => ({ value: id, label: name, description: t(`roles.${role}`) }));
+  const assigneeOptions = listAssignees(siteId).map(({ id, name, role }) => ({
+    value: id,
+    label: name,
+    description: t(`roles.${role}`),
+  }));
 
-  function getError(name: keyof ActionValues): string | undefined {
-    const code = form.formState.errors[name]?.message;
-    return code && describeFieldCode(code);
+  /** Every colleague until a site is chosen. */
+  function listAssignees(chosenSiteId: string): typeof colleagues {
+    return colleagues.filter(
+      ({ role, siteIds }) => !chosenSiteId || role === "admin" || siteIds.includes(chosenSiteId),
+    );
+  }
+
+  function clearIneligibleAssignee(chosenSiteId: string): void {
+    const isEligible = listAssignees(chosenSiteId).some(({ id }) => id === form.getValues("assigneeId"));
+    if (!isEligible) form.setValue("assigneeId", "");
   }
 
   return (
     <FormSheet {...sheet} form={form} confirmLabel={t("common.save")}>
       {answerOptions.length > 0 && (
-        <Controller
+        <BoundField
           control={control}
           name="answerPath"
-          render={({ field: { value, onChange } }) => (
+          render={(field) => (
             <SelectField
               label={t("actions.answer")}
               options={[...answerOptions, { value: "", label: t("actions.wholeForm") }]}
-              {...{ value, onChange }}
+              {...field}
             />
           )}
         />
@@ -111,65 +121,64 @@ export function ActionSheet({
         multiline
       />
       {!initialValues.siteId && (
-        <Controller
+        <BoundField
           control={control}
           name="siteId"
-          render={({ field: { value, onChange } }) => (
+          render={(field) => (
             <SiteField
-              value={value}
+              {...field}
               onChange={(chosenId) => {
-                onChange(chosenId);
-                if (chosenId !== value) form.setValue("assigneeId", "");
+                field.onChange(chosenId);
+                clearIneligibleAssignee(chosenId);
               }}
-              error={getError("siteId")}
             />
           )}
         />
       )}
-      <Controller
+      <BoundField
         control={control}
         name="assigneeId"
-        render={({ field: { value, onChange } }) => (
+        render={(field) => (
           <SelectField
             label={t("actions.assignee")}
             options={assigneeOptions}
-            {...{ value, onChange }}
-            error={getError("assigneeId")}
+            {...field}
           />
         )}
       />
-      <Controller
+      <BoundField
         control={control}
         name="dueOn"
-        render={({ field: { value, onChange } }) => (
+        render={(field) => (
           <DateField
             label={t("actions.dueOn")}
-            value={value || null}
-            onChange={(date) => onChange(date ?? "")}
-            error={getError("dueOn")}
+            value={field.value || null}
+            onChange={(date) => field.onChange(date ?? "")}
+            error={field.error}
           />
         )}
       />
-      <Controller
+      <BoundField
         control={control}
         name="priority"
-        render={({ field: { value, onChange } }) => (
+        render={(field) => (
           <FieldFrame label={t("actions.priority")}>
             <SegmentedControl
               options={PRIORITIES.map((priority) => ({
                 value: priority,
                 label: t(`actions.priorities.${priority}`),
               }))}
-              {...{ value, onChange }}
+              value={field.value}
+              onChange={field.onChange}
             />
           </FieldFrame>
         )}
       />
       {hasPhotos && (
-        <Controller
+        <BoundField
           control={control}
           name="photoIds"
-          render={({ field }) => <PhotosField ids={field.value} onChange={field.onChange} />}
+          render={(field) => <PhotosField ids={field.value} onChange={field.onChange} />}
         />
       )}
       {children}

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { PhotoStrip } from "~/components/media/photo-strip";
 import { Card, RowGroup } from "~/components/ui/card";
@@ -56,10 +55,7 @@ export function ActionView({ action }: { action: ActionDetail }): ReactElement {
   return (
     <>
       <Card>
-        <View className="flex-row flex-wrap gap-2">
-          <ActionStateBadge state={getActionState(action)} />
-          <PriorityBadge priority={action.priority} />
-        </View>
+        <ActionStateBadge state={getActionState(action)} />
         <Text variant="heading" selectable>
           {action.description}
         </Text>
@@ -88,6 +84,9 @@ export function ActionView({ action }: { action: ActionDetail }): ReactElement {
       <RowGroup>
         <DetailRow label={t("actions.assignee")}>{action.assigneeName}</DetailRow>
         <DetailRow label={t("actions.dueOn")}>{formatDate(action.dueOn)}</DetailRow>
+        <DetailRow label={t("actions.priority")}>
+          <PriorityBadge priority={action.priority} />
+        </DetailRow>
         <DetailRow label={t("sites.site")}>{action.siteName}</DetailRow>
       </RowGroup>
       <SourceSection action={action} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { BoundField } from "~/components/ui/bound-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import type { ActionSummary } from "~/lib/api/generated";
@@ -33,7 +33,7 @@ export function CloseSheet({
       form={form}
       title={t("actions.close")}
       description={t("actions.closeHint")}
-      confirmLabel={t("actions.confirmClose")}
+      confirmLabel={t("actions.close")}
       onClose={onClose}
     >
       <FormTextField
@@ -42,10 +42,10 @@ export function CloseSheet({
         label={t("actions.closingNote")}
         multiline
       />
-      <Controller
+      <BoundField
         control={form.control}
         name="photoIds"
-        render={({ field }) => <PhotosField ids={field.value} onChange={field.onChange} />}
+        render={(field) => <PhotosField ids={field.value} onChange={field.onChange} />}
       />
     </FormSheet>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { describeQuestion, findFlaggedAnswers } from "~/components/submissions/answer-findings";
 import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
@@ -10,7 +11,6 @@ import { Text } from "~/components/ui/text";
 import type { SubmissionDetail } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
 import { evaluateAnswers } from "~/lib/forms/evaluation";
-import { i18n } from "~/lib/i18n";
 import { STAFF_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 import { useSubmissionActionsQuery } from "~/services/actions";
@@ -23,18 +23,10 @@ interface SubmissionActionsProps {
 }
 
 function listFlaggedAnswers({ fields, answers }: SubmissionDetail): Option[] {
-  const { entries, flaggedPaths } = evaluateAnswers(fields, answers);
-  return entries
-    .filter(({ path }) => flaggedPaths.includes(path))
-    .map(({ path, field: { label } }) => {
-      const rowIndex = path.split(".")[1];
-      return {
-        value: path,
-        label: rowIndex
-          ? i18n.t("actions.answerInRow", { label, number: Number(rowIndex) + 1 })
-          : label,
-      };
-    });
+  return findFlaggedAnswers(evaluateAnswers(fields, answers)).map(({ entry: { path, field } }) => ({
+    value: path,
+    label: describeQuestion(fields, path, field),
+  }));
 }
 
 function ActionSection({ submission }: SubmissionActionsProps): ReactElement {

@@ -6,6 +6,7 @@ import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { Icon } from "~/components/ui/icon";
 import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
+import { showToast } from "~/components/ui/toast";
 import type { DocumentOutput } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
 import { useArchiveDocument, useRestoreDocument } from "~/services/documents";
@@ -24,6 +25,16 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
   const [openSheet, setOpenSheet] = useState<"version" | "edit" | "archive" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const path = { id: document.id };
+
+  function restoreDocument(): void {
+    restore.mutate({ path }, { onSuccess: () => showToast(t("documents.restored")) });
+  }
+
+  function handleArchived(): void {
+    closeSheet();
+    showToast(t("documents.archived"));
+  }
+
   return (
     <>
       <RowGroup>
@@ -48,7 +59,7 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
         <ListRow
           title={t(document.archived ? "documents.restore" : "documents.archive")}
           leading={<Icon name={document.archived ? "restore" : "archive-outline"} />}
-          onPress={() => (document.archived ? restore.mutate({ path }) : setOpenSheet("archive"))}
+          onPress={() => (document.archived ? restoreDocument() : setOpenSheet("archive"))}
         />
       </RowGroup>
       <Notice message={restore.error && describeError(restore.error)} />
@@ -61,7 +72,7 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
           description={t("documents.archiveMessage")}
           confirmLabel={t("documents.archive")}
           isLoading={archive.isPending}
-          onConfirm={() => archive.mutate({ path }, { onSuccess: closeSheet })}
+          onConfirm={() => archive.mutate({ path }, { onSuccess: handleArchived })}
           onClose={closeSheet}
         >
           <Notice message={archive.error && describeError(archive.error)} />

@@ -32,7 +32,9 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
   const document = useDocumentQuery(documentId).data;
   const progress = useAcknowledgementProgressQuery(documentId).data;
   const reminders = useSendDocumentReminders();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("outstanding");
+  const isComplete = progress && progress.acknowledgedCount >= progress.audienceCount;
+  const [chosenTab, setChosenTab] = useState<(typeof TABS)[number] | null>(null);
+  const tab = chosenTab ?? (isComplete ? "acknowledged" : "outstanding");
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
   const acknowledged = tab === "acknowledged";
@@ -41,7 +43,7 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
 
   const describeSites = ({ siteIds }: AudienceMember): string =>
     siteIds.map(getSiteName).filter(Boolean).join(", ");
-  const describeAnswer = ({ acknowledgedAt }: AudienceMember): string =>
+  const describeAcknowledgement = ({ acknowledgedAt }: AudienceMember): string =>
     acknowledgedAt ? formatDateTime(acknowledgedAt) : t("documents.audience.outstanding");
 
   function showReceipt({ remindedCount: count }: DocumentReminderReceipt): void {
@@ -49,7 +51,7 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
     else showToast(t("documents.audience.alreadyReminded"), "neutral");
   }
 
-  const footer = progress && progress.acknowledgedCount < progress.audienceCount && (
+  const footer = progress && !isComplete && (
     <Button
       icon="bell-ring-outline"
       label={t("documents.audience.remind")}
@@ -76,7 +78,7 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
       <SegmentedControl
         options={TABS.map((value) => ({ value, label: t(`documents.audience.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={setChosenTab}
       />
       <SearchField
         label={t("documents.audience.search")}
@@ -90,7 +92,7 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
           title: member.userName,
           subtitle: joinDetails(
             t(`roles.${member.role}`),
-            member.acknowledgedAt ? describeAnswer(member) : describeSites(member),
+            member.acknowledgedAt ? describeAcknowledgement(member) : describeSites(member),
           ),
           leading: <Avatar name={member.userName} />,
         })}
@@ -98,7 +100,7 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
           { title: t("common.name"), render: (member) => member.userName },
           { title: t("documents.audience.role"), render: (member) => t(`roles.${member.role}`) },
           { title: t("modules.sites"), render: describeSites },
-          { title: t("documents.audience.acknowledged"), render: describeAnswer },
+          { title: t("documents.audience.acknowledged"), render: describeAcknowledgement },
         ]}
         empty={{
           icon: acknowledged ? "file-sign" : "check-all",

@@ -10,12 +10,12 @@ import { Notice } from "~/components/ui/notice";
 import { Text } from "~/components/ui/text";
 import { SwitchField } from "~/components/ui/toggles";
 import type { DocumentOutput } from "~/lib/api/generated";
+import { formatDate } from "~/lib/format/dates";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 import { useKeepOffline, useSavedDocuments } from "~/services/offline-documents";
 
 import { AdminActions } from "./admin-actions";
-import { describeVersion } from "./document-row";
 import { formatFolderPath } from "./folders";
 import { ProgressSummary } from "./progress-summary";
 
@@ -65,7 +65,8 @@ export function DocumentDetails({ document, onNavigate }: DocumentDetailsProps):
   return (
     <View className="gap-3">
       <RowGroup>
-        <DetailRow label={t("documents.effective")}>{describeVersion(document)}</DetailRow>
+        <DetailRow label={t("documents.version")}>{String(document.version)}</DetailRow>
+<DetailRow label={t("documents.effectiveDate")}>{formatDate(document.effectiveOn)}</DetailRow>
         {changeNote !== "" && (
           <DetailRow label={t("documents.whatChanged")}>{changeNote}</DetailRow>
         )}

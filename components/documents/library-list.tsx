@@ -56,7 +56,7 @@ export function LibraryList({ isOneFolder, ...list }: LibraryListProps): ReactEl
     }
     const count = entry.documents.filter((document) => getStatus(document) === "waiting").length;
     if (count === 0) return null;
-    return <Badge tone="warning" label={t("documents.toReadCount", { count })} />;
+    return <Badge tone="warning" label={t("documents.waitingCount", { count })} />;
   }
 
   function renderCompactStatus(entry: LibraryEntry): ReactElement | null {

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
-import { Controller, useFormContext, useWatch } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
 import { SitesField } from "~/components/sites/sites-field";
+import { BoundField } from "~/components/ui/bound-field";
 import { Chip, ChipRow } from "~/components/ui/chip";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { MultiSelectField } from "~/components/ui/select-field";
 import { SwitchField } from "~/components/ui/toggles";
-import { describeFieldCode } from "~/lib/format/errors";
 import { matchesSearch } from "~/lib/format/text";
 import { lineSchema, optionalLineSchema } from "~/lib/input-schemas";
 import { useCompaniesQuery } from "~/services/companies";
@@ -70,39 +70,39 @@ export function SettingsFields(): ReactElement {
     <>
       <FormTextField control={control} name="title" label={t("documents.title")} />
       <FolderField />
-      <Controller
+      <BoundField
         control={control}
         name="audienceSiteIds"
-        render={({ field, fieldState: { error } }) => (
+        render={(field) => (
           <SitesField
             label={t("documents.sites")}
             placeholder={t("documents.allSites")}
-            error={error?.message && describeFieldCode(error.message)}
+            error={field.error}
             values={field.value}
             onChange={field.onChange}
           />
         )}
       />
-      <Controller
+      <BoundField
         control={control}
         name="audienceCompanyIds"
-        render={({ field, fieldState: { error } }) => (
+        render={(field) => (
           <MultiSelectField
             label={t("documents.companies")}
             placeholder={t("documents.noCompanies")}
             options={companies
               .filter(({ id, active }) => active || field.value.includes(id))
               .map(({ id, name }) => ({ value: id, label: name }))}
-            error={error?.message && describeFieldCode(error.message)}
+            error={field.error}
             values={field.value}
             onChange={field.onChange}
           />
         )}
       />
-      <Controller
+      <BoundField
         control={control}
         name="requiresAck"
-        render={({ field }) => (
+        render={(field) => (
           <SwitchField
             label={t("documents.requiresAck")}
             helpText={t("documents.requiresAckHint")}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { z } from "zod";
 
+import { BoundField } from "~/components/ui/bound-field";
 import { DateField } from "~/components/ui/date-field";
 import { FieldFrame, getControlClasses } from "~/components/ui/field-frame";
 import { Icon } from "~/components/ui/icon";
@@ -29,7 +30,7 @@ export const versionSchema = z.object({
 type VersionValues = z.input<typeof versionSchema>;
 
 /** The code of the reason to refuse a picked file, found before any of it is uploaded. */
-async function findFileProblem(uri: string, byteCount = 0): Promise<string | null> {
+async function findFileErrorCode(uri: string, byteCount = 0): Promise<string | null> {
   if (byteCount > MAX_DOCUMENT_BYTES) return "document_too_large";
   const { mime, close } = await documentStore.openLocalFile(uri);
   close();
@@ -46,8 +47,8 @@ export function FileField({ onPick }: { onPick?: (name: string) => void }): Reac
   async function chooseFile(): Promise<void> {
     const asset = await pickFile(DOCUMENT_MIME_TYPES);
     if (!asset) return;
-    const problem = await findFileProblem(asset.uri, asset.size);
-    if (problem) return setError("file", { message: problem });
+    const errorCode = await findFileErrorCode(asset.uri, asset.size);
+    if (errorCode) return setError("file", { message: errorCode });
     clearErrors("file");
     field.onChange({ uri: asset.uri, name: asset.name });
     onPick?.(asset.name);
@@ -72,16 +73,13 @@ export function FileField({ onPick }: { onPick?: (name: string) => void }): Reac
 
 export function EffectiveDateField(): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController<VersionValues, "effectiveOn">({
-    name: "effectiveOn",
-  });
+  const { control } = useFormContext<VersionValues>();
   return (
+    <BoundField control={control} name="effectiveOn" render={(field) => (
     <DateField
       label={t("documents.effectiveDate")}
       helpText={t("documents.effectiveDateHint")}
-      error={fieldState.error?.message && describeFieldCode(fieldState.error.message)}
-      value={field.value}
-      onChange={field.onChange}
-    />
+      {...field}
+    />)} />
   );
 }

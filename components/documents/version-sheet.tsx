@@ -24,7 +24,7 @@ interface VersionSheetProps {
 /** One version's file, and who acknowledged it when. */
 export function VersionSheet({
   documentId,
-  version: { version, mediaId, changeNote, acknowledgementCount },
+  version: { version, mediaId, authorName, changeNote, acknowledgementCount },
   title,
   onClose,
 }: VersionSheetProps): ReactElement {
@@ -44,7 +44,7 @@ export function VersionSheet({
   return (
     <Sheet
       title={title}
-      description={changeNote}
+      description={joinDetails(t("documents.publishedBy", { name: authorName }), changeNote)}
       footer={footer}
       isScrollable={false}
       onClose={onClose}

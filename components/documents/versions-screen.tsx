@@ -8,14 +8,14 @@ import { formatDate } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
 import { useDocumentQuery, useDocumentVersionsQuery } from "~/services/documents";
 
-import { describeVersion, DocumentStatusBadge } from "./document-row";
+import { DocumentStatusBadge } from "./document-row";
 import { VersionSheet } from "./version-sheet";
 
 export function VersionsScreen({ documentId }: { documentId: string }): ReactElement {
   const { t } = useTranslation();
   const title = useDocumentQuery(documentId).data?.title ?? t("documents.document");
   const query = useDocumentVersionsQuery(documentId);
-  const [opened, setOpened] = useState<DocumentVersionOutput | null>(null);
+  const [openVersion, setOpenVersion] = useState<DocumentVersionOutput | null>(null);
   const versions = query.data?.pages.flatMap(({ items }) =>
     items.map((item) => ({ ...item, id: String(item.version) })),
   );
@@ -30,8 +30,8 @@ export function VersionsScreen({ documentId }: { documentId: string }): ReactEle
         query={{ ...query, data: versions }}
         getGroupTitle={() => title}
         describeRow={(item) => ({
-          title: describeVersion(item),
-          subtitle: joinDetails(item.authorName, describeCount(item), item.changeNote),
+          title: t("documents.versionNumber", { version: item.version }),
+          subtitle: [joinDetails(formatDate(item.effectiveOn), describeCount(item)), item.changeNote].join("\n").trim(),
           trailing: renderStatus(item),
         })}
         columns={[
@@ -42,19 +42,19 @@ export function VersionsScreen({ documentId }: { documentId: string }): ReactEle
           { title: t("documents.audience.title"), flex: 1.2, render: describeCount },
           { title: t("common.status"), render: renderStatus },
         ]}
-        onPressItem={setOpened}
+        onPressItem={setOpenVersion}
         empty={{
           icon: "history",
           title: t("states.notFoundTitle"),
           message: t("states.notFoundMessage"),
         }}
       />
-      {opened && (
+      {openVersion && (
         <VersionSheet
           documentId={documentId}
-          version={opened}
-          title={t("documents.versionTitle", { title, version: opened.version })}
-          onClose={() => setOpened(null)}
+          version={openVersion}
+          title={t("documents.versionTitle", { title, version: openVersion.version })}
+          onClose={() => setOpenVersion(null)}
         />
       )}
     </Screen>

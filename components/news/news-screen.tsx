@@ -4,9 +4,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { UnreadFilter } from "~/components/notifications/unread-filter";
 import { Screen } from "~/components/shell/screen";
-import { Button } from "~/components/ui/button";
-import { Chip } from "~/components/ui/chip";
 import { EmptyState, type EmptyStateProps } from "~/components/ui/empty-state";
 import { QueryState } from "~/components/ui/query-state";
 import { flattenPages, type ListQuery } from "~/components/ui/record-list";
@@ -83,7 +82,7 @@ export function NewsScreen(): ReactElement {
       }
     : undefined;
   const empty: EmptyStateProps = isUnreadOnly
-    ? { icon: "check-all", title: t("news.caughtUpTitle"), message: t("news.caughtUpMessage") }
+    ? { icon: "check-all", title: t("news.caughtUpTitle"), message: t("news.caughtUpMessage"), action: { label: t("news.seeAll"), onPress: () => setIsUnreadOnly(false) } }
     : {
         icon: "newspaper-variant-outline",
         title: t("news.emptyTitle"),
@@ -93,27 +92,13 @@ export function NewsScreen(): ReactElement {
   return (
     <Screen title={t("modules.news")} layout="list" primaryAction={compose}>
       <View className="flex-1 gap-3 lg:max-w-[756px]">
-        <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
-          <Chip
-            label={t("news.all")}
-            isSelected={!isUnreadOnly}
-            onPress={() => setIsUnreadOnly(false)}
-          />
-          <Chip
-            label={t("news.unread")}
-            isSelected={isUnreadOnly}
-            onPress={() => setIsUnreadOnly(true)}
-          />
-          {unreadIds.length > 0 && (
-            <Button
-              variant="link"
-              size="compact"
-              label={t("news.markAllRead")}
-              onPress={() => recordPostsRead(userId, unreadIds)}
-              className="ml-auto"
-            />
-          )}
-        </View>
+        <UnreadFilter
+          allLabel={t("news.all")}
+          isUnreadOnly={isUnreadOnly}
+          hasUnread={unreadIds.length > 0}
+          onChange={setIsUnreadOnly}
+          onMarkAllRead={() => recordPostsRead(userId, unreadIds)}
+        />
         <PostList query={isUnreadOnly ? unreadQuery : feedQuery} empty={empty} />
       </View>
       {isComposing && <PostSheet onClose={() => setIsComposing(false)} />}

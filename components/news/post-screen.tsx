@@ -19,8 +19,9 @@ import { PostSheet } from "./post-sheet";
 export function PostScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const query = useNewsPostQuery(postId);
   const removePost = useRemoveNewsPost();
+  // The removal invalidates every news query, and this one would answer 404.
+  const query = useNewsPostQuery(postId, { enabled: removePost.isIdle || removePost.isError });
   const [openSheet, setOpenSheet] = useState<"edit" | "remove" | null>(null);
   const post = parseFailure(query.error).status === 404 ? undefined : query.data;
   const isAuthor = post?.authorId === user.id;

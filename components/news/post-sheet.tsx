@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { BoundField } from "~/components/ui/bound-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { SelectField } from "~/components/ui/select-field";
 import { showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { NewsOutput } from "~/lib/api/generated";
-import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema, textSchema } from "~/lib/input-schemas";
 import { useHasRole } from "~/providers/account";
@@ -17,7 +16,7 @@ import { useCreateNewsPost, useUpdateNewsPost } from "~/services/news";
 import { useSiteSelection } from "~/services/sites";
 
 /** The value of `siteId` that stands for the whole company. */
-const COMPANY = "company";
+const COMPANY_SCOPE = "company";
 
 const schema = z.object({
   title: lineSchema,
@@ -39,7 +38,7 @@ export function PostSheet({ post, onClose }: PostSheetProps): ReactElement {
   const createPost = useCreateNewsPost();
   const updatePost = useUpdateNewsPost();
   const scopeOptions = [
-    ...(isAdmin ? [{ value: COMPANY, label: t("news.company") }] : []),
+    ...(isAdmin ? [{ value: COMPANY_SCOPE, label: t("news.company") }] : []),
     ...sites.map((site) => ({ value: site.id, label: site.name })),
   ];
   const form = useSubmitForm({
@@ -47,13 +46,13 @@ export function PostSheet({ post, onClose }: PostSheetProps): ReactElement {
     defaultValues: {
       title: post?.title ?? "",
       body: post?.body ?? "",
-      siteId: post || isAdmin ? COMPANY : (selectedSite?.id ?? ""),
+      siteId: post || isAdmin ? COMPANY_SCOPE : (selectedSite?.id ?? ""),
       push: false,
     },
     async onSubmit({ siteId, push, ...content }) {
       if (post) await updatePost.mutateAsync({ path: { id: post.id }, body: content });
       else {
-        const scope = siteId === COMPANY ? "company" : "site";
+        const scope = siteId === COMPANY_SCOPE ? "company" : "site";
         const body = { ...content, push, scope, siteId: scope === "site" ? siteId : null } as const;
         await createPost.mutateAsync({ body });
       }
@@ -79,22 +78,21 @@ export function PostSheet({ post, onClose }: PostSheetProps): ReactElement {
       <FormTextField control={control} name="body" label={t("news.body")} multiline />
       {!post && (
         <>
-          <Controller
+          <BoundField
             control={control}
             name="siteId"
-            render={({ field: { value, onChange }, fieldState: { error } }) => (
+            render={(field) => (
               <SelectField
                 label={t("news.scope")}
                 options={scopeOptions}
-                error={error?.message && describeFieldCode(error.message)}
-                {...{ value, onChange }}
+{...field}
               />
             )}
           />
-          <Controller
+          <BoundField
             control={control}
             name="push"
-            render={({ field: { value, onChange } }) => (
+            render={({ value, onChange }) => (
               <SwitchField
                 label={t("news.push")}
                 helpText={t("news.pushHint")}

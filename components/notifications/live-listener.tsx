@@ -1,16 +1,16 @@
-import { router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 
 import { useCurrentUser } from "~/providers/account";
 import { useDeviceServices } from "~/providers/device";
 import { useLiveUpdates } from "~/providers/live-updates";
 
-import { getTargetHref } from "./targets";
+import { useOpenTarget } from "./use-open-target";
 
 /** Runs live updates, registers for push and opens the target of a tapped notification. */
 export function LiveListener(): null {
   const { pushService } = useDeviceServices();
-  const { id, role } = useCurrentUser();
+  const { id } = useCurrentUser();
+  const openTarget = useEffectEvent(useOpenTarget());
   useLiveUpdates();
 
   useEffect(() => {
@@ -19,8 +19,8 @@ export function LiveListener(): null {
       .then((token) => (token ? pushService.register(token) : undefined))
       // The inbox works without push, and the next start tries again.
       .catch(() => undefined);
-    return pushService.watchTaps(id, (target) => router.navigate(getTargetHref(target, role)));
-  }, [id, pushService, role]);
+    return pushService.watchTaps(id, (target) => openTarget(target));
+  }, [id, pushService]);
 
   return null;
 }

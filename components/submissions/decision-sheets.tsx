@@ -1,15 +1,14 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { SignatureInput } from "~/components/media/signature-input";
+import { BoundField } from "~/components/ui/bound-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
 import { showToast } from "~/components/ui/toast";
 import type { SubmissionSummary } from "~/lib/api/generated";
 import type { LocalFile } from "~/lib/device/types";
-import { describeFieldCode } from "~/lib/format/errors";
 import { getFirstName } from "~/lib/format/text";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { optionalTextSchema } from "~/lib/input-schemas";
@@ -91,7 +90,6 @@ export function SignoffSheet({ submission, onDecided, onClose }: DecisionSheetPr
       onDecided();
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: "signatureMediaId" });
   return (
     <FormSheet
       form={form}
@@ -100,13 +98,13 @@ export function SignoffSheet({ submission, onDecided, onClose }: DecisionSheetPr
       confirmLabel={t("submissions.signOff")}
       onClose={onClose}
     >
-      <SignatureInput
+<BoundField control={form.control} name="signatureMediaId" render={(field) => (<SignatureInput
         label={t("submissions.signature")}
-        error={fieldState.error && describeFieldCode(fieldState.error.message ?? "invalid")}
+        error={field.error}
         id={field.value || null}
         onChange={(signatureId) => field.onChange(signatureId ?? "")}
         onAddFile={addTemporaryFile}
-      />
+      />)} />
     </FormSheet>
   );
 }

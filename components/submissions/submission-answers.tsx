@@ -19,7 +19,7 @@ function FlaggedCard({
   return (
     <Card variant="danger">
       <View className="flex-row items-start justify-between gap-3">
-        <Text variant="label" className="flex-1">
+        <Text variant="label" className="min-w-0 flex-1">
           {describeQuestion(fields, entry.path, entry.field)}
         </Text>
         <View className="max-w-[50%]">

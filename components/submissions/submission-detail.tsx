@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -35,24 +36,25 @@ interface SubmissionProps {
 function Heading({ submission }: SubmissionProps): ReactElement {
   const { title, status, userName, siteName, submittedAt } = submission;
   const isWide = useIsWide();
+  const time = formatDateTime(submittedAt);
   return (
-    <View className="gap-0.5">
-      <View className="flex-row items-center justify-between gap-3 lg:justify-start">
-        <Text role="heading" aria-level={2} variant="heading" className="shrink">
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 lg:justify-start">
+        <Text role="heading" aria-level={2} variant="heading" className="max-w-full">
           {title}
         </Text>
-        <View>
-          <StatusBadge status={status} />
-        </View>
+        <StatusBadge status={status} />
       </View>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="caption" color="muted">
-            {joinDetails(userName, siteName)}
+            {joinDetails(userName, siteName, isWide && time)}
           </Text>
-          <Text variant="caption" color="muted">
-            {formatDateTime(submittedAt)}
-          </Text>
+          {!isWide && (
+            <Text variant="caption" color="muted">
+              {time}
+            </Text>
+          )}
         </View>
         {!isWide && (
           <View className="-my-2">
@@ -128,7 +130,8 @@ function WideView({ submission }: SubmissionProps): ReactElement {
 
 function PhoneView({ submission }: SubmissionProps): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<Tab>("answers");
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? "answers");
   const commentCount = useCommentsQuery(submission.id).data?.length ?? 0;
   const hasFlags = submission.flagCount > 0;
   const hasLocation = submission.gpsLat !== null;

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Badge } from "~/components/ui/badge";
 import type { EmptyStateProps } from "~/components/ui/empty-state";
 import { IconButton } from "~/components/ui/icon-button";
+import { IconTile } from "~/components/ui/icon-tile";
 import { flattenPages, RecordList } from "~/components/ui/record-list";
 import { SearchField } from "~/components/ui/search-field";
 import { Text } from "~/components/ui/text";
@@ -16,7 +17,7 @@ import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useCurrentUser } from "~/providers/account";
 import { useLocalSubmissions } from "~/services/outbox";
-import { useSiteNames } from "~/services/sites";
+import { useSiteNames, useSitesQuery } from "~/services/sites";
 import { useSubmissionsQuery } from "~/services/submissions";
 
 import { FilterChips, StatusChips } from "./filter-chips";
@@ -61,6 +62,7 @@ export function SubmissionList({ isQueue = false, empty }: SubmissionListProps):
   const { t } = useTranslation();
   const user = useCurrentUser();
   const getSiteName = useSiteNames();
+  const hasSeveralSites = (useSitesQuery().data?.length ?? 0) > 1;
   const filters = useListFilters();
   const filterCount = countActiveFilters(filters);
   const hasFixedFilters = useIsWide() || isQueue;
@@ -81,9 +83,10 @@ export function SubmissionList({ isQueue = false, empty }: SubmissionListProps):
 
   function describeSubtitle(row: SubmissionRow): string {
     if (row.rejectReason) return t("submissions.quote", { text: row.rejectReason });
-    const origin = row.userId === user.id ? row.siteName : row.userName;
-    const progress = row.progress && t("submissions.progress", { ...row.progress });
-    return joinDetails(progress ?? origin, formatTime(row.at));
+    const time = formatTime(row.at);
+    if (row.progress) return joinDetails(t("submissions.progress", { ...row.progress }), time);
+    const isOwn = row.userId === user.id;
+    return joinDetails(!isOwn && row.userName, (isOwn || hasSeveralSites) && row.siteName, time);
   }
 
   function renderTrailing({ status, flagCount }: SubmissionRow): ReactElement | undefined {
@@ -124,7 +127,7 @@ export function SubmissionList({ isQueue = false, empty }: SubmissionListProps):
         describeRow={(row) => ({
           title: row.title,
           subtitle: describeSubtitle(row),
-          leading: <StatusTile status={row.status} />,
+          leading: isQueue && row.status === "approved" ? <IconTile icon="draw" /> : <StatusTile status={row.status} />,
           trailing: renderTrailing(row),
         })}
         columns={[

@@ -97,7 +97,8 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
   );
   return (
     <Screen
-      title={t("submissions.title")}
+      title={queue.position ? t("submissions.position", queue.position) : t("submissions.title")}
+      documentTitle={current?.title ?? t("submissions.title")}
       layout="scroll"
       onRefresh={query.refetch}
       {...(isWide ? { actions: wideActions } : { footer: buttons })}

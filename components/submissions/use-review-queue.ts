@@ -14,8 +14,10 @@ export function buildQueueHref(id: string, filters: ListFilters, search?: string
   return { pathname: "/submissions/[id]", params };
 }
 
-export interface ReviewQueue {
+interface ReviewQueue {
   hasNext: boolean;
+  /** Null outside a queue, and while part of the queue is not loaded. */
+  position: { number: number; total: number } | null;
   /** Opens the next submission, or returns to the list after the last one. */
   openNext: () => void;
 }
@@ -29,7 +31,10 @@ export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQu
   const query = useSubmissionsQuery(buildListQuery(filters, { isQueue: true, search }), {
     enabled: isQueue,
   });
-  const others = isQueue ? flattenPages(query.data).filter(({ id }) => id !== current?.id) : [];
+  const items = isQueue ? flattenPages(query.data) : [];
+  const index = items.findIndex(({ id }) => id === current?.id);
+  const position = index >= 0 && !query.hasNextPage ? { number: index + 1, total: items.length } : null;
+  const others = items.filter(({ id }) => id !== current?.id);
   const isAfterCurrent = ({ submittedAt, id }: SubmissionSummary): boolean => {
     const difference = Date.parse(submittedAt) - Date.parse(current?.submittedAt ?? "");
     return difference === 0 ? id > (current?.id ?? "") : difference > 0;
@@ -43,5 +48,5 @@ export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQu
     else if (isQueue) navigateBack("/forms?tab=review");
   }
 
-  return { hasNext: next !== undefined, openNext };
+  return { hasNext: next !== undefined, position, openNext };
 }

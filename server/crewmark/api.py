@@ -20,6 +20,7 @@ from crewmark.equipment.router import router as equipment_router
 from crewmark.forms.router import router as forms_router
 from crewmark.health.router import router as health_router
 from crewmark.imports.router import router as imports_router
+from crewmark.inbox.router import router as inbox_router
 from crewmark.intake.router import router as intake_router
 from crewmark.invites.router import router as invites_router
 from crewmark.live.router import router as live_router
@@ -27,7 +28,6 @@ from crewmark.live.router import webhooks
 from crewmark.maps.router import router as maps_router
 from crewmark.media.router import router as media_router
 from crewmark.news.router import router as news_router
-from crewmark.notifications.router import router as notifications_router
 from crewmark.record_links.router import router as record_links_router
 from crewmark.reports.router import router as reports_router
 from crewmark.roster.router import router as roster_router
@@ -59,7 +59,7 @@ ROUTERS = [
     maps_router,
     media_router,
     news_router,
-    notifications_router,
+    inbox_router,
     record_links_router,
     reports_router,
     roster_router,

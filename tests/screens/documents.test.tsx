@@ -106,7 +106,7 @@ it("offers an employee no way to add to an empty library", async () => {
   await launchWithDocuments("/documents", []);
 
   expect(await screen.findByText("No documents yet")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Add document" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Add a document" })).toBeNull();
 });
 
 it("shows not found for a document outside the library", async () => {

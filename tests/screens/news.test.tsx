@@ -1,4 +1,4 @@
-import { screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createPage } from "../support/fake-api";
 import {
@@ -105,4 +105,16 @@ it("keeps the text when posting fails offline", async () => {
 
   expect(await screen.findByText(/^Can't reach Crewmark/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("Stop all lifts.");
+});
+
+it("does not refetch a post that it has removed", async () => {
+  const { api } = await launchWithPosts("/news/post", [POST], "admin");
+  api.setRoute("GET /news/post", { ...POST, unread: false }).setRoute("DELETE /news/post", {});
+  await pressButton("Remove");
+  const requestCount = api.findRequests("GET /news/post").length;
+
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Remove" })[0]));
+
+  await screen.findByText("Post removed");
+  expect(api.findRequests("GET /news/post")).toHaveLength(requestCount);
 });

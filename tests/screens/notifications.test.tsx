@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { createPage } from "../support/fake-api";
 import { FakeSocket } from "../support/fake-socket";
-import { createSignedInPhone, launchApp, pressButton } from "../support/render-app";
+import { buildUser, createSignedInPhone, launchApp, pressButton } from "../support/render-app";
 
 const NOTIFICATION = {
   id: "n1",
@@ -14,12 +14,13 @@ const NOTIFICATION = {
   dayCount: null,
   createdAt: "2026-03-01T08:00:00Z",
   readAt: null,
+  actionDescription: null,
 };
 
-async function launchWithInbox(initialUrl = "/") {
-  const phone = await createSignedInPhone();
+async function launchWithInbox(initialUrl = "/", overrides = {}, role = "employee") {
+  const phone = await createSignedInPhone(buildUser({ role }));
   phone.api
-    .setRoute("GET /notifications", createPage([NOTIFICATION]))
+    .setRoute("GET /notifications", createPage([{ ...NOTIFICATION, ...overrides }]))
     .setRoute("GET /notifications/unread", { count: 1 });
   launchApp(phone.device, initialUrl);
   await screen.findByRole("heading", { name: /Good|Notifications/ });
@@ -66,4 +67,62 @@ it("marks an inbox item read when it is opened", async () => {
   await pressButton(/rejected Gate check/);
 
   await waitFor(() => expect(api.findRequests("POST /notifications/n1/read")).toHaveLength(1));
+});
+
+it("requests only unread items for the Unread filter", async () => {
+  const { api } = await launchWithInbox("/notifications");
+
+  await pressButton("Unread");
+
+  await waitFor(() =>
+    expect(api.findRequests("GET /notifications").at(-1).query.get("unreadOnly")).toBe("true"),
+  );
+});
+
+it.each([
+  ["Refit the guard rail", /^Refit the guard rail · /],
+  [null, /^Riverside Tower · /],
+])("identifies an action whose description is %s", async (actionDescription, expected) => {
+  const item = { type: "actionAssigned", targetType: "action", subject: "Riverside Tower" };
+
+  await launchWithInbox("/notifications", { ...item, actionDescription });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it.each([
+  ["certificationExpiring", null, 7, "Your First aid expires in 7 days"],
+  ["certificationExpiring", "Lee Tran", 0, "First aid expires today for Lee Tran"],
+  ["certificationExpired", null, 2, "Your First aid has expired"],
+])("words %s with personName=%s dayCount=%s", async (type, personName, dayCount, expected) => {
+  await launchWithInbox("/notifications", { type, personName, dayCount, subject: "First aid" });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it.each([
+  ["action", "employee", "/actions/s1"],
+  ["archive", "supervisor", "/reports/archives"],
+  ["company", "supervisor", "/companies/s1"],
+  ["company", "vendor", "/certifications"],
+  ["document", "client", "/documents/s1"],
+  ["employee", "supervisor", "/roster/s1"],
+  ["employee", "employee", "/certifications"],
+  ["equipment", "supervisor", "/equipment/s1"],
+  ["news", "employee", "/news/s1"],
+  ["schedule", "employee", "/"],
+])("opens targetType=%s for role=%s at %s", async (targetType, role, expected) => {
+  await launchWithInbox("/notifications", { targetType }, role);
+
+  await pressButton(/Gate check/);
+
+  expect(screen).toHavePathname(expected);
+});
+
+it("opens a comment's submission at its comments", async () => {
+  await launchWithInbox("/notifications", { type: "commentAdded" });
+
+  await pressButton(/commented on Gate check/);
+
+  expect(screen).toHavePathnameWithParams("/submissions/s1?tab=comments");
 });

@@ -115,6 +115,14 @@ it("opens the next submission in the queue after a decision", async () => {
   await waitFor(() => expect(screen).toHavePathname("/submissions/c"));
 });
 
+it("shows a submission's position in the queue", async () => {
+  await openApp("/forms?tab=review", [buildSubmission("a"), buildSubmission("b")]);
+
+  await pressButton(/Check b/);
+
+  expect(await screen.findByRole("heading", { name: "2 of 2" })).toBeOnTheScreen();
+});
+
 it("sends the queue's filters to the server", async () => {
   const api = await openApp("/forms?tab=review&dateFrom=2026-05-01&siteId=malformed", []);
 

@@ -32,7 +32,7 @@ async def announce_action(
         type=notification_type,
         target_type=TargetType.ACTION,
         target_id=action.id,
-        # The description is encrypted at rest, and a notification is not.
+        # The description is encrypted at rest, and a notification is not. The inbox adds it.
         subject=(await db.get_one(Site, action.site_id)).name,
         person_name=person_name,
     )

@@ -23,6 +23,7 @@ from crewmark.media.models import MediaKind
 from crewmark.media.service import MediaReference, attach_media
 from crewmark.notifications.models import NotificationType
 from crewmark.notifications.sending import match_recipients
+from crewmark.notifications.targets import mark_targets_read
 from crewmark.organisations.models import Site
 from crewmark.organisations.references import build_reference_error
 from crewmark.organisations.visibility import select_visible_sites
@@ -172,6 +173,7 @@ async def close_action(
     check_open(action)
     await attach_photos(db, closer, body.photo_ids)
     action.sqlmodel_update({**closure, "status": ActionStatus.CLOSED, "closed_at": get_now()})
+    await mark_targets_read(db, closer, [action.id])
     await announce_action(
         db, action, NotificationType.ACTION_CLOSED, person_name=closer.name, actor_id=closer.id
     )

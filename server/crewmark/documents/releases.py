@@ -25,7 +25,9 @@ async def notify_audience(db: AsyncSession, document: Document, actor_id: UUID |
     if document.archived or not document.released:
         return
     message = Message(
-        type=NotificationType.DOCUMENT_PUBLISHED,
+        type=NotificationType.DOCUMENT_PUBLISHED
+        if document.requires_ack
+        else NotificationType.DOCUMENT_SHARED,
         target_type=TargetType.DOCUMENT,
         target_id=document.id,
         subject=document.title,

@@ -25,6 +25,8 @@ class NotificationType(StrEnum):
     CERTIFICATION_EXPIRING = "certificationExpiring"
     CERTIFICATION_EXPIRED = "certificationExpired"
     DOCUMENT_PUBLISHED = "documentPublished"
+    # A version that needs no acknowledgement.
+    DOCUMENT_SHARED = "documentShared"
     DOCUMENT_REMINDER = "documentReminder"
     NEWS_POSTED = "newsPosted"
     EQUIPMENT_OUT_OF_SERVICE = "equipmentOutOfService"

@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
-
 from crewmark.core.live_events import TargetType
 from crewmark.core.schemas import ApiModel
 from crewmark.notifications.models import NotificationType
 
 
 class NotificationOutput(ApiModel):
+    """A push carries this through Redis, so it holds nothing that is encrypted at rest."""
+
     id: UUID
     user_id: UUID
     type: NotificationType
@@ -19,11 +19,3 @@ class NotificationOutput(ApiModel):
     day_count: int | None
     created_at: datetime
     read_at: datetime | None
-
-
-class PushTokenInput(ApiModel):
-    token: str = Field(pattern=r"^[!-~]{1,4096}$")
-
-
-class UnreadCount(ApiModel):
-    count: int

@@ -43,7 +43,7 @@ class Message:
     subject: str
     """The target's title or name; for a certification, the course."""
     person_name: str | None = None
-    """Who acted; for a certification, whose it is."""
+    """Who acted; for a certification, whose it is, or None for the recipient's own."""
     day_count: int | None = None
     deduplication_key: str | None = None
     """A user gets at most one notification per key."""

@@ -1,5 +1,6 @@
 """Expiry reminders, 30 days and 7 days before the day and on it."""
 
+from dataclasses import replace
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -21,14 +22,20 @@ REMINDER_DAY_COUNTS = (0, 7, 30)
 CATCH_UP_WINDOW = timedelta(days=30)
 
 
-def match_reminder_recipients(record: AnyRow) -> ColumnElement[bool]:
-    """The holder, and the supervisors of their sites; for a vendor without sites, the admins."""
-    site_ids = [record.site_id] if record.employee_id else record.vendor_site_ids
+def match_holders(record: AnyRow) -> ColumnElement[bool]:
     return match_recipients(
         user_ids=[record.user_id] if record.user_id else [],
         company_ids=[record.company_id] if record.company_id else [],
+    )
+
+
+def match_managers(record: AnyRow) -> ColumnElement[bool]:
+    """The supervisors of the holder's sites; for a vendor without sites, the admins."""
+    site_ids = [record.site_id] if record.employee_id else record.vendor_site_ids
+    return match_recipients(
         roles=[Role.SUPERVISOR if site_ids else Role.ADMIN],
         site_ids=site_ids,
+        excluded_id=record.user_id,
     )
 
 
@@ -69,6 +76,8 @@ async def send_due_reminders(db: AsyncSession, org_id: UUID, today: date) -> Non
     )
     rows = await fetch_rows(db, statement)
     for row in rows:
-        await notify_users(db, org_id, match_reminder_recipients(row), build_reminder(row, today))
+        reminder = build_reminder(row, today)
+        await notify_users(db, org_id, match_holders(row), replace(reminder, person_name=None))
+        await notify_users(db, org_id, match_managers(row), reminder)
     is_sent = col(TrainingRecord.id).in_([row.id for row in rows])
     await db.exec(update(TrainingRecord).where(is_sent).values(last_reminder_on=due_on))

@@ -12,6 +12,7 @@ from crewmark.core.errors import ConflictError, ForbiddenError
 from crewmark.core.principal import Principal, Role
 from crewmark.media.models import MediaKind
 from crewmark.media.service import MediaReference, attach_media
+from crewmark.notifications.targets import mark_targets_read
 from crewmark.submissions.announcements import announce_decision
 from crewmark.submissions.models import (
     Submission,
@@ -103,5 +104,6 @@ async def decide_submission(
         signature_media_id=signature_media_id,
     )
     await add_record(db, decision)
+    await mark_targets_read(db, principal, [submission.id])
     await announce_decision(db, principal, submission)
     return submission

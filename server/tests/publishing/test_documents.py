@@ -49,14 +49,27 @@ async def test_folder_is_normalised(admin, folder, expected):
     assert (await create_document(admin, folder=folder))["folder"] == expected
 
 
-async def test_update_renames_and_moves_without_notifying_again(admin, employee):
+async def test_update_renames_and_moves(admin, employee):
     document = await create_document(admin)
 
     await admin.put(f"/documents/{document['id']}", json=document | {"title": "A", "folder": "B"})
 
     stored = await get_json(employee, f"/documents/{document['id']}")
     assert (stored["title"], stored["folder"]) == ("A", "B")
+
+
+async def test_update_does_not_notify_again(admin, employee):
+    document = await create_document(admin)
+
+    await admin.put(f"/documents/{document['id']}", json=document | {"title": "A"})
+
     assert await list_notification_types(employee) == ["documentPublished"]
+
+
+async def test_notification_of_an_optional_document_asks_for_no_acknowledgement(admin, employee):
+    await create_document(admin, requiresAck=False)
+
+    assert await list_notification_types(employee) == ["documentShared"]
 
 
 async def test_widening_the_audience_notifies_only_its_new_members(

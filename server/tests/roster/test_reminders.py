@@ -34,6 +34,15 @@ async def test_daily_runs_remind_at_30_days_7_days_and_on_the_day(
     assert await list_reminders(employee) == await list_reminders(supervisor) == expected
 
 
+async def test_reminder_names_the_holder_only_to_others(admin, supervisor, employee, own_entry):
+    await add_expiring_record(admin, own_entry, 7)
+
+    await run_reminders(admin)
+
+    inboxes = [(await get_json(user, "/notifications"))["items"] for user in (employee, supervisor)]
+    assert [item["personName"] for [item] in inboxes] == [None, own_entry["name"]]
+
+
 async def test_two_workers_send_one_reminder(admin, supervisor, worker):
     await add_expiring_record(admin, worker, 7)
 

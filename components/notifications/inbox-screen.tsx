@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Screen } from "~/components/shell/screen";
+import { RecordList } from "~/components/ui/record-list";
+import { showErrorToast } from "~/components/ui/toast";
+import type { InboxItem } from "~/lib/api/generated";
+import { formatDay } from "~/lib/format/dates";
+import {
+  useMarkAllNotificationsRead,
+  useMarkNotificationRead,
+  useNotificationsQuery,
+  useUnreadCount,
+} from "~/services/notifications";
+
+import { describeInboxRow } from "./notification-row";
+import { UnreadFilter } from "./unread-filter";
+import { useOpenTarget } from "./use-open-target";
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [isUnreadOnly, setIsUnreadOnly] = useState(false);
+  const query = useNotificationsQuery({ unreadOnly: isUnreadOnly });
+  const unreadCount = useUnreadCount();
+  const markRead = useMarkNotificationRead();
+  const markAllRead = useMarkAllNotificationsRead();
+  const openTarget = useOpenTarget();
+
+  function openItem({ id, type, readAt, targetType, targetId }: InboxItem): void {
+    if (!readAt) markRead.mutate({ path: { id } });
+    if (type === "commentAdded") router.navigate(`/submissions/${targetId}?tab=comments`);
+    else openTarget({ type: targetType, id: targetId });
+  }
+
+  return (
+    <Screen title={t("modules.notifications")} layout="list">
+      <View className="flex-1 gap-3 lg:max-w-[756px]">
+        <UnreadFilter
+          allLabel={t("notifications.all")}
+          isUnreadOnly={isUnreadOnly}
+          hasUnread={unreadCount > 0}
+          onChange={setIsUnreadOnly}
+          onMarkAllRead={() => markAllRead.mutate({}, { onError: showErrorToast })}
+        />
+        <RecordList
+          query={query}
+          getGroupTitle={(item) => formatDay(item.createdAt)}
+          describeRow={describeInboxRow}
+          onPressItem={openItem}
+          empty={{
+            icon: "bell-outline",
+            title: t("notifications.emptyTitle"),
+            message: t("notifications.emptyMessage"),
+            action: { label: t("shell.goHome"), onPress: () => router.dismissTo("/") },
+          }}
+        />
+      </View>
+    </Screen>
+  );
+}
