@@ -57,7 +57,11 @@ export function useUnreadNewsQuery() {
 
 /** Falls back on the lists' copy of the post, so that it opens at once and offline. */
 export function useNewsPostQuery(id: string, { enabled }: { enabled: boolean }) {
-  const query = useQuery({ ...getNewsPostOptions({ path: { id } }), meta: { isTransient: true }, enabled });
+  const query = useQuery({
+    ...getNewsPostOptions({ path: { id } }),
+    meta: { isTransient: true },
+    enabled,
+  });
   const feedPosts = useNewsFeedQuery().data?.pages.flatMap((page) => page.items) ?? [];
   const listedPosts = [...feedPosts, ...(useUnreadPageQuery().data?.items ?? [])];
   const data = query.data ?? listedPosts.find((post) => post.id === id);

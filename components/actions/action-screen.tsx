@@ -83,7 +83,11 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
     </>
   );
   return (
-    <Screen title={t("actions.title")} onRefresh={query.refetch} {...(isWide ? { actions: buttons } : { footer: buttons })}>
+    <Screen
+      title={t("actions.title")}
+      onRefresh={query.refetch}
+      {...(isWide ? { actions: buttons } : { footer: buttons })}
+    >
       {closure && <UnsentClosureNotice closure={closure} />}
       <QueryState query={query}>{(data) => <ActionView action={data} />}</QueryState>
       {action && openSheet === "close" && <CloseSheet action={action} onClose={closeSheet} />}

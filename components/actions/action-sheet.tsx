@@ -26,7 +26,7 @@ import { PhotosField } from "./photos-field";
 const DEFAULT_DUE_DAYS = 7;
 const PRIORITIES = ["low", "medium", "high"] as const;
 
-const choiceSchema = z.string().min(1, "required");
+const choiceSchema = z.string().min(1, "choice_required");
 const schema = z.object({
   description: textSchema,
   siteId: choiceSchema,
@@ -95,7 +95,9 @@ export function ActionSheet({
   }
 
   function clearIneligibleAssignee(chosenSiteId: string): void {
-    const isEligible = listAssignees(chosenSiteId).some(({ id }) => id === form.getValues("assigneeId"));
+    const isEligible = listAssignees(chosenSiteId).some(
+      ({ id }) => id === form.getValues("assigneeId"),
+    );
     if (!isEligible) form.setValue("assigneeId", "");
   }
 
@@ -139,11 +141,7 @@ export function ActionSheet({
         control={control}
         name="assigneeId"
         render={(field) => (
-          <SelectField
-            label={t("actions.assignee")}
-            options={assigneeOptions}
-            {...field}
-          />
+          <SelectField label={t("actions.assignee")} options={assigneeOptions} {...field} />
         )}
       />
       <BoundField

@@ -66,7 +66,9 @@ export function DocumentDetails({ document, onNavigate }: DocumentDetailsProps):
     <View className="gap-3">
       <RowGroup>
         <DetailRow label={t("documents.version")}>{String(document.version)}</DetailRow>
-<DetailRow label={t("documents.effectiveDate")}>{formatDate(document.effectiveOn)}</DetailRow>
+        <DetailRow label={t("documents.effectiveDate")}>
+          {formatDate(document.effectiveOn)}
+        </DetailRow>
         {changeNote !== "" && (
           <DetailRow label={t("documents.whatChanged")}>{changeNote}</DetailRow>
         )}

@@ -7,5 +7,5 @@ export function useDocumentsCaption(): string | undefined {
   const waitingCount = useWaitingDocuments().length;
   const documents = useDocumentsQuery().data?.filter((document) => !document.archived);
   if (waitingCount > 0) return t("documents.waitingCount", { count: waitingCount });
-  return documents && t("documents.count", { count: documents.length });
+  return documents?.length ? t("documents.count", { count: documents.length }) : undefined;
 }

@@ -75,11 +75,16 @@ export function EffectiveDateField(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<VersionValues>();
   return (
-    <BoundField control={control} name="effectiveOn" render={(field) => (
-    <DateField
-      label={t("documents.effectiveDate")}
-      helpText={t("documents.effectiveDateHint")}
-      {...field}
-    />)} />
+    <BoundField
+      control={control}
+      name="effectiveOn"
+      render={(field) => (
+        <DateField
+          label={t("documents.effectiveDate")}
+          helpText={t("documents.effectiveDateHint")}
+          {...field}
+        />
+      )}
+    />
   );
 }

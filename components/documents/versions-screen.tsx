@@ -31,7 +31,12 @@ export function VersionsScreen({ documentId }: { documentId: string }): ReactEle
         getGroupTitle={() => title}
         describeRow={(item) => ({
           title: t("documents.versionNumber", { version: item.version }),
-          subtitle: [joinDetails(formatDate(item.effectiveOn), describeCount(item)), item.changeNote].join("\n").trim(),
+          subtitle: [
+            joinDetails(formatDate(item.effectiveOn), describeCount(item)),
+            item.changeNote,
+          ]
+            .join("\n")
+            .trim(),
           trailing: renderStatus(item),
         })}
         columns={[

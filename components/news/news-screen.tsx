@@ -82,7 +82,12 @@ export function NewsScreen(): ReactElement {
       }
     : undefined;
   const empty: EmptyStateProps = isUnreadOnly
-    ? { icon: "check-all", title: t("news.caughtUpTitle"), message: t("news.caughtUpMessage"), action: { label: t("news.seeAll"), onPress: () => setIsUnreadOnly(false) } }
+    ? {
+        icon: "check-all",
+        title: t("news.caughtUpTitle"),
+        message: t("news.caughtUpMessage"),
+        action: { label: t("news.seeAll"), onPress: () => setIsUnreadOnly(false) },
+      }
     : {
         icon: "newspaper-variant-outline",
         title: t("news.emptyTitle"),

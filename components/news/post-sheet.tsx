@@ -82,11 +82,7 @@ export function PostSheet({ post, onClose }: PostSheetProps): ReactElement {
             control={control}
             name="siteId"
             render={(field) => (
-              <SelectField
-                label={t("news.scope")}
-                options={scopeOptions}
-{...field}
-              />
+              <SelectField label={t("news.scope")} options={scopeOptions} {...field} />
             )}
           />
           <BoundField

@@ -12,8 +12,8 @@ import { joinDetails } from "~/lib/format/text";
 import { i18n } from "~/lib/i18n";
 
 interface Appearance {
- icon: IconName;
- tone: Tone;
+  icon: IconName;
+  tone: Tone;
 }
 
 // For a type from a server that is newer than the app.

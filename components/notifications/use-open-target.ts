@@ -1,30 +1,29 @@
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 
-import type { TargetType } from "~/lib/api/generated";
+import { useDueItems } from "~/components/schedules/use-due-items";
+import { useNow } from "~/components/schedules/use-now";
+import { useOpenDueForm } from "~/components/schedules/use-open-due-form";
 import type { PushTarget } from "~/lib/device/push";
-import { MANAGER_ROLES } from "~/lib/roles";
-import { useHasRole } from "~/providers/account";
+import { useCurrentUser } from "~/providers/account";
 
-function findTargetHref({ type, id }: PushTarget, isManager: boolean): Href | undefined {
-  const hrefs: Partial<Record<TargetType, Href>> = {
-    action: `/actions/${id}`,
-    archive: "/reports/archives",
-    company: isManager ? `/companies/${id}` : "/certifications",
-    document: `/documents/${id}`,
-    employee: isManager ? `/roster/${id}` : "/certifications",
-    equipment: `/equipment/${id}`,
-    news: `/news/${id}`,
-    submission: `/submissions/${id}`,
-  };
-  return hrefs[type];
-}
+import { getTargetHref } from "./targets";
 
 /** Returns a function that opens the record that a notification names. */
 export function useOpenTarget(): (target: PushTarget) => void {
-  const isManager = useHasRole(MANAGER_ROLES);
-  return (target) => {
-    const href = findTargetHref(target, isManager);
-    if (href) router.navigate(href);
+  const { role } = useCurrentUser();
+  const dueItems = useDueItems(useNow());
+  const openDueForm = useOpenDueForm();
+
+  /** Falls back on Home, which shows what is still due and asks for the site. */
+  function openSchedule(scheduleId: string): void {
+    const items = dueItems.filter(({ schedule }) => schedule.id === scheduleId);
+    const [siteId, ...otherSiteIds] = items.flatMap(({ siteIds }) => siteIds);
+    if (items[0] && siteId && otherSiteIds.length === 0) openDueForm(items[0], siteId);
     else router.dismissTo("/");
+  }
+
+  return (target) => {
+    if (target.type === "schedule") openSchedule(target.id);
+    else router.navigate(getTargetHref(target, role));
   };
 }

@@ -98,13 +98,19 @@ export function SignoffSheet({ submission, onDecided, onClose }: DecisionSheetPr
       confirmLabel={t("submissions.signOff")}
       onClose={onClose}
     >
-<BoundField control={form.control} name="signatureMediaId" render={(field) => (<SignatureInput
-        label={t("submissions.signature")}
-        error={field.error}
-        id={field.value || null}
-        onChange={(signatureId) => field.onChange(signatureId ?? "")}
-        onAddFile={addTemporaryFile}
-      />)} />
+      <BoundField
+        control={form.control}
+        name="signatureMediaId"
+        render={(field) => (
+          <SignatureInput
+            label={t("submissions.signature")}
+            error={field.error}
+            id={field.value || null}
+            onChange={(signatureId) => field.onChange(signatureId ?? "")}
+            onAddFile={addTemporaryFile}
+          />
+        )}
+      />
     </FormSheet>
   );
 }

@@ -8,14 +8,16 @@ import { Notice } from "~/components/ui/notice";
 import { Text } from "~/components/ui/text";
 import type { SubmissionDetail } from "~/lib/api/generated";
 import { formatNumber } from "~/lib/format/numbers";
+import { getActiveNumberLocale } from "~/lib/i18n";
 import { useApiSource } from "~/services/media";
 
 export function LocationCard({ submission }: { submission: SubmissionDetail }): ReactElement {
   const { t } = useTranslation();
   const { id, revision, siteName: site, gpsAccuracyM, siteDistanceM, siteDirection } = submission;
   const theme = useColorScheme() === "dark" ? "dark" : "light";
-  // The revision keeps the image cache from showing the map of an earlier one.
-  const source = useApiSource(`/submissions/${id}/map?theme=${theme}&revision=${revision}`);
+  // The image cache is keyed by URL, and the map differs by revision and locale.
+  const query = `theme=${theme}&revision=${revision}&locale=${getActiveNumberLocale()}`;
+  const source = useApiSource(`/submissions/${id}/map?${query}`);
   if (gpsAccuracyM === null) {
     return (
       <Notice tone="neutral" icon="map-marker-off-outline" message={t("submissions.noLocation")} />

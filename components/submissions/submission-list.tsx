@@ -127,7 +127,12 @@ export function SubmissionList({ isQueue = false, empty }: SubmissionListProps):
         describeRow={(row) => ({
           title: row.title,
           subtitle: describeSubtitle(row),
-          leading: isQueue && row.status === "approved" ? <IconTile icon="draw" /> : <StatusTile status={row.status} />,
+          leading:
+            isQueue && row.status === "approved" ? (
+              <IconTile icon="draw" />
+            ) : (
+              <StatusTile status={row.status} />
+            ),
           trailing: renderTrailing(row),
         })}
         columns={[

@@ -33,7 +33,8 @@ export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQu
   });
   const items = isQueue ? flattenPages(query.data) : [];
   const index = items.findIndex(({ id }) => id === current?.id);
-  const position = index >= 0 && !query.hasNextPage ? { number: index + 1, total: items.length } : null;
+  const position =
+    index >= 0 && !query.hasNextPage ? { number: index + 1, total: items.length } : null;
   const others = items.filter(({ id }) => id !== current?.id);
   const isAfterCurrent = ({ submittedAt, id }: SubmissionSummary): boolean => {
     const difference = Date.parse(submittedAt) - Date.parse(current?.submittedAt ?? "");

@@ -65,14 +65,17 @@ it("is not available to a client", async () => {
   expect(api.findRequests("GET /actions")).toEqual([]);
 });
 
-it("requires a description and an assignee", async () => {
+it.each([
+  ["a description", "Fill this in"],
+  ["an assignee", "Make a choice"],
+])("requires %s", async (_name, expected) => {
   launchApp((await createPhone([ACTION])).device, "/actions");
   await screen.findByText("Refit the guard rail");
   await pressButton("Add an action");
 
   await pressButton("Save");
 
-  expect(await screen.findAllByText("Fill this in")).toHaveLength(2);
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it("offers only the staff of the action's site as assignees", async () => {
@@ -110,7 +113,9 @@ it("opens an assigned action from Home offline, and sends its closure later", as
   await pressButton(/1 action assigned to you/);
   await pressButton("Close action");
   await enterText("What was done", "Rail refitted");
-  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Close action" })[0]));
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole("button", { name: "Close action" })[0]),
+  );
   await screen.findByText("Closed on this device, and waiting to send.");
 
   await setOnline(api, true);

@@ -1,8 +1,15 @@
+import { addHours } from "date-fns/addHours";
 import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { createPage } from "../support/fake-api";
 import { FakeSocket } from "../support/fake-socket";
-import { buildUser, createSignedInPhone, launchApp, pressButton } from "../support/render-app";
+import {
+  buildUser,
+  createSignedInPhone,
+  launchApp,
+  pressButton,
+  SITE,
+} from "../support/render-app";
 
 const NOTIFICATION = {
   id: "n1",
@@ -125,4 +132,20 @@ it("opens a comment's submission at its comments", async () => {
   await pressButton(/commented on Gate check/);
 
   expect(screen).toHavePathnameWithParams("/submissions/s1?tab=comments");
+});
+
+it("opens the form of an overdue schedule", async () => {
+  const { api, device } = await createSignedInPhone();
+  const [startsAt, dueAt, endsAt] = [-5, -1, 5].map((hours) => addHours(new Date(), hours));
+  const schedule = {
+    ...{ id: "daily", formId: "form", formTitle: "Site walk", siteIds: [SITE.id] },
+    periods: [{ startsAt, dueAt, endsAt, doneSiteIds: [] }],
+  };
+  api.setRoute("GET /schedules/due", createPage([schedule]));
+  launchApp(device);
+  await screen.findByText("Overdue");
+
+  await act(async () => device.pushService.simulateTap({ type: "schedule", id: "daily" }));
+
+  expect(screen.getSearchParams()).toMatchObject({ formId: "form", siteId: SITE.id });
 });

@@ -78,7 +78,7 @@ async def mark_posts_read(db: AsyncSession, principal: Principal, post_ids: list
     receipts = (
         select_visible_news(principal)
         .where(col(NewsPost.id).in_(post_ids), NewsPost.author_id != principal.id)
-        .with_only_columns(col(NewsPost.id), literal(principal.id), func.now())
+        .with_only_columns(col(NewsPost.id), literal(principal.id), literal(get_now()))
     )
     statement = (
         insert(NewsReadReceipt)
