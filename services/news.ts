@@ -27,7 +27,15 @@ const MAX_RECEIPT_RETRY_COUNT = 3;
 
 export const useCreateNewsPost = () => useApiMutation(createNewsPostMutation(), TAGS);
 export const useUpdateNewsPost = () => useApiMutation(updateNewsPostMutation(), TAGS);
-export const useRemoveNewsPost = () => useApiMutation(removeNewsPostMutation(), TAGS);
+
+/** Refetches only the lists, because the removed post would answer 404. */
+export function useRemoveNewsPost() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...removeNewsPostMutation(),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: listNewsQueryKey() }),
+  });
+}
 
 export function useNewsFeedQuery() {
   const enabled = useHasRole(STAFF_ROLES);

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/shell/screen";
+import { useScreenButtons } from "~/components/submissions/use-screen-buttons";
 import { Button } from "~/components/ui/button";
 import { Notice } from "~/components/ui/notice";
 import { QueryState } from "~/components/ui/query-state";
 import { showToast } from "~/components/ui/toast";
 import { describeErrorCode } from "~/lib/format/errors";
-import { useIsWide } from "~/lib/hooks/use-is-wide";
 import type { RequestItem } from "~/lib/sync/items";
 import { useActionQuery, useUnsentActions, useUpdateAction } from "~/services/actions";
 
@@ -40,7 +40,7 @@ function UnsentClosureNotice({ closure }: { closure: RequestItem }): ReactElemen
 
 export function ActionScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const { buttonLayout, buildScreenProps } = useScreenButtons();
   const query = useActionQuery(id);
   const updateAction = useUpdateAction();
   const closure = useUnsentActions().closures.find((item) => item.id === id);
@@ -61,13 +61,12 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
     showToast(t("actions.saved"));
   }
 
-  const size = isWide ? "compact" : "regular";
   const buttons = action?.status === "open" && !closure && (
     <>
       {action.canEdit && (
         <Button
           variant="outline"
-          size={size}
+          size={buttonLayout.size}
           icon="pencil-outline"
           label={t("actions.editShort")}
           onPress={() => setOpenSheet("edit")}
@@ -77,17 +76,12 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
         icon="check"
         label={t("actions.close")}
         onPress={() => setOpenSheet("close")}
-        size={size}
-        className={isWide ? undefined : "flex-1"}
+        {...buttonLayout}
       />
     </>
   );
   return (
-    <Screen
-      title={t("actions.title")}
-      onRefresh={query.refetch}
-      {...(isWide ? { actions: buttons } : { footer: buttons })}
-    >
+    <Screen title={t("actions.title")} onRefresh={query.refetch} {...buildScreenProps(buttons)}>
       {closure && <UnsentClosureNotice closure={closure} />}
       <QueryState query={query}>{(data) => <ActionView action={data} />}</QueryState>
       {action && openSheet === "close" && <CloseSheet action={action} onClose={closeSheet} />}

@@ -16,7 +16,7 @@ import type { Option } from "~/components/ui/option";
 import { SegmentedControl } from "~/components/ui/segmented-control";
 import { SelectField } from "~/components/ui/select-field";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { textSchema } from "~/lib/input-schemas";
+import { choiceSchema, dateSchema, textSchema } from "~/lib/input-schemas";
 import { useCurrentUser } from "~/providers/account";
 import { useOrganisationDate } from "~/providers/organisation-date";
 import { useAssigneesQuery } from "~/services/actions";
@@ -26,12 +26,11 @@ import { PhotosField } from "./photos-field";
 const DEFAULT_DUE_DAYS = 7;
 const PRIORITIES = ["low", "medium", "high"] as const;
 
-const choiceSchema = z.string().min(1, "choice_required");
 const schema = z.object({
   description: textSchema,
   siteId: choiceSchema,
   assigneeId: choiceSchema,
-  dueOn: choiceSchema,
+  dueOn: dateSchema,
   priority: z.enum(PRIORITIES),
   photoIds: z.array(z.string()),
   /** Empty when the action is not about one answer. */
@@ -147,14 +146,7 @@ export function ActionSheet({
       <BoundField
         control={control}
         name="dueOn"
-        render={(field) => (
-          <DateField
-            label={t("actions.dueOn")}
-            value={field.value || null}
-            onChange={(date) => field.onChange(date ?? "")}
-            error={field.error}
-          />
-        )}
+        render={(field) => <DateField label={t("actions.dueOn")} {...field} />}
       />
       <BoundField
         control={control}

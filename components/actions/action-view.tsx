@@ -40,7 +40,7 @@ function SourceSection({ action }: { action: ActionDetail }): ReactElement | nul
         ) : null}
         {equipmentName ? (
           <ListRow
-            title={equipmentName}
+            title={joinDetails(action.equipmentSerial, equipmentName)}
             leading={<IconTile icon="forklift" />}
             onPress={() => router.push(`/equipment/${action.equipmentId}`)}
           />

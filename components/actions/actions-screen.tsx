@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Screen } from "~/components/shell/screen";
 import { SiteSelector } from "~/components/sites/site-selector";
@@ -49,17 +50,23 @@ export function ActionsScreen(): ReactElement {
 
   return (
     <Screen title={t("modules.actions")} layout="list" primaryAction={addAction}>
-      <ChipRow>
-        {FILTERS.map((name) => (
-          <Chip
-            key={name}
-            label={t(`actions.filters.${name}`)}
-            isSelected={name === filter}
-            onPress={() => router.setParams({ filter: name })}
-          />
-        ))}
-      </ChipRow>
-      {hasSiteFilter && <SiteSelector />}
+      <View className="gap-3 lg:flex-row lg:items-center lg:justify-between">
+        <ChipRow>
+          {FILTERS.map((name) => (
+            <Chip
+              key={name}
+              label={t(`actions.filters.${name}`)}
+              isSelected={name === filter}
+              onPress={() => router.setParams({ filter: name })}
+            />
+          ))}
+        </ChipRow>
+        {hasSiteFilter && (
+          <View>
+            <SiteSelector />
+          </View>
+        )}
+      </View>
       <RecordList
         query={{ ...query, data: query.data || rows.length > 0 ? rows : undefined }}
         describeRow={describeActionRow}

@@ -13,9 +13,9 @@ const STATE_STYLES = {
 } as const;
 
 const PRIORITY_STYLES = {
-  low: { tone: "neutral", icon: "chevron-down" },
+  low: { tone: "neutral", icon: "arrow-down" },
   medium: { tone: "neutral", icon: "equal" },
-  high: { tone: "warning", icon: "chevron-double-up" },
+  high: { tone: "warning", icon: "arrow-up" },
 } as const;
 
 /** `unsent` is an action, or its closure, that is still on this device. */

@@ -74,9 +74,8 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
           isLoading={archive.isPending}
           onConfirm={() => archive.mutate({ path }, { onSuccess: handleArchived })}
           onClose={closeSheet}
-        >
-          <Notice message={archive.error && describeError(archive.error)} />
-        </ConfirmSheet>
+          error={archive.error ? describeError(archive.error) : undefined}
+        />
       )}
     </>
   );

@@ -11,9 +11,12 @@ import { Text } from "~/components/ui/text";
 import { SwitchField } from "~/components/ui/toggles";
 import type { DocumentOutput } from "~/lib/api/generated";
 import { formatDate } from "~/lib/format/dates";
+import { joinDetails } from "~/lib/format/text";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
+import { useCompanyNames } from "~/services/companies";
 import { useKeepOffline, useSavedDocuments } from "~/services/offline-documents";
+import { useSiteNames } from "~/services/sites";
 
 import { AdminActions } from "./admin-actions";
 import { formatFolderPath } from "./folders";
@@ -43,6 +46,18 @@ function OfflineSetting({ document }: { document: DocumentOutput }): ReactElemen
       />
     </Card>
   );
+}
+
+function AudienceRow({ document }: { document: DocumentOutput }): ReactElement {
+  const { t } = useTranslation();
+  const getSiteName = useSiteNames();
+  const getCompanyName = useCompanyNames();
+  const siteNames = document.audienceSiteIds.map(getSiteName);
+  const names = [
+    ...(siteNames.length > 0 ? siteNames : [t("documents.allSites")]),
+    ...document.audienceCompanyIds.map(getCompanyName),
+  ];
+  return <DetailRow label={t("documents.sharedWith")}>{joinDetails(...names)}</DetailRow>;
 }
 
 interface DocumentDetailsProps {
@@ -75,6 +90,7 @@ export function DocumentDetails({ document, onNavigate }: DocumentDetailsProps):
         {folder !== "" && (
           <DetailRow label={t("documents.folder")}>{formatFolderPath(folder)}</DetailRow>
         )}
+        {isAdmin && <AudienceRow document={document} />}
       </RowGroup>
       {isManager && requiresAck && released && !archived && (
         <Pressable

@@ -24,7 +24,7 @@ interface VersionSheetProps {
 /** One version's file, and who acknowledged it when. */
 export function VersionSheet({
   documentId,
-  version: { version, mediaId, authorName, changeNote, acknowledgementCount },
+  version: { version, status, mediaId, authorName, changeNote, acknowledgementCount },
   title,
   onClose,
 }: VersionSheetProps): ReactElement {
@@ -33,6 +33,7 @@ export function VersionSheet({
   const [isViewing, setIsViewing] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const query = useVersionAcknowledgementsQuery({ id: documentId, version }, search);
+  const emptyKey = status === "replaced" ? "replaced" : "none";
   const footer = (
     <Button
       icon="file-document-outline"
@@ -71,8 +72,8 @@ export function VersionSheet({
           })}
           empty={{
             icon: "file-sign",
-            title: t("documents.audience.noneTitle"),
-            message: t("documents.audience.noneMessage"),
+            title: t(`documents.audience.${emptyKey}Title`),
+            message: t(`documents.audience.${emptyKey}Message`),
           }}
         />
       </View>

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { navigateBack } from "~/components/shell/navigation";
 import { Screen } from "~/components/shell/screen";
+import { useScreenButtons } from "~/components/submissions/use-screen-buttons";
 import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
-import { Notice } from "~/components/ui/notice";
 import { QueryState } from "~/components/ui/query-state";
 import { showToast } from "~/components/ui/toast";
 import { parseFailure } from "~/lib/api/errors";
@@ -19,8 +19,9 @@ import { PostSheet } from "./post-sheet";
 export function PostScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { buttonLayout, buildScreenProps } = useScreenButtons();
   const removePost = useRemoveNewsPost();
-  // The removal invalidates every news query, and this one would answer 404.
+  // Disabled during removal, whose live event would refetch the post and get a 404.
   const query = useNewsPostQuery(postId, { enabled: removePost.isIdle || removePost.isError });
   const [openSheet, setOpenSheet] = useState<"edit" | "remove" | null>(null);
   const post = parseFailure(query.error).status === 404 ? undefined : query.data;
@@ -37,21 +38,21 @@ export function PostScreen({ postId }: { postId: string }): ReactElement {
     navigateBack("/news");
   }
 
-  const footer = post && (user.role === "admin" || (isAuthor && user.role === "supervisor")) && (
+  const buttons = post && (user.role === "admin" || (isAuthor && user.role === "supervisor")) && (
     <>
       <Button
         variant="dangerOutline"
         label={t("news.remove")}
         onPress={() => setOpenSheet("remove")}
-        className="flex-1"
+        {...buttonLayout}
       />
       {isAuthor && (
-        <Button label={t("news.edit")} onPress={() => setOpenSheet("edit")} className="flex-1" />
+        <Button label={t("news.edit")} onPress={() => setOpenSheet("edit")} {...buttonLayout} />
       )}
     </>
   );
   return (
-    <Screen title={t("modules.news")} footer={footer} onRefresh={query.refetch}>
+    <Screen title={t("modules.news")} onRefresh={query.refetch} {...buildScreenProps(buttons)}>
       <QueryState query={query}>{(data) => <PostCard post={data} isExpanded />}</QueryState>
       {post && openSheet === "edit" && <PostSheet post={post} onClose={() => setOpenSheet(null)} />}
       {openSheet === "remove" && (
@@ -65,9 +66,8 @@ export function PostScreen({ postId }: { postId: string }): ReactElement {
             removePost.mutate({ path: { id: postId } }, { onSuccess: handleRemoved })
           }
           onClose={() => setOpenSheet(null)}
-        >
-          <Notice message={removePost.error && describeError(removePost.error)} />
-        </ConfirmSheet>
+          error={removePost.error ? describeError(removePost.error) : undefined}
+        />
       )}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { NewsOutput } from "~/lib/api/generated";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { lineSchema, textSchema } from "~/lib/input-schemas";
+import { choiceSchema, lineSchema, textSchema } from "~/lib/input-schemas";
 import { useHasRole } from "~/providers/account";
 import { useCreateNewsPost, useUpdateNewsPost } from "~/services/news";
 import { useSiteSelection } from "~/services/sites";
@@ -21,7 +21,7 @@ const COMPANY_SCOPE = "company";
 const schema = z.object({
   title: lineSchema,
   body: textSchema,
-  siteId: lineSchema,
+  siteId: choiceSchema,
   push: z.boolean(),
 });
 

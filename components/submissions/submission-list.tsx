@@ -85,8 +85,9 @@ export function SubmissionList({ isQueue = false, empty }: SubmissionListProps):
     if (row.rejectReason) return t("submissions.quote", { text: row.rejectReason });
     const time = formatTime(row.at);
     if (row.progress) return joinDetails(t("submissions.progress", { ...row.progress }), time);
-    const isOwn = row.userId === user.id;
-    return joinDetails(!isOwn && row.userName, (isOwn || hasSeveralSites) && row.siteName, time);
+    if (row.userId === user.id) return joinDetails(row.siteName, time);
+    const origin = joinDetails(row.userName, time);
+    return hasSeveralSites ? `${origin}\n${row.siteName}` : origin;
   }
 
   function renderTrailing({ status, flagCount }: SubmissionRow): ReactElement | undefined {

@@ -16,6 +16,7 @@ import { PdfButton } from "./pdf-button";
 import { ReviseButton } from "./revise-button";
 import { SubmissionView } from "./submission-detail";
 import { useReviewQueue } from "./use-review-queue";
+import { useScreenButtons } from "./use-screen-buttons";
 
 interface OpenSheet {
   Sheet: typeof RejectSheet;
@@ -32,7 +33,7 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
   // Held here, so that a sheet stays open and shows the conflict when someone else decides first.
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const current = parseFailure(query.error).status === 404 ? undefined : query.data;
-  const buttonLayout = isWide ? ({ size: "compact" } as const) : { className: "flex-1" };
+  const { buttonLayout, buildScreenProps } = useScreenButtons();
 
   function approveSubmission({ revision }: SubmissionDetail): void {
     approve.mutateAsync({ path: { id }, body: { revision } }).then(() => {
@@ -89,19 +90,21 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
   }
 
   const buttons = current && renderButtons(current);
-  const wideActions = current && (
+  const wideButtons = current && (
     <>
       <PdfButton submission={current} variant="outline" />
       {buttons}
     </>
   );
+  const position = queue.position && t("submissions.position", queue.position);
   return (
     <Screen
-      title={queue.position ? t("submissions.position", queue.position) : t("submissions.title")}
+      title={(!isWide && position) || t("submissions.title")}
+      subtitle={position ?? undefined}
       documentTitle={current?.title ?? t("submissions.title")}
       layout="scroll"
       onRefresh={query.refetch}
-      {...(isWide ? { actions: wideActions } : { footer: buttons })}
+      {...buildScreenProps(isWide ? wideButtons : buttons)}
     >
       <QueryState query={query}>
         {(submission) => <SubmissionView submission={submission} />}

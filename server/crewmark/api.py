@@ -78,7 +78,6 @@ def create_api(**options: Any) -> FastAPI:
         # The interactive documentation pages load their scripts from a CDN.
         docs=None,
         webhooks=webhooks,
-        max_body_size=MAX_BODY_BYTES,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
@@ -86,7 +85,8 @@ def create_api(**options: Any) -> FastAPI:
     )
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        # A limit on the app would answer outside the middleware, without CORS headers or our body.
+        app.include_router(router, max_body_size=MAX_BODY_BYTES)
     return app
 
 

@@ -67,7 +67,7 @@ it("is not available to a client", async () => {
 
 it.each([
   ["a description", "Fill this in"],
-  ["an assignee", "Make a choice"],
+  ["an assignee", "Choose one"],
 ])("requires %s", async (_name, expected) => {
   launchApp((await createPhone([ACTION])).device, "/actions");
   await screen.findByText("Refit the guard rail");

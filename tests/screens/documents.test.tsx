@@ -165,6 +165,17 @@ it("deletes offline copies when the session ends", async () => {
   await waitForCopies([]);
 });
 
+it("opens the audience at Acknowledged when nobody is outstanding", async () => {
+  const { api, device } = await createSignedInPhone(buildUser({ role: "admin" }));
+  api.setRoute("GET /documents/procedure/progress", { audienceCount: 2, acknowledgedCount: 2 });
+
+  launchApp(device, "/documents/procedure/audience");
+
+  expect(
+    await screen.findByRole("tab", { name: "Acknowledged", selected: true }),
+  ).toBeOnTheScreen();
+});
+
 it("names who acknowledged a replaced version", async () => {
   const { api, device } = await createSignedInPhone(buildUser({ role: "admin" }));
   await setOnline(api, true);

@@ -100,6 +100,7 @@ async def get_action(db: AsyncSession, principal: Principal, action_id: UUID) ->
             col(creator.name).label("creator_name"),
             col(closer.name).label("closer_name"),
             col(Equipment.name).label("equipment_name"),
+            col(Equipment.serial).label("equipment_serial"),
             form_title.scalar_subquery().label("form_title"),
         )
     )

@@ -63,6 +63,7 @@ class ActionDetail(ActionSummary):
     photo_ids: list[UUID]
     form_title: str | None = Field(description="Null when the caller may not read the submission.")
     equipment_name: str | None
+    equipment_serial: str | None
     closer_name: str | None
     closing_note: str | None
     closing_photo_ids: list[UUID]

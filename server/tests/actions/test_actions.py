@@ -45,7 +45,7 @@ async def test_id_of_another_users_action_returns_409(employee, action):
         ("employee", True, 404),
     ],
 )
-async def test_visibility_by_role(
+async def test_only_admins_and_site_supervisors_read_the_action_of_others(
     admin, site, other_site, action, role, is_same_site, expected_status
 ):
     reader = await create_member(admin, role, sites=[site if is_same_site else other_site])

@@ -53,7 +53,8 @@ async def test_action_takes_the_label_and_equipment_of_its_submission(admin, emp
     await submit_form(employee, form, site, answers=answers, actions=[action])
 
     detail = await get_json(employee, f"/actions/{action['id']}")
-    assert (detail["answerLabel"], detail["equipmentName"]) == ("Brakes", "Toyota 8FG25")
+    source = (detail["answerLabel"], detail["equipmentName"], detail["equipmentSerial"])
+    assert source == ("Brakes", "Toyota 8FG25", "8FG-1042")
 
 
 async def test_action_in_a_group_takes_the_equipment_of_its_row(admin, supervisor, site):

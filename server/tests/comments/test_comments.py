@@ -37,6 +37,13 @@ async def test_client_reads_no_staff_comments(supervisor, client_user, path):
     await post_json(supervisor, path, {"body": "Internal"})
 
     assert await list_bodies(client_user, path) == ["Thanks"]
+
+
+async def test_client_is_not_notified_of_a_staff_comment(supervisor, client_user, path):
+    await post_json(client_user, path, {"body": "Thanks"})
+
+    await post_json(supervisor, path, {"body": "Internal"})
+
     assert await list_notification_types(client_user) == []
 
 

@@ -104,6 +104,13 @@ async def test_admin_sees_who_has_and_has_not_acknowledged(admin, supervisor, em
 
     assert await list_names(admin, document, acknowledged=True) == ["Sam Okafor"]
     assert await list_names(admin, document, acknowledged=False) == ["Alex Kim", "Dana Reyes"]
+
+
+async def test_progress_counts_the_audience_and_its_acknowledgements(
+    admin, supervisor, employee, document
+):
+    await post_acknowledgement(employee, document)
+
     assert await get_json(admin, f"/documents/{document['id']}/progress") == {
         "audienceCount": 3,
         "acknowledgedCount": 1,

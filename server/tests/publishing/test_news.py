@@ -76,8 +76,11 @@ async def test_feed_pages_newest_first(admin):
     assert await list_ids(admin, "/news", cursor=first_page["nextCursor"]) == [posts[0]["id"]]
 
 
-async def test_supervisor_posting_beyond_their_sites_returns_403(supervisor, other_site):
+async def test_supervisor_posting_to_the_company_returns_403(supervisor):
     assert (await supervisor.post("/news", json=build_post())).status_code == 403
+
+
+async def test_supervisor_posting_to_another_site_returns_403(supervisor, other_site):
     assert (await supervisor.post("/news", json=build_post(other_site))).status_code == 403
 
 

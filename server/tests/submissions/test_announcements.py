@@ -113,7 +113,9 @@ async def test_rejection_trigger_notifies_its_role(admin, supervisor, employee, 
         ({"type": "text"}, "fire", " Fire", 1),
     ],
 )
-async def test_answer_trigger(admin, employee, site, settings, equals, answer, expected_count):
+async def test_answer_trigger_notifies_only_on_a_match(
+    admin, employee, site, settings, equals, answer, expected_count
+):
     trigger = {"onEvent": "fieldValue", "fieldKey": "q", "equals": equals, "notifyRole": "admin"}
     fields = [{"key": "q", "label": "Question", **settings}]
     form = await publish_form(admin, fields=fields, triggers=[trigger])

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+
+import { useIsWide } from "~/lib/hooks/use-is-wide";
+
+interface ScreenButtons {
+  /** Spread on each button that shares the bottom bar's width. */
+  buttonLayout: { size: "compact" } | { size: "regular"; className: string };
+  /** Returns the props of `Screen` that hold `buttons`. */
+  buildScreenProps: (buttons: ReactNode) => { actions: ReactNode } | { footer: ReactNode };
+}
+
+/** A record's buttons are in the bottom bar on a phone, and in the header on a wide screen. */
+export function useScreenButtons(): ScreenButtons {
+  const isWide = useIsWide();
+  return {
+    buttonLayout: isWide ? { size: "compact" } : { size: "regular", className: "flex-1" },
+    buildScreenProps: (buttons) => (isWide ? { actions: buttons } : { footer: buttons }),
+  };
+}
