@@ -136,7 +136,9 @@ it("opens a comment's submission at its comments", async () => {
 
 it("opens the form of an overdue schedule", async () => {
   const { api, device } = await createSignedInPhone();
-  const [startsAt, dueAt, endsAt] = [-5, -1, 5].map((hours) => addHours(new Date(), hours));
+  const [startsAt, dueAt, endsAt] = [-5, -1, 5].map((hours) =>
+    addHours(new Date(), hours).toISOString(),
+  );
   const schedule = {
     ...{ id: "daily", formId: "form", formTitle: "Site walk", siteIds: [SITE.id] },
     periods: [{ startsAt, dueAt, endsAt, doneSiteIds: [] }],
