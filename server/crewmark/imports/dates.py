@@ -14,6 +14,26 @@ TIME_SUFFIX = re.compile(r"[ T]\d{1,2}:\d\d.*$")
 YEAR_FIRST = re.compile(r"(\d{4})([-/.]?)(\d{1,2})\2(\d{1,2})")
 # With hyphens, a two-digit year could come first, so that spelling needs all four digits.
 YEAR_LAST = re.compile(r"(\d{1,2})[-/.] ?(\d{1,2})(?:[-/.] ?(\d{4})|[/.](\d\d))")
+SPANISH_MONTHS = (
+    "ene enero, feb febrero, marzo, abr abril, mayo, junio, julio, ago agosto,"
+    " set septiembre setiembre, octubre, noviembre, dic diciembre"
+)
+SPANISH_WEEKDAYS = "lunes martes miércoles jueves viernes sábado domingo"
+
+
+class BilingualParserInfo(parser.parserinfo):
+    """Adds Spanish to dateutil's English, as in "lunes, 4 de marzo de 2019"."""
+
+    JUMP = [*parser.parserinfo.JUMP, "de", "del", *SPANISH_WEEKDAYS.split()]  # noqa: RUF012
+    MONTHS = [  # noqa: RUF012
+        (*english, *spanish.split())
+        for english, spanish in zip(
+            parser.parserinfo.MONTHS, SPANISH_MONTHS.split(","), strict=True
+        )
+    ]
+
+
+PARSER_INFO = BilingualParserInfo(dayfirst=True)
 
 
 def match_year_last(text: str) -> re.Match[str] | None:
@@ -31,11 +51,13 @@ def detect_date_order(texts: Collection[str]) -> tuple[DateOrder | None, str | N
 
 
 def parse_named_month(text: str) -> date:
+    if not any(map(PARSER_INFO.month, re.findall("[A-Za-z]+", text))):
+        raise ValueError(f"text={text!r} has no month name")
     # dateutil fills in missing parts from `default`, so two defaults expose them.
     defaults = (datetime(2000, 1, 1), datetime(2004, 3, 3))  # noqa: DTZ001
-    first, second = (parser.parse(text, default=value, dayfirst=True) for value in defaults)
-    if first != second or not re.search("[A-Za-z]{3}", text):
-        raise ValueError(f"text={text!r} is not a whole date with a month name")
+    first, second = (parser.parse(text, PARSER_INFO, default=value) for value in defaults)
+    if first != second:
+        raise ValueError(f"text={text!r} lacks a day or a year")
     return first.date()
 
 
@@ -46,7 +68,7 @@ def parse_date(text: str, order: DateOrder | None) -> date | None:
             parsed = date(int(match[1]), int(match[3]), int(match[4]))
         elif match := YEAR_LAST.fullmatch(text):
             day, month = match.group(2, 1) if order is DateOrder.MONTH_FIRST else match.group(1, 2)
-            year = parser.parserinfo().convertyear(int(match[3] or match[4]))
+            year = PARSER_INFO.convertyear(int(match[3] or match[4]))
             parsed = date(year, int(month), int(day))
         else:
             parsed = parse_named_month(text)

@@ -1,14 +1,18 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request
+from anyio import to_thread
+from fastapi import APIRouter, Depends, Query, Request, Response
 from pydantic import StringConstraints
 
-from crewmark.accounts.dependencies import CurrentUploader
+from crewmark.accounts.dependencies import CurrentAdmin, CurrentUploader
 from crewmark.core.database import Database
+from crewmark.core.language import RequestLanguage
 from crewmark.core.principal import Role
+from crewmark.core.responses import FILE_HEADERS, FILE_RESPONSES
 from crewmark.imports import service
 from crewmark.imports.schemas import DateOrder, ImportField, ImportKind, ImportPreview
 from crewmark.imports.spreadsheet import MAX_FILE_BYTES
+from crewmark.imports.templates import XLSX_MEDIA_TYPE, create_template
 
 router = APIRouter(prefix="/imports", tags=["imports"])
 
@@ -37,6 +41,15 @@ async def receive_import(
 
 
 ReceivedImport = Annotated[service.ImportRequest, Depends(receive_import)]
+
+
+@router.get("/{kind}/template", response_class=Response, responses=FILE_RESPONSES)
+async def get_import_template(
+    _admin: CurrentAdmin, kind: ImportKind, language: RequestLanguage
+) -> Response:
+    """An empty XLSX workbook, with headers in the request's language."""
+    content = await to_thread.run_sync(create_template, kind, language)
+    return Response(content, media_type=XLSX_MEDIA_TYPE, headers=FILE_HEADERS)
 
 
 @router.post("/{kind}/preview", max_body_size=MAX_FILE_BYTES, openapi_extra=FILE_BODY)

@@ -6,8 +6,9 @@ from datetime import date
 from typing import Any
 
 from crewmark.core.schemas import MAX_LINE_LENGTH
-from crewmark.imports.columns import COLUMN_SPECS
+from crewmark.imports.columns import COLUMN_SPECS, ColumnSpec
 from crewmark.imports.dates import parse_date
+from crewmark.imports.names import join_name
 from crewmark.imports.schemas import (
     DateOrder,
     ImportField,
@@ -19,11 +20,16 @@ from crewmark.imports.spreadsheet import Sheet, SheetRow
 
 DATE_FIELDS = (ImportField.HIRED_ON, ImportField.COMPLETED_ON, ImportField.EXPIRES_ON)
 ID_FIELDS = (ImportField.TAG, ImportField.SERIAL)
-BLANK_MARKERS = {"-", "\u2013", "\u2014", "n/a", "na", "none", "null", "never"}
+PERSON_FIELDS = {ImportKind.EMPLOYEES: ImportField.NAME, ImportKind.TRAINING: ImportField.EMPLOYEE}
+LAST_NAME_FIELDS = (ImportField.LAST_NAME, ImportField.SECOND_LAST_NAME)
+BLANK_MARKERS = {
+    *("-", "\u2013", "\u2014", "n/a", "na", "none", "null", "never"),
+    *("n/d", "s/n", "no aplica", "ninguno", "ninguna", "nunca", "no vence", "no caduca"),
+}
 # A spreadsheet saves a long numeric id as 1.23457E+11, which has lost its last digits.
 ROUNDED_ID_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
-# Control characters, and spreadsheet error values such as #REF!.
-INVALID_TEXT_PATTERN = re.compile(r"[\x00-\x1f\x7f]|^#[A-Z/0]+[!?A]$")
+# Control characters, and spreadsheet error values such as #REF! and #¡VALOR!.
+INVALID_TEXT_PATTERN = re.compile(r"[\x00-\x1f\x7f]|^#([¡¿]?[A-Z/0]+[!?]|N/[AD])$")
 
 
 @dataclass
@@ -65,6 +71,20 @@ def check_cell(row: ImportRow, name: ImportField, date_order: DateOrder | None) 
             row.add_problem(name, ImportProblemCode.INVALID_DATE)
 
 
+def is_blank(text: str, spec: ColumnSpec) -> bool:
+    if spec.required or (spec.field in LAST_NAME_FIELDS and text.isalpha()):
+        # "Na" is a surname.
+        return not text
+    return not text or text.lower() in BLANK_MARKERS
+
+
+def merge_last_names(row: ImportRow, name: ImportField) -> None:
+    last_names = [row.texts.pop(part) for part in LAST_NAME_FIELDS if part in row.texts]
+    if last_names and not row.problems:
+        row.texts[name] = join_name(row.texts[name], last_names)
+        check_cell(row, name, None)
+
+
 def parse_rows(
     kind: ImportKind, sheet: Sheet, matches: dict[ImportField, int], date_order: DateOrder | None
 ) -> list[ImportRow]:
@@ -76,11 +96,13 @@ def parse_rows(
         if len(sheet_row.cells) > len(sheet.headers):
             row.add_problem(None, ImportProblemCode.EXTRA_CELLS)
             continue
-        for name, is_required, _ in COLUMN_SPECS[kind]:
-            text = get_cell(sheet_row, matches.get(name))
-            if text and (is_required or text.lower() not in BLANK_MARKERS):
-                row.texts[name] = text
-                check_cell(row, name, date_order)
-            elif is_required:
-                row.add_problem(name, ImportProblemCode.REQUIRED)
+        for spec in COLUMN_SPECS[kind]:
+            text = get_cell(sheet_row, matches.get(spec.field))
+            if not is_blank(text, spec):
+                row.texts[spec.field] = text
+                check_cell(row, spec.field, date_order)
+            elif spec.required:
+                row.add_problem(spec.field, ImportProblemCode.REQUIRED)
+        if kind in PERSON_FIELDS:
+            merge_last_names(row, PERSON_FIELDS[kind])
     return rows

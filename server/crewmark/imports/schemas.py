@@ -11,6 +11,8 @@ class ImportKind(StrEnum):
 
 class ImportField(StrEnum):
     NAME = "name"
+    LAST_NAME = "lastName"
+    SECOND_LAST_NAME = "secondLastName"
     JOB_TITLE = "jobTitle"
     SITE = "site"
     TAG = "tag"

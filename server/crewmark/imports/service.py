@@ -64,8 +64,8 @@ def parse_file(request: ImportRequest) -> ParsedFile:
     indexes = request.matches or match_headers(request.kind, sheet.headers)
     indexes = {name: index for name, index in indexes.items() if index < len(sheet.headers)}
     matches = [
-        ImportMatch(field=name, required=is_required, column_index=indexes.get(name))
-        for name, is_required, _ in COLUMN_SPECS[request.kind]
+        ImportMatch(field=spec.field, required=spec.required, column_index=indexes.get(spec.field))
+        for spec in COLUMN_SPECS[request.kind]
     ]
     date_order, ambiguous_date = request.date_order, None
     if date_order is None:

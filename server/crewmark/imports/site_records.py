@@ -9,10 +9,10 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
+from crewmark.imports.names import build_name_key
 from crewmark.imports.plan import Plan, Record, group_items, report_repeats
 from crewmark.imports.rows import ImportRow
 from crewmark.imports.schemas import ImportField, ImportProblemCode
-from crewmark.roster.compliance import normalise_name
 from crewmark.tags.service import normalise_tag
 
 
@@ -21,7 +21,7 @@ def get_identifier(row: ImportRow, name: ImportField) -> str:
 
 
 def get_name_key(row: ImportRow) -> str:
-    return normalise_name(row.texts[ImportField.NAME])
+    return build_name_key(row.texts[ImportField.NAME])
 
 
 @dataclass(frozen=True)
@@ -36,10 +36,10 @@ class SiteRecordPlanner:
 
     def resolve_sites(self, rows: list[ImportRow]) -> dict[int, UUID]:
         """Return site ids by row number."""
-        sites_by_name = group_items(self.sites, lambda site: normalise_name(site["name"]))
+        sites_by_name = group_items(self.sites, lambda site: build_name_key(site["name"]))
         site_ids = {}
         for row in rows:
-            match sites_by_name[normalise_name(row.texts[ImportField.SITE])]:
+            match sites_by_name[build_name_key(row.texts[ImportField.SITE])]:
                 case [site]:
                     site_ids[row.number] = site["id"]
                 case []:
@@ -80,9 +80,9 @@ class SiteRecordPlanner:
         self, rows: list[ImportRow], site_ids: dict[int, UUID], matched_ids: set[UUID]
     ) -> dict[int, Record]:
         unmatched = [record for record in self.records if record["id"] not in matched_ids]
-        by_name = group_items(unmatched, lambda record: normalise_name(record["name"]))
+        by_name = group_items(unmatched, lambda record: build_name_key(record["name"]))
         by_site = group_items(
-            unmatched, lambda item: (normalise_name(item["name"]), item["site_id"])
+            unmatched, lambda item: (build_name_key(item["name"]), item["site_id"])
         )
         name_counts = Counter(map(get_name_key, rows))
         matches = {}
@@ -126,6 +126,9 @@ class SiteRecordPlanner:
                 for name, column in self.columns.items()
             }
             stored = matches.get(row.number)
+            if stored and build_name_key(stored["name"]) == get_name_key(row):
+                # "JOSE ALVAREZ" must not replace "José Álvarez".
+                del columns[ImportField.NAME]
             plan.add_row(
                 row, stored["name"] if stored else row.texts[ImportField.NAME], stored, columns
             )

@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from crewmark.imports.names import build_name_key
 from crewmark.imports.plan import Plan, Record, group_items, report_repeats
 from crewmark.imports.rows import ImportRow
 from crewmark.imports.schemas import ImportField, ImportProblemCode
@@ -11,10 +12,10 @@ from crewmark.tags.service import normalise_tag
 
 def match_employees(rows: list[ImportRow], employees: list[Record]) -> dict[int, Record]:
     """Return employees by row number. A badge tag tells apart people with the same name."""
-    by_name = group_items(employees, lambda employee: normalise_name(employee["name"]))
+    by_name = group_items(employees, lambda employee: build_name_key(employee["name"]))
     matches = {}
     for row in rows:
-        candidates = by_name[normalise_name(row.texts[ImportField.EMPLOYEE])]
+        candidates = by_name[build_name_key(row.texts[ImportField.EMPLOYEE])]
         if tag_key := normalise_tag(row.texts.get(ImportField.TAG, "")):
             by_tag = group_items(candidates, lambda item: normalise_tag(item["badge_tag"] or ""))
             candidates = by_tag[tag_key] or by_tag[""]

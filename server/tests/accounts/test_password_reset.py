@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from crewmark.accounts import service
+from tests.support.accounts import post_login
 from tests.support.clients import generate_email
 
 NEW_PASSWORD = "a new passphrase"
@@ -25,8 +26,7 @@ async def code(anonymous, admin, mail_sink):
 async def test_emailed_code_sets_the_password(anonymous, admin, code):
     await confirm_reset(anonymous, code)
 
-    body = {"email": admin.user["email"], "password": NEW_PASSWORD}
-    assert (await anonymous.post("/auth/login", json=body)).status_code == 200
+    assert (await post_login(anonymous, admin.user["email"], NEW_PASSWORD)).status_code == 200
 
 
 async def test_code_is_single_use(anonymous, code):

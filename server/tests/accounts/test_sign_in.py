@@ -1,6 +1,7 @@
 import pytest
 
 from crewmark.core.settings import get_settings
+from tests.support.accounts import post_login
 from tests.support.clients import PASSWORD, create_client, generate_email
 from tests.support.factories import list_ids, post_json
 
@@ -14,10 +15,6 @@ def build_registration(**overrides):
         "password": PASSWORD,
         **overrides,
     }
-
-
-async def post_login(client, email, password=PASSWORD):
-    return await client.post("/auth/login", json={"email": email, "password": password})
 
 
 async def test_registration_creates_an_admin(anonymous):

@@ -1,5 +1,6 @@
+from tests.support.accounts import post_login
 from tests.support.clients import PASSWORD, create_client
-from tests.support.factories import post_json
+from tests.support.factories import post_json, read_json
 
 NEW_PASSWORD = "a different passphrase"
 SETTINGS = {"name": "Southgate", "timezone": "Pacific/Auckland"}
@@ -8,11 +9,6 @@ SETTINGS = {"name": "Southgate", "timezone": "Pacific/Auckland"}
 async def change_password(client, current_password=PASSWORD):
     body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
     return await client.post("/profile/password", json=body)
-
-
-async def sign_in(anonymous, member, password):
-    body = {"email": member.user["email"], "password": password}
-    return await post_json(anonymous, "/auth/login", body)
 
 
 async def test_organisation_settings_reach_renewed_sessions(admin, employee):
@@ -41,11 +37,12 @@ async def test_profile_update_renames_the_user(employee):
 async def test_new_password_signs_in(anonymous, employee):
     await change_password(employee)
 
-    assert (await sign_in(anonymous, employee, NEW_PASSWORD))["user"]["id"] == employee.user["id"]
+    assert (await post_login(anonymous, employee.user["email"], NEW_PASSWORD)).status_code == 200
 
 
 async def test_password_change_revokes_only_other_sessions(app, anonymous, employee):
-    other_device = create_client(app, (await sign_in(anonymous, employee, PASSWORD))["token"])
+    session = read_json(await post_login(anonymous, employee.user["email"]))
+    other_device = create_client(app, session["token"])
 
     await change_password(employee)
 

@@ -4,6 +4,7 @@ from sqlalchemy.exc import DBAPIError
 
 from crewmark.core.database import begin_transaction
 from crewmark.users import service as users_service
+from tests.support.accounts import post_login, put_user
 from tests.support.clients import PASSWORD
 from tests.support.factories import get_json, post_json
 
@@ -13,28 +14,21 @@ async def list_events(admin, **filters):
     return [(item["actorName"], item["resource"], item["verb"]) for item in items]
 
 
-async def promote_user(admin, user, site):
-    body = {"name": user["name"], "role": "supervisor", "siteIds": [site["id"]], "active": True}
-    return await admin.put(f"/users/{user['id']}", json=body)
-
-
 @pytest.mark.parametrize(("password", "verb"), [(PASSWORD, "signedIn"), ("wrong", "signInFailed")])
 async def test_sign_in_attempt_is_logged(anonymous, admin, password, verb):
-    await anonymous.post("/auth/login", json={"email": admin.user["email"], "password": password})
+    await post_login(anonymous, admin.user["email"], password)
 
     assert await list_events(admin) == [("Alex Kim", "session", verb)]
 
 
-async def test_role_change_is_logged_with_the_new_role(admin, employee, site):
-    await promote_user(admin, employee.user, site)
+async def test_role_change_is_logged_with_the_new_role(admin, employee):
+    await put_user(admin, employee, role="supervisor")
 
     [entry] = (await get_json(admin, "/audit-entries", resource="user"))["items"]
     assert (entry["subject"], entry["role"]) == (employee.user["email"], "supervisor")
 
 
-async def test_change_is_rolled_back_when_its_entry_cannot_be_written(
-    admin, employee, site, monkeypatch
-):
+async def test_change_is_rolled_back_when_its_entry_cannot_be_written(admin, employee, monkeypatch):
     record_entry = users_service.record_audit_entry
     monkeypatch.setattr(
         users_service,
@@ -44,7 +38,7 @@ async def test_change_is_rolled_back_when_its_entry_cannot_be_written(
         ),
     )
 
-    response = await promote_user(admin, employee.user, site)
+    response = await put_user(admin, employee, role="supervisor")
 
     assert response.status_code == 500
     assert (await post_json(employee, "/auth/refresh"))["user"]["role"] == "employee"

@@ -14,7 +14,16 @@ from crewmark.imports.schemas import ImportKind
         ("training", "Persona", "employee"),
         ("training", "Completado el", "completedOn"),
         ("training", "Vence el", "expiresOn"),
+        ("training", "FECHA VENCIMIENTO", "expiresOn"),
+        ("training", "Capacitacion", "course"),
+        ("employees", "Número de credencial", "tag"),
+        ("employees", "Badge no.", "tag"),
+        ("employees", "Nombre(s)", "name"),
+        ("equipment", "N.º de serie", "serial"),
+        ("equipment", "N° serie", "serial"),
+        ("equipment", "No. de serie", "serial"),
+        ("equipment", "S/N", "serial"),
     ],
 )
-def test_label_shown_in_the_app_matches_its_field(kind, header, expected_field):
+def test_header_matches_its_field(kind, header, expected_field):
     assert match_headers(ImportKind(kind), [header]) == {expected_field: 0}

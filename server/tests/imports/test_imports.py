@@ -4,7 +4,7 @@ from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
-from openpyxl import Workbook
+from openpyxl import Workbook, load_workbook
 
 from tests.support.factories import create_employee, create_equipment, get_json, list_ids, read_json
 
@@ -24,7 +24,18 @@ SAVED_BY_EXCEL = (
     "Inés Muñoz;Rigger, lead;NORTH YARD ;000981;23.05.2018\r\n;;;;\r\n"
     "Jürgen Weiß;Welder;harbour;2E7;03.10.2022\r\n"
 )
+SPANISH = (
+    "Nombre(s);Apellidos;Cargo;Obra;N.º de credencial;Fecha de alta\r\n"
+    "Inés;Muñoz;Rigger, lead;North Yard;000981;23 de mayo de 2018\r\n"
+    "Jürgen;Weiß;Welder;Harbour;2E7;03-oct-22\r\n"
+)
 TRAINING = "Employee,Course,Completed,Expires\nLee Tran,First aid,03/04/2020,03/04/2023\n"
+
+
+def save_workbook(workbook):
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
 
 
 def create_workbook():
@@ -35,9 +46,7 @@ def create_workbook():
     sheet.append(["Inés Muñoz", "Rigger, lead", "North Yard", 981, date(2018, 5, 23)])
     sheet.append(["Jürgen Weiß", "Welder", "Harbour", "2E7", date(2022, 10, 3)])
     sheet["D2"].number_format = "000000"
-    output = BytesIO()
-    workbook.save(output)
-    return output.getvalue()
+    return save_workbook(workbook)
 
 
 def create_zip(content):
@@ -72,13 +81,75 @@ async def list_roster(admin):
         SAVED_BY_EXCEL.encode("cp1252"),
         SAVED_BY_EXCEL.replace(";", "\t").encode("utf-16"),
         create_workbook(),
+        SPANISH.encode("cp1252"),
     ],
-    ids=["clean", "byte order mark", "saved by Excel", "Unicode text", "workbook"],
+    ids=["clean", "byte order mark", "saved by Excel", "Unicode text", "workbook", "Spanish"],
 )
 async def test_file_reads_like_the_clean_one(admin, content):
     await post_file(admin, "employees", content)
 
     assert await list_roster(admin) == EXPECTED_ROSTER
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_name"),
+    [
+        ("Site,First name,Last name\nHarbour,Min,Na", "Min Na"),
+        ("Site,Full name,Last name\nHarbour,Ana Costa,COSTA", "Ana Costa"),
+        ("Obra,Apellido paterno,Apellido materno,Nombre\nHarbour,Paz,Paz,Eva", "Eva Paz Paz"),
+    ],
+)
+async def test_last_name_columns_complete_the_name(admin, content, expected_name):
+    preview = await preview_file(admin, "employees", content)
+
+    assert preview["changes"][0]["values"] == {"name": expected_name, "site": "Harbour"}
+
+
+async def test_name_without_accents_leaves_the_employee_unchanged(admin, site):
+    await create_employee(admin, site, name="Inés Muñoz")
+
+    preview = await preview_file(admin, "employees", "Name,Site\nINES MUNOZ,North Yard\n")
+
+    assert (preview["addedCount"], preview["unchangedCount"]) == (0, 1)
+
+
+async def test_spanish_training_is_credited_without_accents(admin, site):
+    await create_employee(admin, site, name="Inés Muñoz")
+    content = "Trabajador,Curso,Fecha,Vencimiento\nInes Munoz,Altura,4 ene 2020,No vence\n"
+
+    [change] = (await preview_file(admin, "training", content))["changes"]
+
+    assert (change["label"], change["values"]["completedOn"]) == ("Inés Muñoz", "2020-01-04")
+
+
+async def fetch_template(admin, kind, language):
+    response = await admin.get(f"/imports/{kind}/template", headers={"Accept-Language": language})
+    return load_workbook(BytesIO(response.content))
+
+
+async def test_template_has_headers_in_the_requested_language(admin):
+    workbook = await fetch_template(admin, "equipment", "es-MX")
+
+    assert list(workbook.active.values) == [("Nombre *", "Identificador", "Etiqueta", "Obra *")]
+
+
+@pytest.mark.parametrize("language", ["en", "es"])
+@pytest.mark.parametrize(
+    ("kind", "row"),
+    [
+        ("employees", ["Bo Lind", "Welder", "Harbour", "007", date(2020, 1, 2)]),
+        ("training", ["Lee Tran", "007", "First aid", date(2020, 1, 2), date(2023, 1, 2)]),
+        ("equipment", ["Pump", "0077", "A1", "Harbour"]),
+    ],
+)
+async def test_every_column_of_a_filled_template_is_matched(admin, language, kind, row):
+    workbook = await fetch_template(admin, kind, language)
+    workbook.active.append(row)
+
+    preview = await preview_file(admin, kind, save_workbook(workbook))
+
+    indexes = [match["columnIndex"] for match in preview["matches"]]
+    assert [index for index in indexes if index is not None] == list(range(len(row)))
 
 
 async def test_preview_writes_nothing(admin):
@@ -131,6 +202,8 @@ async def test_imported_tag_is_reserved(admin, site):
         ("Bo,Welder,Harbour,1.23457E+11,", "roundedId"),
         ("Bo,Welder,Harbour,,2021-02-29", "invalidDate"),
         ("Bo,#REF!,Harbour,,", "invalidText"),
+        ("Bo,#¡VALOR!,Harbour,,", "invalidText"),
+        ("Bo,#N/D,Harbour,,", "invalidText"),
         ("Bo,Welder, senior,Harbour,7,2020-01-01", "extraCells"),
     ],
 )

@@ -5,20 +5,12 @@ import pytest
 
 from crewmark.accounts import service
 from crewmark.core.database import begin_transaction
+from tests.support.accounts import post_login, put_user
 from tests.support.clients import PASSWORD, create_client, create_member, generate_email
 from tests.support.equipment import create_key_client
 from tests.support.factories import get_json, post_json, read_json
 
 NEW_PASSWORD = "another horse battery"
-
-
-async def sign_in(client, user, password=PASSWORD):
-    return await client.post("/auth/login", json={"email": user["email"], "password": password})
-
-
-async def update_user(admin, member, **changes):
-    body = {**member.user, "active": True, **changes}
-    read_json(await admin.put(f"/users/{member.user['id']}", json=body))
 
 
 async def reset_password(client, user, mail_sink):
@@ -40,7 +32,7 @@ def revocations(app, admin, vendor_user, mail_sink):
         "sign-out": lambda device: device.post("/auth/logout"),
         "password change": lambda _: vendor_user.post("/profile/password", json=change),
         "reset": lambda _: reset_password(create_client(app), vendor_user.user, mail_sink),
-        "user deactivation": lambda _: update_user(admin, vendor_user, active=False),
+        "user deactivation": lambda _: put_user(admin, vendor_user, active=False),
         "company deactivation": deactivate_company,
     }
 
@@ -50,7 +42,9 @@ def revocations(app, admin, vendor_user, mail_sink):
 )
 async def test_revocation_ends_the_token_and_the_cookie(app, vendor_user, revocations, cause):
     browser = create_client(app)
-    device = create_client(app, read_json(await sign_in(browser, vendor_user.user))["token"])
+    device = create_client(
+        app, read_json(await post_login(browser, vendor_user.user["email"]))["token"]
+    )
 
     await revocations[cause](device)
 
@@ -69,13 +63,13 @@ async def test_sign_in_that_overlaps_a_reset_is_refused(anonymous, employee, mon
 
     monkeypatch.setattr(service, "verify_password", verify_during_reset)
 
-    assert (await sign_in(anonymous, employee.user)).status_code == 401
+    assert (await post_login(anonymous, employee.user["email"])).status_code == 401
 
 
 async def test_reset_link_signs_in_while_attempts_are_limited(anonymous, employee, mail_sink):
     for _ in range(10):
-        await sign_in(anonymous, employee.user, "wrong")
-    assert (await sign_in(anonymous, employee.user)).status_code == 429
+        await post_login(anonymous, employee.user["email"], "wrong")
+    assert (await post_login(anonymous, employee.user["email"])).status_code == 429
 
     response = await reset_password(anonymous, employee.user, mail_sink)
 
@@ -84,7 +78,7 @@ async def test_reset_link_signs_in_while_attempts_are_limited(anonymous, employe
 
 async def test_failed_attempts_leave_a_signed_in_device_working(anonymous, employee):
     for _ in range(11):
-        await sign_in(anonymous, employee.user, "wrong")
+        await post_login(anonymous, employee.user["email"], "wrong")
 
     assert (await employee.post("/auth/refresh")).status_code == 200
 
@@ -95,7 +89,7 @@ async def test_invite_code_ends_with_its_issuers_admin_role(anonymous, admin, ch
     body = {"name": "Kim Lee", "email": generate_email(), "role": "admin"}
     invite = await post_json(issuer, "/invites", body)
 
-    await update_user(admin, issuer, **changes)
+    read_json(await put_user(admin, issuer, **changes))
 
     body = {"code": invite["code"], "password": PASSWORD}
     assert (await anonymous.post("/auth/accept-invite", json=body)).status_code == 422
@@ -105,7 +99,7 @@ async def test_invite_of_a_former_admin_can_be_resent(anonymous, admin):
     issuer = await create_member(admin, "admin")
     body = {"name": "Kim Lee", "email": generate_email(), "role": "employee"}
     invite = await post_json(issuer, "/invites", body)
-    await update_user(admin, issuer, active=False)
+    read_json(await put_user(admin, issuer, active=False))
 
     resent = await post_json(admin, f"/invites/{invite['id']}/resend")
 
@@ -117,7 +111,7 @@ async def test_api_key_ends_with_its_creator(admin):
     creator = await create_member(admin, "admin")
     key_client = await create_key_client(creator, "readReports")
 
-    await update_user(admin, creator, active=False)
+    read_json(await put_user(admin, creator, active=False))
 
     assert (await key_client.get("/reports")).status_code == 401
 

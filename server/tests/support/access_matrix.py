@@ -98,6 +98,7 @@ ROWS = [
     Row("GET /companies/{vendor_company}", SITE_MANAGERS | VENDOR, shows="vendor-contact"),
     Row("GET /companies/{client_company}", SITE_MANAGERS | CLIENT, shows="client-contact"),
     Row("PUT /companies/{new_company}", ADMIN, COMPANY),
+    Row("GET /imports/employees/template", ADMINS),
     Row("POST /imports/employees/preview", ADMINS, SPREADSHEET),
     Row("POST /imports/employees", ADMINS, b"Name,Site\nKim Lee,Harbour\n"),
 
