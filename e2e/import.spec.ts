@@ -1,14 +1,14 @@
+import type { Page } from "@playwright/test";
+
 import { listEmployees } from "~/lib/api/generated";
 
+import { chooseFile } from "./support/files";
 import { expect, findText, pressButton, test } from "./support/fixtures";
 
-async function chooseFile(page, content) {
+async function openEmployeeImport(page: Page, content: string) {
   await page.goto("/import?kind=employees");
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (
-    await chooser
-  ).setFiles({ name: "crew.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
+  const file = { name: "crew.csv", mimeType: "text/csv", buffer: Buffer.from(content) };
+  await chooseFile(page, "Choose a file", file);
 }
 
 test("an admin matches a column, answers the date question and imports", async ({
@@ -17,7 +17,7 @@ test("an admin matches a column, answers the date question and imports", async (
   openApp,
 }) => {
   const page = await openApp(admin, "wide");
-  await chooseFile(page, "Who;Site;Hired\nInés Muñoz;riverside tower;03/04/2020\n");
+  await openEmployeeImport(page, "Who;Site;Hired\nInés Muñoz;riverside tower;03/04/2020\n");
   await pressButton(page, "Name: Choose");
   await page.getByRole("radio", { name: "Who" }).click();
   await pressButton(page, "Date order: Choose");
@@ -33,7 +33,7 @@ test("an admin matches a column, answers the date question and imports", async (
 test("a problem is shown by row and blocks the import", async ({ admin, openApp }) => {
   const page = await openApp(admin);
 
-  await chooseFile(page, "Name,Site\nBo Lind,Harbor\n");
+  await openEmployeeImport(page, "Name,Site\nBo Lind,Harbor\n");
 
   await expect(findText(page, "Row 2 · Site")).toBeVisible();
   await expect(page.getByRole("button", { name: "Import", exact: true })).toBeDisabled();
@@ -41,7 +41,7 @@ test("a problem is shown by row and blocks the import", async ({ admin, openApp 
 
 test("adding an unknown site from the preview unblocks the import", async ({ admin, openApp }) => {
   const page = await openApp(admin);
-  await chooseFile(page, "Name,Site\nBo Lind,Harbor\nAna Costa,Harbor\n");
+  await openEmployeeImport(page, "Name,Site\nBo Lind,Harbor\nAna Costa,Harbor\n");
   await pressButton(page, "Add “Harbor” as a site");
 
   await pressButton(page, "Save");

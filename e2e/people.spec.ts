@@ -11,6 +11,7 @@ import {
   type CompanyKind,
 } from "~/lib/api/generated";
 
+import { chooseFile } from "./support/files";
 import { addSignature } from "./support/fill";
 import { createMember, expect, findText, pressButton, test } from "./support/fixtures";
 
@@ -76,18 +77,20 @@ test("a vendor renews an expired certificate, and the supervisor sees it", async
   await pressButton(page, /Liability insurance.*Expired/);
   await pressButton(page, "Renew");
   await pressButton(page, "1 year");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
   const buffer = Buffer.from(createCertificatePdf("Liability insurance", []));
-  await (await fileChooser).setFiles({ name: "policy.pdf", mimeType: "application/pdf", buffer });
+  await chooseFile(page, "Choose a file", {
+    name: "policy.pdf",
+    mimeType: "application/pdf",
+    buffer,
+  });
   await findText(page, "policy.pdf").waitFor();
 
   await pressButton(page, "Save");
 
-  await expect(page.getByRole("button", { name: /Liability insurance.*OK/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Liability insurance.*Valid/ })).toBeVisible();
   const supervisorPage = await openApp(supervisor, "wide");
   await supervisorPage.goto(`/companies/${companyId}`);
-  await pressButton(supervisorPage, /Liability insurance.*OK/);
+  await pressButton(supervisorPage, /Liability insurance.*Valid/);
   await expect(supervisorPage.getByRole("button", { name: "View certificate" })).toBeVisible();
 });
 

@@ -20,7 +20,13 @@ export const useCompaniesQuery = (enabled = true) =>
     enabled,
   });
 
-export const useCompanyQuery = (id: string) => useQuery(getCompanyOptions({ path: { id } }));
+/** Falls back to the company's row in the cached list, so that it opens at once and offline. */
+export function useCompanyQuery(id: string) {
+  const { data, error, refetch } = useQuery(getCompanyOptions({ path: { id } }));
+  const listed = useCompaniesQuery(false).data?.find((company) => company.id === id);
+  return { data: data ?? listed, error, refetch };
+}
+
 export const useCreateCompany = () => useApiMutation(createCompanyMutation(), TAGS);
 export const useUpdateCompany = () => useApiMutation(updateCompanyMutation(), TAGS);
 

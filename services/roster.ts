@@ -1,6 +1,11 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from "@tanstack/react-query";
 
-import { listEmployees, type ListEmployeesData } from "~/lib/api/generated";
+import { listEmployees, type EmployeeOutput, type ListEmployeesData } from "~/lib/api/generated";
 import {
   createEmployeeMutation,
   getEmployeeOptions,
@@ -8,6 +13,7 @@ import {
   listEmployeesQueryKey,
   updateEmployeeMutation,
 } from "~/lib/api/generated/@tanstack/react-query.gen";
+import type { Page } from "~/lib/api/pagination";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 
@@ -30,6 +36,17 @@ export const useRosterSummaryQuery = (siteId: string | undefined) =>
     enabled: useHasRole(MANAGER_ROLES),
   });
 
-export const useEmployeeQuery = (id: string) => useQuery(getEmployeeOptions({ path: { id } }));
+/** Falls back to the employee's row in a cached list, so that it opens at once and offline. */
+export function useEmployeeQuery(id: string) {
+  const { data, error, refetch } = useQuery(getEmployeeOptions({ path: { id } }));
+  const queryClient = useQueryClient();
+  const findListed = () =>
+    queryClient
+      .getQueriesData<InfiniteData<Page<EmployeeOutput>>>({ queryKey: listEmployeesQueryKey() })
+      .flatMap(([, list]) => list?.pages?.flatMap((page) => page.items) ?? [])
+      .find((employee) => employee.id === id);
+  return { data: data ?? findListed(), error, refetch };
+}
+
 export const useCreateEmployee = () => useApiMutation(createEmployeeMutation(), TAGS);
 export const useUpdateEmployee = () => useApiMutation(updateEmployeeMutation(), TAGS);

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ImportReview } from "~/components/imports/import-review";
+import { ImportStart } from "~/components/imports/import-start";
 import { RoleGate } from "~/components/shell/role-gate";
-import { Screen } from "~/components/shell/screen";
-import { EmptyState } from "~/components/ui/empty-state";
 import { showErrorToast, showToast } from "~/components/ui/toast";
 import { pickFile } from "~/lib/device/file-picker";
 
@@ -39,14 +38,7 @@ export default function ImportRoute(): ReactElement {
       {file ? (
         <ImportReview key={file.uri} kind={kind} file={file} onChooseFile={chooseFile} />
       ) : (
-        <Screen title={t(`imports.kinds.${kind}`)} layout="scroll">
-          <EmptyState
-            icon="file-table-outline"
-            title={t("imports.startTitle")}
-            message={t(`imports.hints.${kind}`)}
-            action={{ label: t("imports.chooseFile"), icon: "upload", onPress: chooseFile }}
-          />
-        </Screen>
+        <ImportStart kind={kind} onChooseFile={chooseFile} />
       )}
     </RoleGate>
   );

@@ -6,14 +6,16 @@ import { Chip, ChipRow } from "~/components/ui/chip";
 import { CalendarSheet } from "~/components/ui/date-field";
 import type { IconName } from "~/components/ui/icon";
 import { IconTile } from "~/components/ui/icon-tile";
-import { OptionSheet } from "~/components/ui/option-sheet";
 import { RecordList } from "~/components/ui/record-list";
 import { SearchField } from "~/components/ui/search-field";
-import type { AuditEntryOutput, AuditResource } from "~/lib/api/generated";
+import { SelectChip } from "~/components/ui/select-chip";
+import type { AuditResource } from "~/lib/api/generated";
 import { formatDate, formatDateTime, formatDay, formatTime } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
 import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
 import { useAuditEntriesQuery } from "~/services/audit";
+
+import { describeEvent, describeSubject } from "./describe-entry";
 
 const RESOURCE_ICONS: Record<AuditResource, IconName> = {
   session: "login",
@@ -38,37 +40,32 @@ const RESOURCES = Object.keys(RESOURCE_ICONS) as AuditResource[];
 export function AuditScreen(): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const [resource, setResource] = useState<AuditResource | "all">("all");
+  const [resource, setResource] = useState<AuditResource>();
   const [day, setDay] = useState<string | null>(null);
-  const [openSheet, setOpenSheet] = useState<"resource" | "day" | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
   const query = useAuditEntriesQuery({
-    resource: resource === "all" ? undefined : resource,
+    resource,
     day: day ?? undefined,
-    search: useDebouncedValue(search) || undefined,
+    search: useDebouncedValue(search.trim()) || undefined,
   });
-  const describeEvent = (entry: AuditEntryOutput): string =>
-    joinDetails(t(`audit.resources.${entry.resource}`), t(`audit.verbs.${entry.verb}`));
-  const describeSubject = ({ subject, role, verb }: AuditEntryOutput): string =>
-    verb === "imported"
-      ? t("audit.rowCount", { count: Number(subject) })
-      : joinDetails(subject, role && t(`roles.${role}`));
 
   return (
     <Screen title={t("modules.audit")} layout="list">
       <SearchField label={t("audit.search")} value={search} onChange={setSearch} />
       <ChipRow>
-        <Chip
-          icon="chevron-down"
-          label={t(`audit.resources.${resource}`)}
-          isSelected={resource !== "all"}
-          onPress={() => setOpenSheet("resource")}
+        <SelectChip
+          title={t("audit.event")}
+          allLabel={t("audit.resources.all")}
+          placeholder={t("audit.resources.all")}
+          options={RESOURCES.map((value) => ({ value, label: t(`audit.resources.${value}`) }))}
+          value={resource}
+          onChange={(value) => setResource(RESOURCES.find((name) => name === value))}
         />
         <Chip
           icon="chevron-down"
           label={day ? formatDate(day) : t("audit.anyDay")}
           isSelected={day !== null}
-          onPress={() => setOpenSheet("day")}
+          onPress={() => setIsChoosingDay(true)}
         />
       </ChipRow>
       <RecordList
@@ -76,7 +73,9 @@ export function AuditScreen(): ReactElement {
         getGroupTitle={(entry) => formatDay(entry.at)}
         describeRow={(entry) => ({
           title: describeEvent(entry),
-          subtitle: joinDetails(entry.actorName, describeSubject(entry), formatTime(entry.at)),
+          subtitle: [describeSubject(entry), joinDetails(entry.actorName, formatTime(entry.at))]
+            .filter(Boolean)
+            .join("\n"),
           leading: (
             <IconTile
               icon={RESOURCE_ICONS[entry.resource]}
@@ -90,7 +89,7 @@ export function AuditScreen(): ReactElement {
           { title: t("audit.actor"), render: (entry) => entry.actorName },
           { title: t("audit.time"), render: (entry) => formatDateTime(entry.at) },
         ]}
-        isFiltered={search !== "" || resource !== "all" || day !== null}
+        isFiltered={search !== "" || resource !== undefined || day !== null}
         empty={{
           icon: "history",
           title: t("audit.emptyTitle"),
@@ -98,20 +97,13 @@ export function AuditScreen(): ReactElement {
           action: { label: t("common.refresh"), icon: "refresh", onPress: query.refetch },
         }}
       />
-      {openSheet === "resource" && (
-        <OptionSheet
-          title={t("audit.event")}
-          options={["all" as const, ...RESOURCES].map((value) => ({
-            value,
-            label: t(`audit.resources.${value}`),
-          }))}
-          selectedValues={[resource]}
-          onSelect={setResource}
-          onClose={closeSheet}
+      {isChoosingDay && (
+        <CalendarSheet
+          label={t("audit.day")}
+          value={day}
+          onChange={setDay}
+          onClose={() => setIsChoosingDay(false)}
         />
-      )}
-      {openSheet === "day" && (
-        <CalendarSheet label={t("audit.day")} value={day} onChange={setDay} onClose={closeSheet} />
       )}
     </Screen>
   );

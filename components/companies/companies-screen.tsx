@@ -47,7 +47,7 @@ export function CompaniesScreen(): ReactElement {
           title: company.name,
           subtitle: describeSites(company),
           leading: <Avatar name={company.name} />,
-          trailing: <CompanyBadge company={company} />,
+          trailing: kind === "client" && company.active ? null : <CompanyBadge company={company} />,
         })}
         columns={[
           { title: t("common.name"), flex: 1.5, render: ({ name }) => name },

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { CompanyDocuments } from "~/components/documents/company-documents";
 import { CertificationSections } from "~/components/roster/certification-sections";
 import { RecordLayout } from "~/components/roster/record-layout";
-import { omitStaleError } from "~/components/roster/section-query";
+import { SectionState } from "~/components/roster/section-state";
 import { TrainingSheet } from "~/components/roster/training-sheet";
+import { useMainAction } from "~/components/roster/use-main-action";
 import { Screen } from "~/components/shell/screen";
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
@@ -56,11 +57,13 @@ export function CompanyScreen({ id }: { id: string }): ReactElement {
   const certifications = useCertificationsQuery(holder, isVendor);
   const [isAdding, setIsAdding] = useState(false);
   const add = { label: t("training.vendor.add"), onPress: () => setIsAdding(true) };
+  const mainAction = useMainAction(isVendor ? { ...add, icon: "plus" } : undefined);
   return (
     <Screen
       title={t("companies.company")}
+      documentTitle={query.data?.name}
       layout="scroll"
-      primaryAction={isVendor ? add : undefined}
+      {...mainAction}
       onRefresh={() => Promise.all([query.refetch(), isVendor && certifications.refetch()])}
     >
       <QueryState query={query}>
@@ -68,11 +71,11 @@ export function CompanyScreen({ id }: { id: string }): ReactElement {
           <RecordLayout
             name={company.name}
             subtitle={t(`roles.${company.kind}`)}
-            badge={<CompanyBadge company={company} />}
+            badges={<CompanyBadge company={company} />}
             details={<CompanyDetails company={company} />}
           >
             {isVendor && (
-              <QueryState query={omitStaleError(certifications)}>
+              <SectionState query={certifications}>
                 {(list) => (
                   <CertificationSections
                     title={t("companies.certificates")}
@@ -80,7 +83,7 @@ export function CompanyScreen({ id }: { id: string }): ReactElement {
                     holder={holder}
                   />
                 )}
-              </QueryState>
+              </SectionState>
             )}
             <ContactsSection company={company} />
             <CompanyDocuments companyId={id} />

@@ -41,7 +41,7 @@ export function CompanySheet({ kind, company, onClose }: CompanySheetProps): Rea
       const body = { ...company, ...values, kind };
       if (company) await updateCompany.mutateAsync({ path: { id: company.id }, body });
       else await createCompany.mutateAsync({ body });
-      showToast(t("roster.saved", { name: values.name }));
+      showToast(t("companies.saved", { name: values.name }));
       onClose();
     },
   });

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyNote } from "~/components/roster/empty-note";
-import { omitStaleError } from "~/components/roster/section-query";
+import { SectionState } from "~/components/roster/section-state";
 import { InviteSheet } from "~/components/team/invite-sheet";
 import { PersonBadge, PersonSheet, type Person } from "~/components/team/person";
 import { Avatar } from "~/components/ui/avatar";
 import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
-import { QueryState } from "~/components/ui/query-state";
 import { flattenPages } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
 import type { CompanyOutput } from "~/lib/api/generated";
@@ -25,7 +24,7 @@ export function LoginsSection({ company }: { company: CompanyOutput }): ReactEle
   const invite = { label: t("team.inviteShort"), onPress: () => setIsInviting(true) };
   return (
     <Section title={t("companies.logins")} action={company.active ? invite : undefined}>
-      <QueryState query={omitStaleError(users)}>
+      <SectionState query={users}>
         {() =>
           people.length === 0 ? (
             <EmptyNote message={t("companies.noLogins", { name: company.name })} />
@@ -44,7 +43,7 @@ export function LoginsSection({ company }: { company: CompanyOutput }): ReactEle
             </RowGroup>
           )
         }
-      </QueryState>
+      </SectionState>
       {isInviting && <InviteSheet company={company} onClose={() => setIsInviting(false)} />}
       {openPerson && <PersonSheet person={openPerson} onClose={() => setOpenPerson(null)} />}
     </Section>

@@ -19,6 +19,7 @@ import {
 import { formatDay } from "~/lib/format/dates";
 import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails } from "~/lib/format/text";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 import { useOrganisationDate } from "~/providers/organisation-date";
@@ -34,6 +35,7 @@ export function EquipmentScreen(): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useHasRole(["admin"]);
   const isManager = useHasRole(MANAGER_ROLES);
+  const isWide = useIsWide();
   const today = useOrganisationDate();
   const getSiteName = useSiteNames();
   const { selectedSite } = useSiteSelection();
@@ -67,28 +69,40 @@ export function EquipmentScreen(): ReactElement {
       ? t("equipment.inspectedOn", { date: formatDay(lastInspectedAt) })
       : t("equipment.neverInspected");
 
+  const toolVariant = isWide ? "outline" : "link";
+  const tools = (
+    <>
+      {isManager && Boolean(catalogue?.records.length) && (
+        <LabelButton
+          variant={toolVariant}
+          label={t("equipment.labels")}
+          filter={selectedSite ? { siteId: selectedSite.id } : {}}
+        />
+      )}
+      {isAdmin && (
+        <Button
+          variant={toolVariant}
+          size="compact"
+          icon="tray-arrow-up"
+          label={t("equipment.import")}
+          onPress={() => router.push("/import?kind=equipment")}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Screen title={t("modules.equipment")} layout="list" primaryAction={addItem}>
-      <View className="-my-2 min-h-12 flex-row flex-wrap items-center gap-x-3">
-        <View className="grow">
+    <Screen
+      title={t("modules.equipment")}
+      layout="list"
+      actions={isWide ? tools : undefined}
+      primaryAction={addItem}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-4">
+        <View className="max-w-full grow">
           <SiteSelector />
         </View>
-        {isManager && Boolean(catalogue?.records.length) && (
-          <LabelButton
-            variant="link"
-            label={t("equipment.labels")}
-            filter={selectedSite ? { siteId: selectedSite.id } : {}}
-          />
-        )}
-        {isAdmin && (
-          <Button
-            variant="link"
-            size="compact"
-            icon="tray-arrow-up"
-            label={t("equipment.import")}
-            onPress={() => router.push("/import?kind=equipment")}
-          />
-        )}
+        {!isWide && <View className="-my-3 flex-row gap-3">{tools}</View>}
       </View>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
@@ -128,7 +142,7 @@ export function EquipmentScreen(): ReactElement {
         columns={[
           { title: t("common.name"), flex: 2, render: (item) => item.name },
           { title: t("equipment.serial"), render: (item) => item.serial },
-          { title: t("equipment.site"), flex: 1.3, render: (item) => getSiteName(item.siteId) },
+          { title: t("sites.site"), flex: 1.3, render: (item) => getSiteName(item.siteId) },
           {
             title: t("equipment.lastInspection"),
             render: ({ lastInspectedAt: at }) => (at ? formatDay(at) : t("equipment.noneYet")),

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -117,10 +116,10 @@ export function EquipmentSheet({
         inputMode="numeric"
       />
       {item && (
-        <Controller
+        <BoundField
           control={control}
           name="active"
-          render={({ field }) => (
+          render={(field) => (
             <SwitchField
               label={t("equipment.statuses.retired")}
               helpText={t("equipment.retiredHint")}

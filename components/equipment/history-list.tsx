@@ -3,8 +3,8 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { SectionState } from "~/components/roster/section-state";
 import { Chip, ChipRow } from "~/components/ui/chip";
-import { QueryState } from "~/components/ui/query-state";
 import { RecordList } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
 import type { EquipmentHistoryKind } from "~/lib/api/generated";
@@ -65,7 +65,7 @@ export function HistoryList({ itemId, lastEventId, summary }: HistoryListProps):
     return (
       <ScrollView>
         {header}
-        <QueryState query={query}>{() => null}</QueryState>
+        <SectionState query={query}>{() => null}</SectionState>
       </ScrollView>
     );
   }

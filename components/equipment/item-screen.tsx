@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { openNewForm } from "~/components/fill/use-start-form";
+import { useMainAction } from "~/components/roster/use-main-action";
 import { Screen } from "~/components/shell/screen";
-import { Button } from "~/components/ui/button";
 import { QueryState } from "~/components/ui/query-state";
 import { parseFailure } from "~/lib/api/errors";
 import type { EquipmentOutput } from "~/lib/api/generated";
@@ -34,14 +34,15 @@ function LoadedItemScreen({ item }: { item: EquipmentOutput }): ReactElement {
     return t(item.inspectionFormId ? "equipment.formUnavailable" : "equipment.formMissing");
   }
 
-  const startButton = canInspect && (
-    <Button
-      icon="clipboard-check-outline"
-      size={isWide ? "compact" : "regular"}
-      label={t("equipment.startInspection")}
-      onPress={() => openNewForm({ formId: form.id, siteId: item.siteId, equipmentId: item.id })}
-      className={isWide ? "" : "flex-1"}
-    />
+  const mainAction = useMainAction(
+    canInspect
+      ? {
+          icon: "clipboard-check-outline",
+          label: t("equipment.startInspection"),
+          onPress: () =>
+            openNewForm({ formId: form.id, siteId: item.siteId, equipmentId: item.id }),
+        }
+      : undefined,
   );
   const summary = (
     <ItemSummary
@@ -55,11 +56,7 @@ function LoadedItemScreen({ item }: { item: EquipmentOutput }): ReactElement {
   const history = { itemId: item.id, lastEventId: lastSeen && (lastSeen.event?.id ?? null) };
   const closeSheet = (): void => setOpenSheet(null);
   return (
-    <Screen
-      title={t("modules.equipment")}
-      layout="list"
-      {...(isWide ? { actions: startButton } : { footer: startButton })}
-    >
+    <Screen title={t("equipment.item")} layout="list" documentTitle={item.name} {...mainAction}>
       {isWide ? (
         <View className="flex-1 flex-row gap-8">
           <ScrollView className="flex-[2]" contentContainerClassName="gap-3 pb-8">
@@ -87,7 +84,7 @@ export function ItemScreen({ id }: { id: string }): ReactElement {
   const item = catalogue.dataUpdatedAt > query.dataUpdatedAt ? (listed ?? query.data) : query.data;
   if (item && parseFailure(query.error).status !== 404) return <LoadedItemScreen item={item} />;
   return (
-    <Screen title={t("modules.equipment")}>
+    <Screen title={t("equipment.item")}>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );

@@ -11,6 +11,7 @@ import type { DeviceEventOutput, EquipmentOutput } from "~/lib/api/generated";
 import { getEquipmentStatus, isOverdue } from "~/lib/equipment/status";
 import { formatDate, formatDateTime, formatDay } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 import { useOrganisationDate } from "~/providers/organisation-date";
@@ -40,6 +41,7 @@ export function ItemSummary({
   const today = useOrganisationDate();
   const isAdmin = useHasRole(["admin"]);
   const isManager = useHasRole(MANAGER_ROLES);
+  const isNarrow = useIsNarrow();
   const siteName = useSiteNames()(item.siteId);
   const describeLocation = useEventLocation();
   const { inspectionDueOn: dueOn, inspectionIntervalDays: intervalDays, serviceChangedAt } = item;
@@ -49,7 +51,13 @@ export function ItemSummary({
     <>
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <Text role="heading" aria-level={2} variant="title" className="shrink">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            maxFontSizeMultiplier={1.5}
+            className="min-w-0 shrink"
+          >
             {item.name}
           </Text>
           <EquipmentStatusBadge status={getEquipmentStatus(item, today)} />
@@ -71,13 +79,13 @@ export function ItemSummary({
         />
       )}
       <RowGroup>
-        <View className="flex-row">
-          <View className="flex-1">
+        <View className={isNarrow ? "" : "flex-row"}>
+          <View className={isNarrow ? "" : "flex-1"}>
             <DetailRow label={t("equipment.lastInspection")}>
               {item.lastInspectedAt ? formatDateTime(item.lastInspectedAt) : t("equipment.noneYet")}
             </DetailRow>
           </View>
-          <View className="flex-1 border-l border-border">
+          <View className={`border-border ${isNarrow ? "border-t" : "flex-1 border-l"}`}>
             <DetailRow label={t("equipment.nextInspection")}>
               <Text variant="value" color={isLate ? "warning" : "foreground"}>
                 {dueOn ? formatDay(dueOn) : t("equipment.notSet")}

@@ -47,6 +47,7 @@ export function ServiceSheet({
         control={form.control}
         name="reason"
         label={t("equipment.service.reason")}
+        isRequired
         multiline
       />
     </FormSheet>

@@ -10,18 +10,25 @@ import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import type { ImportChange, ImportPreview } from "~/lib/api/generated";
+import type { ImportChange, ImportField, ImportKind, ImportPreview } from "~/lib/api/generated";
 import { formatDate } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
+
+import { getFieldLabel } from "./labels";
 
 const MAX_OFFERED_SITES = 5;
 const DATE_FIELDS = ["hiredOn", "completedOn", "expiresOn"];
 
-function describeValues({ label, values }: ImportChange): string {
-  const entries = Object.entries(values).filter(([, value]) => value !== label);
-  return joinDetails(
-    ...entries.map(([field, value]) => (DATE_FIELDS.includes(field) ? formatDate(value) : value)),
-  );
+/** An update names each field that changes. */
+function describeValues(kind: ImportKind, { label, values, isNew }: ImportChange): string {
+  const entries = Object.entries(values) as [ImportField, string][];
+  const details = entries
+    .filter(([field, value]) => value !== label && field !== "employee")
+    .map(([field, value]) => {
+      const text = DATE_FIELDS.includes(field) ? formatDate(value) : value;
+      return isNew && field !== "expiresOn" ? text : `${getFieldLabel(kind, field)}: ${text}`;
+    });
+  return joinDetails(...details);
 }
 
 function RemainderNote({ count }: { count: number }): ReactElement | null {
@@ -35,9 +42,11 @@ function RemainderNote({ count }: { count: number }): ReactElement | null {
 }
 
 export function ImportProblems({
+  kind,
   preview,
   onAddSite,
 }: {
+  kind: ImportKind;
   preview: ImportPreview;
   onAddSite: (name: string) => void;
 }): ReactElement {
@@ -64,7 +73,7 @@ export function ImportProblems({
         {preview.problems.map(({ row, field, code, value, otherRow }, index) => (
           <ListRow
             key={index}
-            title={joinDetails(t("imports.row", { row }), field && t(`imports.fields.${field}`))}
+            title={joinDetails(t("imports.row", { row }), field && getFieldLabel(kind, field))}
             subtitle={t(`imports.problems.${code}`, { value, otherRow })}
             leading={<IconTile icon="alert-circle-outline" tone="danger" />}
           />
@@ -75,7 +84,13 @@ export function ImportProblems({
   );
 }
 
-export function ImportChanges({ preview }: { preview: ImportPreview }): ReactElement {
+export function ImportChanges({
+  kind,
+  preview,
+}: {
+  kind: ImportKind;
+  preview: ImportPreview;
+}): ReactElement {
   const { t } = useTranslation();
   const { addedCount, updatedCount, unchangedCount, changes } = preview;
   return (
@@ -93,7 +108,7 @@ export function ImportChanges({ preview }: { preview: ImportPreview }): ReactEle
             <ListRow
               key={change.row}
               title={change.label}
-              subtitle={describeValues(change)}
+              subtitle={describeValues(kind, change)}
               trailing={
                 <Badge
                   tone={change.isNew ? "success" : "primary"}

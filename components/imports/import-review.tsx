@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { navigateBack } from "~/components/shell/navigation";
-import { Screen } from "~/components/shell/screen";
 import { SiteSheet } from "~/components/sites/site-sheet";
 import { Button, type ButtonAction } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
@@ -18,6 +16,7 @@ import { describeError } from "~/lib/format/errors";
 import { useApplyImport, useImportPreviewQuery, type ImportRequest } from "~/services/imports";
 
 import { ColumnMatches } from "./column-matches";
+import { ImportFrame, leaveImport } from "./import-frame";
 import { ImportChanges, ImportProblems } from "./import-outcome";
 
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
@@ -41,7 +40,7 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
   function importRows(): void {
     applyImport.mutateAsync(request).then(({ addedCount, updatedCount }) => {
       showToast(t("imports.done", { addedCount, updatedCount }));
-      navigateBack(kind === "equipment" ? "/equipment" : "/roster");
+      leaveImport(kind);
     }, showErrorToast);
   }
 
@@ -52,7 +51,7 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
 
   const footer = (
     <Button
-      label={preview?.canApply ? t("imports.apply", { count }) : t("imports.title")}
+      label={preview?.canApply && count > 0 ? t("imports.apply", { count }) : t("imports.title")}
       disabled={!preview?.canApply || count === 0}
       isLoading={isFetching || applyImport.isPending}
       onPress={importRows}
@@ -60,7 +59,7 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
     />
   );
   return (
-    <Screen title={t(`imports.kinds.${kind}`)} footer={footer}>
+    <ImportFrame kind={kind} footer={footer}>
       <RowGroup>
         <ListRow
           title={file.name}
@@ -79,6 +78,7 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
       {preview && (
         <>
           <ColumnMatches
+            kind={kind}
             preview={preview}
             onChange={(columns) => setOptions({ ...options, columns })}
           />
@@ -97,12 +97,12 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
             />
           )}
           {preview.problemCount > 0 && (
-            <ImportProblems preview={preview} onAddSite={setNewSiteName} />
+            <ImportProblems kind={kind} preview={preview} onAddSite={setNewSiteName} />
           )}
-          {preview.canApply && <ImportChanges preview={preview} />}
+          {preview.canApply && <ImportChanges kind={kind} preview={preview} />}
         </>
       )}
       {newSiteName && <SiteSheet initialName={newSiteName} onClose={closeSiteSheet} />}
-    </Screen>
+    </ImportFrame>
   );
 }

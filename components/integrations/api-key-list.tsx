@@ -108,7 +108,7 @@ export function ApiKeyList({ createAction }: { createAction: ButtonAction }): Re
           title: key.name,
           subtitle: `${describeScopes(key)}\n${t("integrations.lastUsedAt", { time: describeLastUse(key) })}`,
           leading: <IconTile icon="key-outline" tone={key.revokedAt ? "neutral" : "primary"} />,
-          trailing: renderStatus(key),
+          trailing: getKeyStatus(key) === "active" ? null : renderStatus(key),
         })}
         columns={[
           { title: t("common.name"), flex: 2, render: (key) => key.name },

@@ -1,9 +1,9 @@
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { BoundField } from "~/components/ui/bound-field";
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
@@ -15,7 +15,6 @@ import { toggleValue } from "~/components/ui/option";
 import { Sheet } from "~/components/ui/sheet";
 import { CheckboxField } from "~/components/ui/toggles";
 import type { ApiKeyScope } from "~/lib/api/generated";
-import { describeFieldCode } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { lineSchema } from "~/lib/input-schemas";
 import { useCreateApiKey } from "~/services/api-keys";
@@ -71,16 +70,14 @@ export function NewKeySheet({ onClose }: { onClose: () => void }): ReactElement 
         control={form.control}
         name="name"
         label={t("common.name")}
+        isRequired
         helpText={t("integrations.nameHint")}
       />
-      <Controller
+      <BoundField
         control={form.control}
         name="scopes"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <FieldFrame
-            label={t("integrations.access")}
-            error={error?.message && describeFieldCode(error.message)}
-          >
+        render={({ value, onChange, error }) => (
+          <FieldFrame label={t("integrations.access")} error={error}>
             {SCOPES.map((scope) => (
               <CheckboxField
                 key={scope}

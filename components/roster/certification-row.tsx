@@ -4,7 +4,7 @@ import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import type { Certification } from "~/lib/api/generated";
 
-import { ComplianceBadge, STATUS_APPEARANCES } from "./compliance-badge";
+import { CertificationBadge, STATUS_APPEARANCES } from "./compliance-badge";
 import { useExpiry } from "./use-expiry";
 
 export function CertificationRow({
@@ -22,7 +22,7 @@ export function CertificationRow({
       title={record.courseName}
       subtitle={describeExpiry(record.expiresOn)}
       leading={<IconTile icon={icon} tone={STATUS_APPEARANCES[status].tone} />}
-      trailing={<ComplianceBadge status={status} />}
+      trailing={<CertificationBadge status={status} />}
       onPress={onPress}
     />
   );

@@ -11,7 +11,7 @@ import type { Holder } from "~/services/training";
 
 import { CertificationRow } from "./certification-row";
 import { CertificationSheet } from "./certification-sheet";
-import { ComplianceBadge } from "./compliance-badge";
+import { CertificationBadge } from "./compliance-badge";
 import { EmptyNote } from "./empty-note";
 import { TrainingSheet } from "./training-sheet";
 
@@ -49,8 +49,8 @@ export function CertificationSections({
                 key={name}
                 title={name}
                 subtitle={t("training.requiredForJob")}
-                leading={<IconTile icon="school-outline" tone="neutral" />}
-                trailing={<ComplianceBadge status="missing" />}
+                leading={<IconTile icon="school-outline" tone="danger" />}
+                trailing={<CertificationBadge status="missing" />}
                 onPress={holder && (() => setCourseToAdd(name))}
               />
             ))}

@@ -17,7 +17,7 @@ import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 import { useDeleteTrainingRecord, type Holder } from "~/services/training";
 
-import { ComplianceBadge } from "./compliance-badge";
+import { CertificationBadge } from "./compliance-badge";
 import { TrainingSheet } from "./training-sheet";
 import { useExpiry } from "./use-expiry";
 
@@ -61,7 +61,7 @@ export function CertificationSheet({
         </DetailRow>
         <DetailRow
           label={t("training.expiresOn")}
-          trailing={isCurrent && <ComplianceBadge status={getStatus(expiresOn)} />}
+          trailing={isCurrent && <CertificationBadge status={getStatus(expiresOn)} />}
         >
           {expiresOn ? formatDate(expiresOn) : t("training.noExpiry")}
         </DetailRow>

@@ -12,10 +12,17 @@ export const STATUS_APPEARANCES: Record<TrainingStatus, { tone: Tone; icon: Icon
   ok: { tone: "success", icon: "check-circle-outline" },
   expiring: { tone: "warning", icon: "clock-outline" },
   expired: { tone: "danger", icon: "close-circle-outline" },
-  missing: { tone: "neutral", icon: "minus-circle-outline" },
+  missing: { tone: "danger", icon: "minus-circle-outline" },
 };
 
-export function ComplianceBadge({
+/** The status of a person or a vendor, across all of their certifications. */
+export function ComplianceBadge({ status }: { status: ComplianceStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge {...STATUS_APPEARANCES[status]} label={t(`roster.statuses.${status}`)} />;
+}
+
+/** The status of one certification. */
+export function CertificationBadge({
   status,
   label,
 }: {

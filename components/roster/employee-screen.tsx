@@ -5,17 +5,19 @@ import { EmployeeDeviceEvents } from "~/components/equipment/employee-device-eve
 import { Screen } from "~/components/shell/screen";
 import { Badge } from "~/components/ui/badge";
 import { QueryState } from "~/components/ui/query-state";
+import { joinDetails } from "~/lib/format/text";
 import { useEmployeeQuery } from "~/services/roster";
 import { useSiteNames } from "~/services/sites";
 import { useCertificationsQuery } from "~/services/training";
 
 import { CertificationSections } from "./certification-sections";
-import { ComplianceBadge } from "./compliance-badge";
+import { CertificationBadge, ComplianceBadge } from "./compliance-badge";
 import { EmployeeDetails } from "./employee-details";
 import { RecordLayout } from "./record-layout";
-import { omitStaleError } from "./section-query";
+import { SectionState } from "./section-state";
 import { SubmissionSection } from "./submission-section";
 import { TrainingSheet } from "./training-sheet";
+import { useMainAction } from "./use-main-action";
 
 export function EmployeeScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
@@ -24,22 +26,38 @@ export function EmployeeScreen({ id }: { id: string }): ReactElement {
   const query = useEmployeeQuery(id);
   const certifications = useCertificationsQuery(holder);
   const [isAdding, setIsAdding] = useState(false);
-  const add = { label: t("training.employee.add"), onPress: () => setIsAdding(true) };
+  const missingCount = certifications.data?.missingCourseNames.length ?? 0;
+  const mainAction = useMainAction(
+    query.data && {
+      label: t("training.employee.add"),
+      icon: "plus",
+      onPress: () => setIsAdding(true),
+    },
+  );
   return (
     <Screen
       title={t("roster.employee")}
+      documentTitle={query.data?.name}
       layout="scroll"
-      primaryAction={query.data && add}
+      {...mainAction}
       onRefresh={() => Promise.all([query.refetch(), certifications.refetch()])}
     >
       <QueryState query={query}>
         {(employee) => (
           <RecordLayout
             name={employee.name}
-            subtitle={employee.jobTitle || getSiteName(employee.siteId)}
-            badge={
+            subtitle={joinDetails(employee.jobTitle, getSiteName(employee.siteId))}
+            badges={
               employee.active ? (
-                <ComplianceBadge status={employee.complianceStatus} />
+                <>
+                  <ComplianceBadge status={employee.complianceStatus} />
+                  {missingCount > 0 && (
+                    <CertificationBadge
+                      status="missing"
+                      label={t("training.missingCount", { count: missingCount })}
+                    />
+                  )}
+                </>
               ) : (
                 <Badge label={t("roster.hasLeft")} />
               )
@@ -56,7 +74,7 @@ export function EmployeeScreen({ id }: { id: string }): ReactElement {
               </>
             }
           >
-            <QueryState query={omitStaleError(certifications)}>
+            <SectionState query={certifications}>
               {(list) => (
                 <CertificationSections
                   title={t("modules.certifications")}
@@ -64,7 +82,7 @@ export function EmployeeScreen({ id }: { id: string }): ReactElement {
                   holder={holder}
                 />
               )}
-            </QueryState>
+            </SectionState>
           </RecordLayout>
         )}
       </QueryState>

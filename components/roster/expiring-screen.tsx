@@ -5,28 +5,37 @@ import { Screen } from "~/components/shell/screen";
 import { SiteSelector } from "~/components/sites/site-selector";
 import { Avatar } from "~/components/ui/avatar";
 import { RecordList } from "~/components/ui/record-list";
-import { formatDate } from "~/lib/format/dates";
+import { countDaysLeft } from "~/lib/expiry";
+import { formatDate, formatDay } from "~/lib/format/dates";
+import { useOrganisationDate } from "~/providers/organisation-date";
 import { useSiteSelection } from "~/services/sites";
 import { useExpiringQuery } from "~/services/training";
 
-import { ComplianceBadge } from "./compliance-badge";
+import { CertificationBadge } from "./compliance-badge";
 import { openHolder } from "./open-holder";
 import { useExpiry } from "./use-expiry";
 
 export function ExpiringScreen(): ReactElement {
   const { t } = useTranslation();
   const { getStatus, describeExpiry } = useExpiry();
+  const today = useOrganisationDate();
   const query = useExpiringQuery(useSiteSelection().selectedSite?.id);
+
+  function describeTimeLeft(expiresOn: string): string {
+    const count = countDaysLeft(expiresOn, today);
+    return count > 1 ? t("training.dayCount", { count }) : formatDay(expiresOn);
+  }
+
   return (
     <Screen title={t("training.expiringTitle")} layout="list">
       <SiteSelector />
       <RecordList
         query={query}
-        getGroupTitle={({ expiresOn }) => describeExpiry(expiresOn)}
-        describeRow={({ holderName, courseName }) => ({
+        describeRow={({ holderName, courseName, expiresOn }) => ({
           title: holderName,
-          subtitle: courseName,
+          subtitle: `${courseName}\n${formatDate(expiresOn)}`,
           leading: <Avatar name={holderName} />,
+          trailing: <CertificationBadge status="expiring" label={describeTimeLeft(expiresOn)} />,
         })}
         columns={[
           { title: t("common.name"), render: ({ holderName }) => holderName },
@@ -35,7 +44,7 @@ export function ExpiringScreen(): ReactElement {
           {
             title: t("common.status"),
             render: ({ expiresOn }) => (
-              <ComplianceBadge status={getStatus(expiresOn)} label={describeExpiry(expiresOn)} />
+              <CertificationBadge status={getStatus(expiresOn)} label={describeExpiry(expiresOn)} />
             ),
           },
         ]}

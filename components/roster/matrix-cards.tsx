@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Avatar } from "~/components/ui/avatar";
@@ -9,8 +8,9 @@ import { ListRow } from "~/components/ui/list-row";
 import { Text } from "~/components/ui/text";
 import type { MatrixRow } from "~/lib/api/generated";
 
-import { ComplianceBadge } from "./compliance-badge";
+import { CertificationBadge } from "./compliance-badge";
 import type { MatrixProps } from "./matrix-grid";
+import { useExpiry } from "./use-expiry";
 
 // Lets the last card scroll clear of the home bar.
 const CONTENT_STYLE = { paddingBottom: 48 };
@@ -22,7 +22,7 @@ export function MatrixCards({
   onPressCell,
   onEndReached,
 }: MatrixProps): ReactElement {
-  const { t } = useTranslation();
+  const { describeExpiry } = useExpiry();
 
   function renderCard({ item: row }: { item: MatrixRow }): ReactElement {
     return (
@@ -41,13 +41,15 @@ export function MatrixCards({
               onPress={() => onPressCell(row, cell)}
               className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:bg-control"
             >
-              <Text variant="caption" className="flex-1">
-                {cell.courseName}
-              </Text>
-              <ComplianceBadge
-                status={cell.status ?? "missing"}
-                label={t(`matrix.statuses.${cell.status ?? "missing"}`)}
-              />
+              <View className="flex-1">
+                <Text variant="caption">{cell.courseName}</Text>
+                {cell.expiresOn !== null && (
+                  <Text variant="small" color="muted">
+                    {describeExpiry(cell.expiresOn)}
+                  </Text>
+                )}
+              </View>
+              <CertificationBadge status={cell.status ?? "missing"} />
             </Pressable>
           ))}
         </RowGroup>

@@ -34,7 +34,7 @@ function GridCell({
   const status = cell.status ?? "missing";
   const { tone, icon } = STATUS_APPEARANCES[status];
   const { background, color } = TONES[tone];
-  const statusLabel = t(`matrix.statuses.${status}`);
+  const statusLabel = t(`training.statuses.${status}`);
   return (
     <Pressable
       role="button"

@@ -41,8 +41,10 @@ export function MatrixScreen(): ReactElement {
   const [missing, setMissing] = useState<{ employeeId: string; courseName: string } | null>(null);
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useMatrixQuery({ search, siteId, jobTitle, gapsOnly });
-  const jobs = useJobRequirementsQuery().data?.filter(({ courses }) => courses.length > 0) ?? [];
+  const allJobs = useJobRequirementsQuery().data;
+  const jobs = allJobs?.filter(({ courses }) => courses.length > 0) ?? [];
   const rows = flattenPages(query.data);
+  const hasNoRequirements = allJobs && jobs.length + rows.length === 0;
   const openRequirements = {
     label: t("matrix.requirements"),
     icon: "pencil-outline",
@@ -73,7 +75,7 @@ export function MatrixScreen(): ReactElement {
         icon="view-grid-outline"
         title={t("matrix.emptyTitle")}
         message={t(isAdmin ? "matrix.emptyMessage" : "matrix.emptySupervisorMessage")}
-        action={isAdmin ? openRequirements : undefined}
+        action={isAdmin ? { ...openRequirements, label: t("matrix.chooseAction") } : undefined}
       />
     );
   }
@@ -89,23 +91,27 @@ export function MatrixScreen(): ReactElement {
         ) : undefined
       }
     >
-      <SearchField label={t("roster.search")} value={searchText} onChange={setSearchText} />
-      <ChipRow>
-        <Chip
-          label={t("matrix.gapsOnly")}
-          isSelected={gapsOnly}
-          onPress={() => setGapsOnly(!gapsOnly)}
-        />
-        <SiteChip value={siteId} onChange={setSiteId} />
-        <OptionChip
-          title={t("roster.jobTitle")}
-          allLabel={t("matrix.allJobs")}
-          options={jobs.map((job) => ({ value: job.jobTitle, label: job.jobTitle }))}
-          value={jobTitle}
-          onChange={setJobTitle}
-        />
-        {!isWide && isAdmin && <Chip {...openRequirements} />}
-      </ChipRow>
+      {!hasNoRequirements && (
+        <>
+          <SearchField label={t("roster.search")} value={searchText} onChange={setSearchText} />
+          <ChipRow>
+            <Chip
+              label={t("matrix.gapsOnly")}
+              isSelected={gapsOnly}
+              onPress={() => setGapsOnly(!gapsOnly)}
+            />
+            <SiteChip value={siteId} onChange={setSiteId} />
+            <OptionChip
+              title={t("roster.jobTitle")}
+              allLabel={t("matrix.allJobs")}
+              options={jobs.map((job) => ({ value: job.jobTitle, label: job.jobTitle }))}
+              value={jobTitle}
+              onChange={setJobTitle}
+            />
+            {!isWide && isAdmin && <Chip {...openRequirements} />}
+          </ChipRow>
+        </>
+      )}
       <QueryState query={query}>{renderMatrix}</QueryState>
       {missing && (
         <TrainingSheet

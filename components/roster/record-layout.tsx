@@ -8,7 +8,7 @@ import { Text } from "~/components/ui/text";
 interface RecordLayoutProps {
   name: string;
   subtitle: string;
-  badge: ReactNode;
+  badges: ReactNode;
   /** Beside `children` on a wide screen, and after them on a phone. */
   details: ReactNode;
 }
@@ -17,21 +17,25 @@ interface RecordLayoutProps {
 export function RecordLayout({
   name,
   subtitle,
-  badge,
+  badges,
   details,
   children,
 }: PropsWithChildren<RecordLayoutProps>): ReactElement {
   return (
     <>
-      <Card className="flex-row items-center">
+      <Card className="flex-row items-start lg:items-center">
         <Avatar name={name} />
-        <View className="flex-1">
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
+        <View className="flex-1 gap-2 lg:flex-row lg:items-center">
+          <View className="lg:flex-1">
+            <Text role="heading" aria-level={2} variant="heading">
+              {name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          </View>
+          <View className="flex-row flex-wrap gap-2">{badges}</View>
         </View>
-        {badge}
       </Card>
       <View className="gap-3 lg:flex-row lg:items-start lg:gap-6">
         <View className="gap-3 lg:flex-1">{children}</View>

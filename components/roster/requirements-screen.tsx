@@ -27,7 +27,7 @@ export function RequirementsScreen(): ReactElement {
         columns={[
           { title: t("roster.jobTitle"), render: ({ jobTitle }) => jobTitle },
           {
-            title: t("modules.roster"),
+            title: t("matrix.people"),
             render: ({ employeeCount }) => t("roster.peopleCount", { count: employeeCount }),
           },
           { title: t("matrix.requirements"), flex: 3, render: describeCourses },

@@ -1,12 +1,16 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 
 import { BoundField } from "~/components/ui/bound-field";
+import { Button } from "~/components/ui/button";
+import { FieldError } from "~/components/ui/field-frame";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
-import { MultiSelectField } from "~/components/ui/select-field";
+import { toggleValue } from "~/components/ui/option";
 import { showToast } from "~/components/ui/toast";
+import { CheckboxField } from "~/components/ui/toggles";
 import type { JobRequirements } from "~/lib/api/generated";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { optionalLineSchema } from "~/lib/input-schemas";
@@ -23,9 +27,11 @@ export function RequirementsSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const setRequirements = useSetJobRequirements();
-  const knownCourses = [...(useCoursesQuery().data ?? []), ...courses];
-  const names = new Map(knownCourses.map(({ key, name }) => [key, name]));
-  const options = [...names.values()].map((name) => ({ value: name, label: name }));
+  const [addedNames, setAddedNames] = useState<string[]>([]);
+  const otherCourses = (useCoursesQuery().data ?? []).filter(
+    ({ key }) => !courses.some((course) => course.key === key),
+  );
+  const names = [...[...courses, ...otherCourses].map(({ name }) => name), ...addedNames];
   const form = useSubmitForm({
     schema,
     defaultValues: { courseNames: courses.map(({ name }) => name), newCourseName: "" },
@@ -36,26 +42,58 @@ export function RequirementsSheet({
       onClose();
     },
   });
+
+  function addCourse(): void {
+    const { courseNames, newCourseName } = form.getValues();
+    const text = newCourseName.trim();
+    if (!text) return form.setFocus("newCourseName");
+    const listedName = names.find((name) => name.toLowerCase() === text.toLowerCase());
+    if (!listedName) setAddedNames([...addedNames, text]);
+    const selectedNames = [...new Set([...courseNames, listedName ?? text])];
+    form.setValue("courseNames", selectedNames, { shouldDirty: true });
+    form.resetField("newCourseName");
+  }
+
   return (
-    <FormSheet form={form} title={jobTitle} confirmLabel={t("common.save")} onClose={onClose}>
-      <BoundField
-        control={form.control}
-        name="courseNames"
-        render={({ value, ...field }) => (
-          <MultiSelectField
-            label={t("matrix.requirements")}
-            options={options}
-            values={value}
-            {...field}
-          />
-        )}
-      />
+    <FormSheet
+      form={form}
+      title={jobTitle}
+      description={t("matrix.chooseCourses")}
+      confirmLabel={t("common.save")}
+      onClose={onClose}
+    >
+      {names.length > 0 && (
+        <BoundField
+          control={form.control}
+          name="courseNames"
+          render={({ value, onChange, error }) => (
+            <View className="gap-2">
+              {names.map((name) => (
+                <CheckboxField
+                  key={name}
+                  label={name}
+                  value={value.includes(name)}
+                  onChange={() => onChange(toggleValue(value, name))}
+                />
+              ))}
+              <FieldError message={error} />
+            </View>
+          )}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="newCourseName"
         label={t("matrix.newCourse")}
-        helpText={t("matrix.newCourseHint")}
-        onSubmitEditing={form.submit}
+        submitBehavior="submit"
+        onSubmitEditing={addCourse}
+      />
+      <Button
+        variant="outline"
+        size="compact"
+        icon="plus"
+        label={t("matrix.addCourse")}
+        onPress={addCourse}
       />
     </FormSheet>
   );

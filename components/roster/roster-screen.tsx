@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/shell/screen";
 import { Avatar } from "~/components/ui/avatar";
+import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
 import { Chip, ChipRow } from "~/components/ui/chip";
 import { RecordList } from "~/components/ui/record-list";
 import { SearchField } from "~/components/ui/search-field";
-import type { ComplianceStatus } from "~/lib/api/generated";
+import type { ComplianceStatus, EmployeeOutput } from "~/lib/api/generated";
 import { formatDate } from "~/lib/format/dates";
 import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
@@ -35,6 +36,7 @@ export function RosterScreen(): ReactElement {
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useEmployeesQuery({ search, siteId, status, active: isFormer ? false : undefined });
   const summary = useRosterSummaryQuery(siteId).data;
+  const hasNoStaff = summary && !status && !(summary.ok || summary.expiring || summary.expired);
   const addClass = { label: t("roster.menu.class"), onPress: () => setOpenSheet("class") };
   const openMenu = { label: t("roster.add"), onPress: () => setOpenSheet("menu") };
   const openMatrix = {
@@ -42,6 +44,8 @@ export function RosterScreen(): ReactElement {
     icon: "view-grid-outline",
     onPress: () => router.push("/roster/matrix"),
   } as const;
+  const renderStatus = ({ active, complianceStatus }: EmployeeOutput): ReactElement =>
+    active ? <ComplianceBadge status={complianceStatus} /> : <Badge label={t("roster.hasLeft")} />;
   const wideActions = (
     <>
       <Button variant="outline" size="compact" {...openMatrix} />
@@ -55,7 +59,7 @@ export function RosterScreen(): ReactElement {
       actions={isWide ? wideActions : undefined}
       primaryAction={isAdmin ? openMenu : addClass}
     >
-      {!isFormer && (
+      {!isFormer && !hasNoStaff && (
         <StatusTiles
           summary={summary}
           value={status}
@@ -64,8 +68,8 @@ export function RosterScreen(): ReactElement {
       )}
       <SearchField label={t("roster.search")} value={searchText} onChange={setSearchText} />
       <ChipRow>
-        <SiteChip value={siteId} onChange={setSiteId} />
         {!isWide && <Chip {...openMatrix} />}
+        <SiteChip value={siteId} onChange={setSiteId} />
         <Chip
           label={t("roster.former")}
           isSelected={isFormer}
@@ -82,7 +86,7 @@ export function RosterScreen(): ReactElement {
           title: employee.name,
           subtitle: employee.jobTitle || getSiteName(employee.siteId),
           leading: <Avatar name={employee.name} />,
-          trailing: <ComplianceBadge status={employee.complianceStatus} />,
+          trailing: renderStatus(employee),
         })}
         columns={[
           { title: t("common.name"), flex: 1.4, render: ({ name }) => name },
@@ -92,10 +96,7 @@ export function RosterScreen(): ReactElement {
             title: t("roster.earliestExpiry"),
             render: ({ earliestExpiryOn: date }) => (date ? formatDate(date) : "–"),
           },
-          {
-            title: t("common.status"),
-            render: (employee) => <ComplianceBadge status={employee.complianceStatus} />,
-          },
+          { title: t("common.status"), render: renderStatus },
         ]}
         onPressItem={({ id }) => router.push(`/roster/${id}`)}
         empty={{

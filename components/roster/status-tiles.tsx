@@ -7,6 +7,7 @@ import { Text } from "~/components/ui/text";
 import { TONES } from "~/components/ui/tones";
 import type { ComplianceStatus, RosterSummary } from "~/lib/api/generated";
 import { formatNumber } from "~/lib/format/numbers";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 
 import { STATUS_APPEARANCES } from "./compliance-badge";
 
@@ -21,6 +22,7 @@ interface StatusTilesProps {
 /** The count of each badge. Pressing a tile filters by it, and pressing it again clears that. */
 export function StatusTiles({ summary, value, onChange }: StatusTilesProps): ReactElement {
   const { t } = useTranslation();
+  const labelVariant = useIsNarrow() ? "smallStrong" : "captionStrong";
   return (
     <View className="flex-row gap-2 lg:gap-3">
       {STATUSES.map((status) => {
@@ -34,7 +36,7 @@ export function StatusTiles({ summary, value, onChange }: StatusTilesProps): Rea
             aria-pressed={isSelected}
             accessibilityState={{ selected: isSelected }}
             onPress={() => onChange(isSelected ? undefined : status)}
-            className={`flex-1 rounded-2xl border-2 px-3 py-2 active:opacity-70 ${background} ${outline}`}
+            className={`flex-1 rounded-2xl border-2 px-2.5 py-2 lg:px-4 active:opacity-70 ${background} ${outline}`}
           >
             <View className="flex-row items-center justify-between">
               <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>
@@ -42,7 +44,7 @@ export function StatusTiles({ summary, value, onChange }: StatusTilesProps): Rea
               </Text>
               {isSelected && <Icon name="filter" size={18} color={color} />}
             </View>
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant={labelVariant} color={color} maxFontSizeMultiplier={1.3}>
               {t(`roster.counts.${status}`)}
             </Text>
           </Pressable>

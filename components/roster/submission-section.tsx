@@ -6,7 +6,6 @@ import { StatusBadge } from "~/components/submissions/status";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
-import { QueryState } from "~/components/ui/query-state";
 import { flattenPages } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
 import type { ListSubmissionsData } from "~/lib/api/generated";
@@ -15,7 +14,7 @@ import { joinDetails } from "~/lib/format/text";
 import { useSubmissionsQuery } from "~/services/submissions";
 
 import { EmptyNote } from "./empty-note";
-import { omitStaleError } from "./section-query";
+import { SectionState } from "./section-state";
 
 const ROW_COUNT_STEP = 5;
 
@@ -47,7 +46,7 @@ export function SubmissionSection({
       title={title}
       action={hasMore ? { label: t("roster.showMore"), onPress: showMore } : undefined}
     >
-      <QueryState query={omitStaleError(query)}>
+      <SectionState query={query}>
         {() =>
           submissions.length === 0 ? (
             <EmptyNote message={emptyMessage} />
@@ -66,7 +65,7 @@ export function SubmissionSection({
             </RowGroup>
           )
         }
-      </QueryState>
+      </SectionState>
     </Section>
   );
 }

@@ -1,11 +1,11 @@
 import type { SiteOutput } from "~/lib/api/generated";
+import { formatCoordinates } from "~/lib/format/gps";
 import { optionalLineSchema } from "~/lib/input-schemas";
 
 type Coordinates = Pick<SiteOutput, "lat" | "lng">;
 
 // Decimal points only, as map apps copy them: a decimal comma could be read as the separator.
 const PAIR_PATTERN = /^\(?([+-]?\d+\.\d+)\s*[,;\s]\s*([+-]?\d+\.\d+)\)?$/;
-const DECIMAL_PLACES = 6;
 
 function parseCoordinates(text: string): Coordinates {
   const match = PAIR_PATTERN.exec(text);
@@ -22,7 +22,7 @@ export const coordinatesSchema = optionalLineSchema
     "invalid_coordinates",
   );
 
-export function formatCoordinates({ lat, lng }: Coordinates): string {
-  if (lat === null || lng === null) return "";
-  return `${lat.toFixed(DECIMAL_PLACES)}, ${lng.toFixed(DECIMAL_PLACES)}`;
+/** Empty for a site without coordinates. */
+export function formatSiteCoordinates({ lat, lng }: Coordinates): string {
+  return lat === null || lng === null ? "" : formatCoordinates({ lat, lng });
 }

@@ -14,7 +14,8 @@ import { lineSchema } from "~/lib/input-schemas";
 import { useCompaniesQuery } from "~/services/companies";
 import { useCreateSite, useUpdateSite } from "~/services/sites";
 
-import { coordinatesSchema, formatCoordinates } from "./coordinates";
+import { coordinatesSchema, formatSiteCoordinates } from "./coordinates";
+import { LocateButton } from "./locate-button";
 
 const schema = z.object({
   name: lineSchema,
@@ -43,7 +44,7 @@ export function SiteSheet({
     schema,
     defaultValues: {
       name: site?.name ?? initialName,
-      coordinates: site ? formatCoordinates(site) : "",
+      coordinates: site ? formatSiteCoordinates(site) : "",
       clientId: site?.clientId ?? "",
       active: site?.active ?? true,
     },
@@ -66,6 +67,7 @@ export function SiteSheet({
         control={form.control}
         name="name"
         label={t("sites.name")}
+        isRequired
         autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
@@ -77,6 +79,11 @@ export function SiteSheet({
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         onSubmitEditing={form.submit}
+      />
+      <LocateButton
+        onLocate={(text) =>
+          form.setValue("coordinates", text, { shouldDirty: true, shouldValidate: true })
+        }
       />
       {clients.length > 0 && (
         <BoundField

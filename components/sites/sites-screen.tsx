@@ -11,7 +11,7 @@ import { matchesSearch } from "~/lib/format/text";
 import { useCompanyNames } from "~/services/companies";
 import { useSitesQuery } from "~/services/sites";
 
-import { formatCoordinates } from "./coordinates";
+import { formatSiteCoordinates } from "./coordinates";
 import { SiteSheet } from "./site-sheet";
 
 export function SitesScreen(): ReactElement {
@@ -35,14 +35,14 @@ export function SitesScreen(): ReactElement {
         isFiltered={search !== ""}
         describeRow={(site) => ({
           title: site.name,
-          subtitle: getCompanyName(site.clientId),
+          subtitle: getCompanyName(site.clientId) || t("sites.noClient"),
           leading: <IconTile icon="map-marker-outline" />,
-          trailing: renderStatus(site),
+          trailing: site.active ? null : renderStatus(site),
         })}
         columns={[
           { title: t("sites.name"), flex: 2, render: (site) => site.name },
           { title: t("roles.client"), flex: 2, render: (site) => getCompanyName(site.clientId) },
-          { title: t("sites.coordinates"), flex: 2, render: formatCoordinates },
+          { title: t("sites.coordinates"), flex: 2, render: formatSiteCoordinates },
           { title: t("common.status"), render: renderStatus },
         ]}
         onPressItem={(site) => setEditor({ site })}

@@ -42,7 +42,7 @@ export function AccessFields(): ReactElement | null {
         <BoundField
           control={control}
           name="siteIds"
-          render={({ value, ...field }) => <SitesField values={value} {...field} />}
+          render={({ value, ...field }) => <SitesField isRequired values={value} {...field} />}
         />
       )}
     </>

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { FormProvider } from "react-hook-form";
+import { useState, type ReactElement } from "react";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormSheet } from "~/components/ui/form-sheet";
@@ -11,6 +11,7 @@ import { useCreateInvite } from "~/services/users";
 
 import { AccessFields, accessSchema } from "./access-fields";
 import { IssuedInviteSheet } from "./issued-invite-sheet";
+import { RosterMatches } from "./roster-matches";
 
 const schema = accessSchema.safeExtend({ email: emailSchema });
 
@@ -25,6 +26,7 @@ interface InviteSheetProps {
 export function InviteSheet({ employee, company, onClose }: InviteSheetProps): ReactElement {
   const { t } = useTranslation();
   const createInvite = useCreateInvite();
+  const [linkedEmployee, setLinkedEmployee] = useState(employee);
   const form = useSubmitForm({
     schema,
     defaultValues: {
@@ -35,15 +37,23 @@ export function InviteSheet({ employee, company, onClose }: InviteSheetProps): R
     },
     onSubmit: (values) =>
       createInvite.mutateAsync({
-        body: { ...values, employeeId: employee?.id, companyId: company?.id },
+        body: { ...values, employeeId: linkedEmployee?.id, companyId: company?.id },
       }),
   });
-  const hint = company ? t(`team.companyHints.${company.kind}`) : t("team.rosterHint");
+  const name = useWatch({ control: form.control, name: "name" });
+
+  function linkEmployee(match: EmployeeOutput | undefined): void {
+    setLinkedEmployee(match);
+    if (!match) return;
+    form.setValue("name", match.name, { shouldValidate: true });
+    form.setValue("siteIds", [match.siteId], { shouldValidate: true });
+  }
+
   return (
     <FormSheet
       form={form}
       title={t("team.invite")}
-      description={employee ? undefined : hint}
+      description={company && t(`team.companyHints.${company.kind}`)}
       confirmLabel={t("team.send")}
       onClose={onClose}
     >
@@ -51,13 +61,18 @@ export function InviteSheet({ employee, company, onClose }: InviteSheetProps): R
         control={form.control}
         name="name"
         label={t("common.name")}
+        isRequired
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("email")}
       />
+      {!employee && !company && (
+        <RosterMatches name={name} value={linkedEmployee} onChange={linkEmployee} />
+      )}
       <FormTextField
         control={form.control}
         name="email"
+        isRequired
         label={t("account.email")}
         {...EMAIL_INPUT_PROPS}
         autoComplete="off"

@@ -75,6 +75,7 @@ export function MemberSheet({ user, onClose }: MemberSheetProps): ReactElement {
         control={form.control}
         name="name"
         label={t("common.name")}
+        isRequired
         autoCapitalize="words"
       />
       <FormProvider {...form}>

@@ -18,7 +18,7 @@ export function PersonBadge({ person }: { person: Person }): ReactElement {
     return <Badge tone={person.active ? "success" : "neutral"} label={label} />;
   }
   if (isPast(person.expiresAt)) return <Badge tone="warning" label={t("team.expired")} />;
-  return <Badge tone="primary" label={t("team.invites")} />;
+  return <Badge tone="primary" label={t("roster.invited")} />;
 }
 
 export function PersonSheet({

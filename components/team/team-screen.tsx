@@ -6,6 +6,7 @@ import { Avatar } from "~/components/ui/avatar";
 import { RecordList } from "~/components/ui/record-list";
 import { SearchField } from "~/components/ui/search-field";
 import { SegmentedControl } from "~/components/ui/segmented-control";
+import { formatNumber } from "~/lib/format/numbers";
 import { joinDetails, matchesSearch } from "~/lib/format/text";
 import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
 import { useCompanyNames } from "~/services/companies";
@@ -23,6 +24,7 @@ export function TeamScreen(): ReactElement {
   const search = useDebouncedValue(searchText.trim());
   const invites = useInvitesQuery();
   const matches = invites.data?.filter(({ name, email }) => matchesSearch(name + email, search));
+  const inviteCount = invites.data?.length ?? 0;
   const queries = {
     members: useUsersQuery(search ? { search } : undefined),
     invites: { ...invites, data: matches },
@@ -42,7 +44,10 @@ export function TeamScreen(): ReactElement {
       <SegmentedControl
         options={[
           { value: "members", label: t("team.members") },
-          { value: "invites", label: t("team.invites") },
+          {
+            value: "invites",
+            label: joinDetails(t("team.invites"), inviteCount > 0 && formatNumber(inviteCount)),
+          },
         ]}
         value={tab}
         onChange={setTab}

@@ -23,7 +23,7 @@ async function openAsAdmin(url, routes) {
 
 async function saveCoordinates(text) {
   const api = await openAsAdmin("/sites", { [`PUT /sites/${SITE.id}`]: SITE });
-  await pressButton("Active");
+  await pressButton(SITE.name);
   await enterText("Coordinates", text);
   await pressButton("Save");
   return () => api.findRequests(`PUT /sites/${SITE.id}`);
@@ -46,7 +46,7 @@ it("explains why the last admin cannot be deactivated", async () => {
 it("shows the new code and QR code of a resent invite", async () => {
   const issued = { ...INVITE, code: "ABCD-EFGH", link: "https://app.example", qrCode: "data:," };
   await openAsAdmin("/team", { "POST /invites/invite/resend": issued });
-  await pressButton("Invited", "tab");
+  await pressButton(/Invited/, "tab");
   await pressButton("Invite expired");
 
   await pressButton("Resend");
@@ -91,4 +91,38 @@ it("adds the first site from an invite and keeps what was typed", async () => {
 
   await waitFor(() => expect(screen.queryByRole("button", { name: "Add a site" })).toBeNull());
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lee Tran");
+});
+
+it("links an invite to the roster entry that matches the typed name", async () => {
+  const employee = { id: "lee", name: "Lee Tran", siteId: SITE.id, userId: null };
+  const issued = { ...INVITE, code: "ABCD-EFGH", link: "https://app.example", qrCode: "data:," };
+  const api = await openAsAdmin("/team", {
+    "GET /roster": createPage([employee]),
+    "POST /invites": issued,
+  });
+  await pressButton("Invite someone");
+  await enterText("Name", "lee");
+  await pressButton(/Lee Tran/);
+  await enterText("Email", "lee@northgate.example");
+
+  await pressButton("Send invite");
+
+  await screen.findByText("ABCD-EFGH");
+  expect(api.findRequests("POST /invites")[0].body).toMatchObject({
+    name: "Lee Tran",
+    employeeId: "lee",
+    siteIds: [SITE.id],
+  });
+});
+
+it.each([
+  ["site", "created", "Added a site"],
+  ["employee", "imported", "Imported employees"],
+  ["session", "signedIn", "Signed in"],
+])("words the audit entry %s %s", async (resource, verb, expectedTitle) => {
+  const entry = { id: "1", resource, verb, subject: "4", at: "2024-03-02T12:00:00Z" };
+
+  await openAsAdmin("/audit", { "GET /audit-entries": createPage([entry]) });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });

@@ -132,3 +132,38 @@ it("shows where an employee's badge was read", async () => {
 
   expect(await screen.findByText(/North gate/)).toBeOnTheScreen();
 });
+
+it("opens a listed employee while offline", async () => {
+  const { api } = await openAs("supervisor", "/roster");
+  await screen.findByText("Ana Costa");
+  await setOnline(api, false);
+
+  await pressButton(/Ana Costa/);
+
+  expect(await screen.findByRole("heading", { name: "Ana Costa" })).toBeOnTheScreen();
+});
+
+it("counts an employee's missing courses beside their badge", async () => {
+  await openAs("supervisor", "/roster/lee");
+
+  expect(await screen.findByText("1 course missing")).toBeOnTheScreen();
+});
+
+it("saves several new required courses at once", async () => {
+  const { api } = await openAs("admin", "/roster/requirements", {
+    "GET /job-requirements": createPage([
+      { id: "welder", jobTitle: "Welder", employeeCount: 2, courses: [] },
+    ]),
+    "PUT /job-requirements": {},
+  });
+  await pressButton(/Welder/);
+  await enterText("New course", "Hot work");
+  await pressButton("Add to the list");
+  await enterText("New course", "First aid");
+
+  await pressButton("Save");
+
+  await screen.findByText("Required courses saved");
+  const [{ body }] = api.findRequests("PUT /job-requirements");
+  expect(body.courseNames).toEqual(["Hot work", "First aid"]);
+});

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Collection
 from datetime import date, datetime
+from typing import Any
 
 from dateutil import parser
 
@@ -25,7 +26,7 @@ class BilingualParserInfo(parser.parserinfo):
     """Adds Spanish to dateutil's English, as in "lunes, 4 de marzo de 2019"."""
 
     JUMP = [*parser.parserinfo.JUMP, "de", "del", *SPANISH_WEEKDAYS.split()]  # noqa: RUF012
-    MONTHS = [  # noqa: RUF012
+    MONTHS: list[Any] = [  # noqa: RUF012
         (*english, *spanish.split())
         for english, spanish in zip(
             parser.parserinfo.MONTHS, SPANISH_MONTHS.split(","), strict=True

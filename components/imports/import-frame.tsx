@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { navigateBack } from "~/components/shell/navigation";
+import { Screen } from "~/components/shell/screen";
+import { IconButton } from "~/components/ui/icon-button";
+import type { ImportKind } from "~/lib/api/generated";
+
+export function leaveImport(kind: ImportKind): void {
+  navigateBack(kind === "equipment" ? "/equipment" : "/roster");
+}
+
+/** The import has no menu item, so it has a back button on a wide screen too. */
+export function ImportFrame({
+  kind,
+  footer,
+  children,
+}: PropsWithChildren<{ kind: ImportKind; footer: ReactNode }>): ReactElement {
+  const { t } = useTranslation();
+  const backButton = (
+    <IconButton icon="chevron-left" label={t("common.back")} onPress={() => leaveImport(kind)} />
+  );
+  return (
+    <Screen title={t(`imports.kinds.${kind}`)} leading={backButton} footer={footer}>
+      {children}
+    </Screen>
+  );
+}
