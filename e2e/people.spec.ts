@@ -29,7 +29,7 @@ async function createCompanyUser(admin: ApiUser, kind: CompanyKind, siteId: stri
 }
 
 async function chooseExpiry(page: Page, date: string) {
-  await pressButton(page, "Expires: Choose a date");
+  await pressButton(page, "Expires on: Choose a date");
   if (date.slice(0, 7) !== getDay(0).slice(0, 7)) await page.getByTestId("btn-next").click();
   await pressButton(page, String(Number(date.slice(8))));
 }

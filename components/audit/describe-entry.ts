@@ -11,6 +11,7 @@ const EVENT_KEYS: Partial<Record<`${AuditResource}.${AuditVerb}`, ParseKeys>> = 
   "equipment.imported": "audit.events.equipmentImported",
   "equipment.deactivated": "audit.events.equipmentTakenOut",
   "equipment.restored": "audit.events.equipmentReturned",
+  "invite.created": "audit.events.inviteSent",
   "invite.updated": "audit.events.inviteResent",
   "user.created": "audit.events.inviteAccepted",
 };

@@ -105,7 +105,11 @@ export function ItemSummary({
         )}
         {item.tagId ? <DetailRow label={t("equipment.tag")}>{item.tagId}</DetailRow> : null}
       </RowGroup>
-      <Notice tone="neutral" message={inspectionNotice} />
+      <Notice
+        tone="neutral"
+        message={inspectionNotice}
+        action={isAdmin ? { label: t("common.choose"), onPress: onEdit } : undefined}
+      />
       {isManager && (
         <View className="flex-row flex-wrap gap-2">
           {item.active && (

@@ -1,13 +1,13 @@
+import { router } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { navigateBack } from "~/components/shell/navigation";
 import { Screen } from "~/components/shell/screen";
 import { IconButton } from "~/components/ui/icon-button";
 import type { ImportKind } from "~/lib/api/generated";
 
 export function leaveImport(kind: ImportKind): void {
-  navigateBack(kind === "equipment" ? "/equipment" : "/roster");
+  router.dismissTo(kind === "equipment" ? "/equipment" : "/roster");
 }
 
 /** The import has no menu item, so it has a back button on a wide screen too. */

@@ -10,13 +10,20 @@ import { ListRow } from "~/components/ui/list-row";
 import { Notice } from "~/components/ui/notice";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import type { ImportChange, ImportField, ImportKind, ImportPreview } from "~/lib/api/generated";
+import type {
+  ImportChange,
+  ImportField,
+  ImportKind,
+  ImportPreview,
+  ImportProblem,
+} from "~/lib/api/generated";
 import { formatDate } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
 
 import { getFieldLabel } from "./labels";
 
 const MAX_OFFERED_SITES = 5;
+const LABELLED_FIELDS = ["expiresOn", "inspectionInterval"];
 const DATE_FIELDS = ["hiredOn", "completedOn", "expiresOn"];
 
 /** An update names each field that changes. */
@@ -26,9 +33,20 @@ function describeValues(kind: ImportKind, { label, values, isNew }: ImportChange
     .filter(([field, value]) => value !== label && field !== "employee")
     .map(([field, value]) => {
       const text = DATE_FIELDS.includes(field) ? formatDate(value) : value;
-      return isNew && field !== "expiresOn" ? text : `${getFieldLabel(kind, field)}: ${text}`;
+      return isNew && !LABELLED_FIELDS.includes(field)
+        ? text
+        : `${getFieldLabel(kind, field)}: ${text}`;
     });
   return joinDetails(...details);
+}
+
+/** Keeps the first row of each unknown site or form, which one fix clears in every row. */
+function omitRepeats(problems: ImportProblem[]): ImportProblem[] {
+  return problems.filter(
+    ({ code, value }, index) =>
+      (code !== "unknownSite" && code !== "unknownForm") ||
+      index === problems.findIndex((other) => other.code === code && other.value === value),
+  );
 }
 
 function RemainderNote({ count }: { count: number }): ReactElement | null {
@@ -51,13 +69,15 @@ export function ImportProblems({
   onAddSite: (name: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const problems = omitRepeats(preview.problems);
+  const unlistedCount = preview.problemCount - preview.problems.length;
   const unknownSiteNames = new Map(
     preview.problems.flatMap(({ code, value }) =>
       code === "unknownSite" && value ? [[value.toLowerCase(), value] as const] : [],
     ),
   );
   return (
-    <Section title={t("imports.problemCount", { count: preview.problemCount })}>
+    <Section title={t("imports.problemCount", { count: problems.length + unlistedCount })}>
       <Notice message={t("imports.fixProblems")} />
       {[...unknownSiteNames.values()].slice(0, MAX_OFFERED_SITES).map((name) => (
         <Button
@@ -70,7 +90,7 @@ export function ImportProblems({
         />
       ))}
       <RowGroup variant="danger">
-        {preview.problems.map(({ row, field, code, value, otherRow }, index) => (
+        {problems.map(({ row, field, code, value, otherRow }, index) => (
           <ListRow
             key={index}
             title={joinDetails(t("imports.row", { row }), field && getFieldLabel(kind, field))}
@@ -79,7 +99,7 @@ export function ImportProblems({
           />
         ))}
       </RowGroup>
-      <RemainderNote count={preview.problemCount - preview.problems.length} />
+      <RemainderNote count={unlistedCount} />
     </Section>
   );
 }

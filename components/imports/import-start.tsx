@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
@@ -16,7 +17,10 @@ import { getFieldLabel } from "./labels";
 const COLUMNS: Record<ImportKind, Record<"required" | "optional", ImportField[]>> = {
   employees: { required: ["name", "site"], optional: ["jobTitle", "tag", "hiredOn"] },
   training: { required: ["employee", "course", "completedOn"], optional: ["expiresOn", "tag"] },
-  equipment: { required: ["name", "site"], optional: ["serial", "tag"] },
+  equipment: {
+    required: ["name", "site"],
+    optional: ["serial", "tag", "inspectionForm", "inspectionInterval"],
+  },
 };
 
 interface ImportStartProps {
@@ -41,11 +45,13 @@ export function ImportStart({ kind, onChooseFile }: ImportStartProps): ReactElem
   );
   return (
     <ImportFrame kind={kind} footer={footer}>
-      <EmptyState
-        icon="file-table-outline"
-        title={t("imports.startTitle")}
-        message={t(`imports.hints.${kind}`)}
-      />
+      <View>
+        <EmptyState
+          icon="file-table-outline"
+          title={t("imports.startTitle")}
+          message={t(`imports.hints.${kind}`)}
+        />
+      </View>
       <RowGroup>
         {(["required", "optional"] as const).map((group) => (
           <DetailRow key={group} label={t(`imports.columnGroups.${group}`)}>

@@ -90,7 +90,7 @@ export function CertificationSheet({
         />
       )}
       {step === "renew" && (
-        <TrainingSheet holder={holder} courseName={courseName} onClose={onClose} />
+        <TrainingSheet holder={holder} renewedRecord={record} onClose={onClose} />
       )}
       {step === "correct" && <TrainingSheet holder={holder} record={record} onClose={onClose} />}
       {step === "delete" && (

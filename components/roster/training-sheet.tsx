@@ -46,7 +46,7 @@ function ValidityChips({ completedOn, value, onChange }: ValidityChipsProps): Re
 
 /** Adds, renews or corrects an employee's course or a vendor's certificate, or records a class. */
 export function TrainingSheet(options: TrainingFormOptions): ReactElement {
-  const { holder, record, onClose } = options;
+  const { holder, record, renewedRecord, onClose } = options;
   const { t } = useTranslation();
   const kind = holder?.companyId ? "vendor" : "employee";
   const courses = useCoursesQuery(kind === "employee").data;
@@ -54,14 +54,16 @@ export function TrainingSheet(options: TrainingFormOptions): ReactElement {
   const form = useTrainingForm(options);
   const { control } = form;
   const completedOn = useWatch({ control, name: "completedOn" });
-  const addTitle = t(holder ? `training.${kind}.add` : "roster.menu.class");
+  const mustExpire = Boolean(renewedRecord?.expiresOn);
+
+  function getTitle(): string {
+    if (record) return t("training.correctTitle");
+    if (renewedRecord) return t("training.renewTitle", { course: renewedRecord.courseName });
+    return t(holder ? `training.${kind}.add` : "roster.menu.class");
+  }
+
   return (
-    <FormSheet
-      form={form}
-      title={record ? t("training.correctTitle") : addTitle}
-      confirmLabel={t("common.save")}
-      onClose={onClose}
-    >
+    <FormSheet form={form} title={getTitle()} confirmLabel={t("common.save")} onClose={onClose}>
       {!holder && (
         <BoundField
           control={control}
@@ -96,7 +98,8 @@ export function TrainingSheet(options: TrainingFormOptions): ReactElement {
           <>
             <DateField
               label={t("training.expiresOn")}
-              helpText={t("training.expiresOnHint")}
+              isRequired={mustExpire}
+              helpText={mustExpire ? undefined : t("training.expiresOnHint")}
               {...field}
             />
             {completedOn !== null && <ValidityChips completedOn={completedOn} {...field} />}

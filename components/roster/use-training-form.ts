@@ -26,13 +26,16 @@ const recordSchema = z.object({
 const classSchema = recordSchema.extend({
   attendees: recordSchema.shape.attendees.min(1, "attendee_required"),
 });
+const renewalSchema = recordSchema.extend({ expiresOn: recordSchema.shape.completedOn });
 
 export interface TrainingFormOptions {
   /** Without a holder, the form records a class. */
   holder?: Holder;
   /** The record to correct. */
   record?: Certification;
-  /** The course to start from, for a renewal or a missing course. */
+  /** The record to renew. If it expires, so must the new one: a blank date means never. */
+  renewedRecord?: Certification;
+  /** The missing course to add. */
   courseName?: string;
   onClose: () => void;
 }
@@ -40,7 +43,8 @@ export interface TrainingFormOptions {
 export function useTrainingForm({
   holder,
   record,
-  courseName = record?.courseName ?? "",
+  renewedRecord,
+  courseName = (record ?? renewedRecord)?.courseName ?? "",
   onClose,
 }: TrainingFormOptions): SubmitForm<z.input<typeof recordSchema>, z.output<typeof recordSchema>> {
   const { t } = useTranslation();
@@ -49,6 +53,7 @@ export function useTrainingForm({
   const createRecord = useCreateTrainingRecord();
   const createClass = useCreateTrainingClass();
   const updateRecord = useUpdateTrainingRecord();
+  const holderSchema = renewedRecord?.expiresOn ? renewalSchema : recordSchema;
   const mediaId = record?.certificateMediaId;
 
   function sendRecord(details: TrainingDetails, employeeIds: string[]): Promise<unknown> {
@@ -58,7 +63,7 @@ export function useTrainingForm({
   }
 
   return useSubmitForm({
-    schema: holder ? recordSchema : classSchema,
+    schema: holder ? holderSchema : classSchema,
     defaultValues: {
       attendees: [],
       courseName,

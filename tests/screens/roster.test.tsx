@@ -167,3 +167,14 @@ it("saves several new required courses at once", async () => {
   const [{ body }] = api.findRequests("PUT /job-requirements");
   expect(body.courseNames).toEqual(["Hot work", "First aid"]);
 });
+
+it("refuses to renew an expiring licence without an expiry date", async () => {
+  const { api } = await openAs("supervisor", "/roster/lee");
+  await pressButton(/Forklift licence/);
+  await pressButton("Renew");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Fill this in")).toBeOnTheScreen();
+  expect(api.findRequests("POST /training-records")).toEqual([]);
+});

@@ -119,6 +119,18 @@ COLUMN_SPECS = {
         ),
         ColumnSpec(ImportField.TAG, False, "Tag, tag id, asset tag, rfid", "Etiqueta"),
         SITE,
+        ColumnSpec(
+            ImportField.INSPECTION_FORM,
+            False,
+            "Inspection form, checklist",
+            "Formulario de inspección, formulario",
+        ),
+        ColumnSpec(
+            ImportField.INSPECTION_INTERVAL,
+            False,
+            "Days between inspections, inspection interval days",
+            "Días entre inspecciones",
+        ),
     ],
 }
 

@@ -4,7 +4,7 @@ from anyio import to_thread
 from fastapi import APIRouter, Depends, Query, Request, Response
 from pydantic import StringConstraints
 
-from crewmark.accounts.dependencies import CurrentAdmin, CurrentUploader
+from crewmark.accounts.dependencies import CurrentAdmin, CurrentUserWithoutTransaction
 from crewmark.core.database import Database
 from crewmark.core.language import RequestLanguage
 from crewmark.core.principal import Role
@@ -26,7 +26,7 @@ FILE_BODY = {
 
 
 async def receive_import(
-    admin: CurrentUploader,
+    admin: CurrentUserWithoutTransaction,
     request: Request,
     kind: ImportKind,
     columns: Annotated[
@@ -54,7 +54,7 @@ async def get_import_template(
 
 @router.post("/{kind}/preview", max_body_size=MAX_FILE_BYTES, openapi_extra=FILE_BODY)
 async def preview_import(
-    db: Database, admin: CurrentUploader, request: ReceivedImport
+    db: Database, admin: CurrentUserWithoutTransaction, request: ReceivedImport
 ) -> ImportPreview:
     """Reports what importing a CSV or XLSX file would do, and writes nothing."""
     _, preview = await service.prepare_import(db, admin, request)
@@ -63,7 +63,7 @@ async def preview_import(
 
 @router.post("/{kind}", max_body_size=MAX_FILE_BYTES, openapi_extra=FILE_BODY)
 async def apply_import(
-    db: Database, admin: CurrentUploader, request: ReceivedImport
+    db: Database, admin: CurrentUserWithoutTransaction, request: ReceivedImport
 ) -> ImportPreview:
     """Imports every row, or none if any has a problem."""
     return await service.apply_import(db, admin, request)

@@ -6,6 +6,7 @@ from datetime import date
 from typing import Any
 
 from crewmark.core.schemas import MAX_LINE_LENGTH
+from crewmark.equipment.schemas import MAX_INSPECTION_INTERVAL_DAYS
 from crewmark.imports.columns import COLUMN_SPECS, ColumnSpec
 from crewmark.imports.dates import parse_date
 from crewmark.imports.names import join_name
@@ -48,6 +49,9 @@ class ImportRow:
             ImportProblem(row=self.number, field=name, code=code, value=value, **details)
         )
 
+    def get_integer(self, name: ImportField) -> int | None:
+        return int(self.texts[name]) if name in self.texts else None
+
     def get_date(self, name: ImportField) -> date | None:
         return date.fromisoformat(self.texts[name]) if name in self.texts else None
 
@@ -64,6 +68,9 @@ def check_cell(row: ImportRow, name: ImportField, date_order: DateOrder | None) 
         row.add_problem(name, ImportProblemCode.INVALID_TEXT)
     elif name in ID_FIELDS and ROUNDED_ID_PATTERN.fullmatch(text):
         row.add_problem(name, ImportProblemCode.ROUNDED_ID)
+    elif name is ImportField.INSPECTION_INTERVAL:
+        if not (text.isdecimal() and 1 <= int(text) <= MAX_INSPECTION_INTERVAL_DAYS):
+            row.add_problem(name, ImportProblemCode.INVALID_INTERVAL)
     elif name in DATE_FIELDS:
         if parsed := parse_date(text, date_order):
             row.texts[name] = parsed.isoformat()

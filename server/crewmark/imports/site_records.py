@@ -31,6 +31,8 @@ class SiteRecordPlanner:
     records: list[Record]
     sites: list[Record]
     used_tag_keys: set[str]
+    form_ids: dict[int, UUID]
+    """Inspection forms by row number."""
     are_names_distinctive: bool
     """True for people. Every site may have its own "Fire extinguisher"."""
 
@@ -120,6 +122,8 @@ class SiteRecordPlanner:
                 ImportField.SITE: site_ids[row.number],
                 ImportField.TAG: row.texts.get(ImportField.TAG),
                 ImportField.HIRED_ON: row.get_date(ImportField.HIRED_ON),
+                ImportField.INSPECTION_FORM: self.form_ids.get(row.number),
+                ImportField.INSPECTION_INTERVAL: row.get_integer(ImportField.INSPECTION_INTERVAL),
             }
             columns = {
                 name: (column, values.get(name, row.texts.get(name, "")))

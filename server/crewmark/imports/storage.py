@@ -15,6 +15,7 @@ from crewmark.core.errors import ConflictError
 from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.principal import Principal
 from crewmark.equipment.models import Equipment
+from crewmark.imports.inspection_forms import resolve_inspection_forms
 from crewmark.imports.plan import Plan, Record
 from crewmark.imports.rows import ImportRow
 from crewmark.imports.schemas import ImportField, ImportKind
@@ -50,7 +51,13 @@ DESTINATIONS = {
     ImportKind.EQUIPMENT: Destination(
         Equipment,
         TargetType.EQUIPMENT,
-        NAME_AND_SITE | {ImportField.SERIAL: "serial", ImportField.TAG: "tag_id"},
+        NAME_AND_SITE
+        | {
+            ImportField.SERIAL: "serial",
+            ImportField.TAG: "tag_id",
+            ImportField.INSPECTION_FORM: "inspection_form_id",
+            ImportField.INSPECTION_INTERVAL: "inspection_interval_days",
+        },
         "equipment_id",
     ),
     ImportKind.TRAINING: Destination(TrainingRecord, TargetType.EMPLOYEE, {}, None),
@@ -80,6 +87,7 @@ async def build_plan(
         records,
         sites,
         tag_keys,
+        form_ids=await resolve_inspection_forms(db, admin.org_id, rows),
         are_names_distinctive=kind is ImportKind.EMPLOYEES,
     )
     return await to_thread.run_sync(planner.build_plan, rows)

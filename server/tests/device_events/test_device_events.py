@@ -168,17 +168,24 @@ async def test_released_tag_is_unmatched_only_from_then_on(admin, item):
     assert await list_unmatched(admin) == [("04:A2:1B", 1)]
 
 
-async def test_badge_events_are_for_managers_of_the_site(
-    admin, supervisor, employee, site, other_site
-):
-    worker = await create_employee(admin, site, badgeTag="04A21B", userId=employee.user["id"])
-    elsewhere = await create_employee(admin, other_site)
-    await send_events(admin, build_event())
-    path = f"/roster/{worker['id']}/device-events"
+async def test_supervisor_reads_badge_events_at_their_site(admin, supervisor, site):
+    worker = await create_employee(admin, site, badgeTag="04A21B")
 
-    assert len((await get_json(supervisor, path))["items"]) == 1
-    assert (await employee.get(path)).status_code == 403
-    assert (await supervisor.get(f"/roster/{elsewhere['id']}/device-events")).status_code == 404
+    await send_events(admin, build_event())
+
+    assert len((await get_json(supervisor, f"/roster/{worker['id']}/device-events"))["items"]) == 1
+
+
+async def test_employee_cannot_read_their_own_badge_events(admin, employee, site):
+    worker = await create_employee(admin, site, userId=employee.user["id"])
+
+    assert (await employee.get(f"/roster/{worker['id']}/device-events")).status_code == 403
+
+
+async def test_badge_events_at_another_site_return_404(admin, supervisor, other_site):
+    worker = await create_employee(admin, other_site)
+
+    assert (await supervisor.get(f"/roster/{worker['id']}/device-events")).status_code == 404
 
 
 async def list_visible_tags(client):
