@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from crewmark.api import create_api
+from crewmark.core.body_limit import BodyLimitErrorMiddleware
 from crewmark.core.database import get_engine
 from crewmark.core.etags import EtagMiddleware
 from crewmark.core.logs import RequestLogMiddleware, configure_logging
@@ -37,6 +38,7 @@ def create_app() -> FastAPI:
     configure_logging(get_settings().log_level)
     app_url = urlsplit(get_settings().app_url)
     app = create_api(lifespan=lifespan)
+    app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(EtagMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(

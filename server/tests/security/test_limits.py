@@ -65,7 +65,16 @@ async def test_body_past_the_limit_returns_413(client, request_line, limit_mebib
 
     response = await client.request(*request_line.split(), content=content, headers=JSON_HEADERS)
 
+    assert (response.status_code, response.json()["code"]) == (413, "too_large")
+
+
+async def test_browser_can_read_the_413(client):
+    headers = {**JSON_HEADERS, "Origin": "http://localhost"}
+
+    response = await client.post("/submissions", content=bytes(3 * MEBIBYTE), headers=headers)
+
     assert response.status_code == 413
+    assert response.headers["Access-Control-Allow-Origin"] == "http://localhost"
 
 
 async def test_photo_past_20_mebibytes_returns_413(client):
