@@ -1,7 +1,7 @@
 """One column per field key, across all versions of a form."""
 
 from collections import defaultdict
-from collections.abc import Callable, Collection, Iterable, Iterator
+from collections.abc import Callable, Collection, Iterator
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -83,25 +83,39 @@ def iterate_versioned_fields(version: int, definition: FormDefinition) -> Iterat
             yield from (VersionedField(version, child, field) for child in field.fields or [])
 
 
-def merge_options(option_lists: Iterable[list[str] | None]) -> list[str]:
-    return list(dict.fromkeys(option for options in option_lists for option in options or []))
+def index_options(fields: list[RowField]) -> dict[str, RowField]:
+    """Maps each option to the first of `fields` that offers it."""
+    fields_by_option: dict[str, RowField] = {}
+    for field in fields:
+        for option in field.options or []:
+            fields_by_option.setdefault(option, field)
+    return fields_by_option
 
 
 def build_answer_column(key: str, history: list[VersionedField]) -> AnswerColumn:
-    """`history` is newest first. A key whose type differs between versions is a text column."""
+    """`history` is newest first. A key whose type differs between versions is a text column.
+
+    An option is flagged or unscored as in the latest version that offers it.
+    """
     fields = [item.field for item in history]
     column_types = {item.get_column_type() for item in history}
     group_key = next((item.group.key for item in history if item.group), None)
     needs_readers = group_key or any(field.type in CONVERTERS for field in fields)
+    options = index_options(fields)
+    units = {field.unit for field in fields if field.unit}
     return AnswerColumn(
         key,
         column_types.pop() if len(column_types) == 1 else ColumnType.TEXT,
         is_encrypted=True,
         label=history[0].get_label(),
-        unit=fields[0].unit,
-        options=merge_options(field.options for field in fields),
-        flagged_options=merge_options(field.flagged_options for field in fields),
-        unscored_options=merge_options(field.unscored_options for field in fields),
+        unit=fields[0].unit if len(units) == 1 else None,
+        options=list(options),
+        flagged_options=[
+            option for option, field in options.items() if option in (field.flagged_options or [])
+        ],
+        unscored_options=[
+            option for option, field in options.items() if option in (field.unscored_options or [])
+        ],
         group_key=group_key,
         field_key=fields[0].key,
         readers={item.version: item.read_cell for item in history} if needs_readers else {},

@@ -10,15 +10,23 @@ from crewmark.core.schemas import Timestamp
 from crewmark.forms.models import FormTemplate
 from crewmark.reports.columns import Column, Source, build_enum_column
 from crewmark.reports.schemas import ColumnType
+from crewmark.schedules.models import Occurrence
 from crewmark.schedules.occurrences import OccurrenceFilter, select_occurrences
 from crewmark.schedules.schemas import OccurrenceStatus
+from crewmark.submissions.models import Submission
 
 
 def build_scheduled_forms_source(reader: Reader) -> Source:
     """One row per form that was owed for a period. It opens the submission that answered it."""
     occurrences = select_occurrences(reader.principal, OccurrenceFilter())
     if reader.is_api_key:
-        occurrences = occurrences.where(not_(col(FormTemplate.confidential)))
+        # A submission stays confidential after its form no longer is.
+        confidential_answer = select(col(Submission.id)).where(
+            col(Submission.id) == Occurrence.submission_id, col(Submission.confidential)
+        )
+        occurrences = occurrences.where(
+            not_(col(FormTemplate.confidential)), ~confidential_answer.exists()
+        )
     rows = occurrences.subquery()
     return Source(
         statement=select(rows),
