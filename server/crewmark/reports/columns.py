@@ -60,6 +60,16 @@ class AnswerColumn(Column):
     """By form version. Empty when every version stores the cell value under `field_key`."""
     has_links: bool = False
 
+    def read_cells(self, versions: Sequence[int], answer_maps: Sequence[Answers]) -> list[Any]:
+        """One cell per submission. A record link's cell is still its id."""
+        key, readers = self.field_key, self.readers
+        if not readers:
+            return [answers.get(key) for answers in answer_maps]
+        return [
+            readers[version](answers) if version in readers else None
+            for version, answers in zip(versions, answer_maps, strict=True)
+        ]
+
 
 @dataclass(frozen=True, kw_only=True)
 class Source:

@@ -20,6 +20,12 @@ class Period:
     first_day: date | None
     last_day: date | None
 
+    def list_days(self) -> list[date]:
+        if self.first_day is None or self.last_day is None:
+            raise ValueError(f"{self} has an open end")
+        day_count = (self.last_day - self.first_day).days + 1
+        return [self.first_day + index * ONE_DAY for index in range(day_count)]
+
     def build_conditions(self, column: Column, timezone: str) -> list[ColumnElement[bool]]:
         """Compares the column itself, so that its index applies."""
 

@@ -1,20 +1,26 @@
-"""The managers' overview. Each figure is the count of a report query that the app can open."""
+"""The managers' overview. Each figure is the count of a report query that the app can open.
+
+The figures of one source share one pass over its rows.
+"""
 
 from collections import Counter
 from uuid import UUID
 
+from sqlalchemy import ARRAY, DateTime, and_, func, literal, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.actions.models import ActionStatus
 from crewmark.api_keys.dependencies import Reader
+from crewmark.core.clock import convert_to_utc
+from crewmark.core.database import fetch_rows
 from crewmark.reports.charts import Aggregation
-from crewmark.reports.columns import Column, flatten_cell
-from crewmark.reports.date_ranges import resolve_period
-from crewmark.reports.rows import RowReader, check_scan_size
+from crewmark.reports.failed_items import list_top_failures
+from crewmark.reports.filters import parse_filter
+from crewmark.reports.rows import Report
 from crewmark.reports.schemas import (
+    ChartData,
     ChartSettings,
-    ColumnType,
-    DateRange,
+    DatePreset,
     Entity,
     FailedItem,
     OverviewFigure,
@@ -27,105 +33,127 @@ from crewmark.reports.service import prepare_report
 from crewmark.roster.compliance import ComplianceStatus
 from crewmark.schedules.schemas import OccurrenceStatus
 
-MAX_FAILED_ITEM_COUNT = 5
-BY_DAY = ChartSettings(group_by="submittedAt")
-HAS_FLAGS = ReportFilter(column="flaggedAnswers", operator=Operator.AT_LEAST, value=1)
-IS_ACTIVE = ReportFilter(column="active", operator=Operator.EQUALS, value=True)
-
 
 def match_options(column: str, *options: str) -> ReportFilter:
     return ReportFilter(column=column, operator=Operator.IN, value=list(options))
 
 
+BY_DAY = ChartSettings(group_by="submittedAt")
+HAS_FLAGS = ReportFilter(column="flaggedAnswers", operator=Operator.AT_LEAST, value=1)
+IS_ACTIVE = ReportFilter(column="active", operator=Operator.EQUALS, value=True)
+IS_COMPLIANT = match_options("compliance", ComplianceStatus.OK, ComplianceStatus.EXPIRING)
+IS_DECIDED = ReportFilter(column="status", operator=Operator.NOT_IN, value=[OccurrenceStatus.DUE])
+IS_ON_TIME = match_options("status", OccurrenceStatus.DONE)
+IS_OPEN = match_options("status", ActionStatus.OPEN)
+
+
+def build_figure(query: ReportQuery, counts: Counter[UUID]) -> OverviewFigure:
+    by_site = {str(site_id): count for site_id, count in counts.items() if site_id and count}
+    return OverviewFigure(
+        query=query, count=counts.total(), counts_by_site=dict(sorted(by_site.items()))
+    )
+
+
 class OverviewBuilder:
     def __init__(
-        self, db: AsyncSession, reader: Reader, date_range: DateRange, site_id: UUID | None
+        self, db: AsyncSession, reader: Reader, date_preset: DatePreset, site_id: UUID | None
     ) -> None:
         self.db = db
         self.reader = reader
-        self.period = resolve_period(date_range, reader.principal.timezone)
-        self.date_range = date_range.model_dump(include=set(DateRange.model_fields))
+        self.timezone = reader.principal.timezone
+        self.date_preset = date_preset
         self.site_filters = [match_options("site", str(site_id))] if site_id else []
 
     def build_query(
         self, source: str, *filters: ReportFilter, is_dated: bool = True
     ) -> ReportQuery:
-        date_range = self.date_range if is_dated else {}
-        return ReportQuery(source=source, filters=[*self.site_filters, *filters], **date_range)
+        return ReportQuery(
+            source=source,
+            filters=[*self.site_filters, *filters],
+            date_preset=self.date_preset if is_dated else None,
+        )
 
-    async def aggregate_query(self, query: ReportQuery, group_by: str) -> Aggregation:
+    async def compute_figures(
+        self, query: ReportQuery, *subsets: list[ReportFilter]
+    ) -> list[OverviewFigure]:
+        """One figure for each of `subsets`: the rows of `query` that also match its filters."""
         report = await prepare_report(self.db, self.reader, query)
-        aggregation = Aggregation(report.source, ChartSettings(group_by=group_by))
-        await aggregation.aggregate_rows(self.db, report)
-        return aggregation
-
-    async def compute_figure(self, query: ReportQuery) -> OverviewFigure:
-        aggregation = await self.aggregate_query(query, "site")
-        counts = {key: total.value_count for key, total in aggregation.totals.items() if key}
-        return OverviewFigure(query=query, count=aggregation.row_count, counts_by_site=counts)
-
-    async def count_form_failures(self, form_id: str) -> list[FailedItem]:
-        """Count the submissions with a flagged option, for each choice field of the form."""
-        report = await prepare_report(self.db, self.reader, self.build_query(form_id, HAS_FLAGS))
-        columns = [
-            column
-            for column in report.source.columns
-            if column.flagged_options and column.type is ColumnType.CHOICE
+        site_id = report.source.get_column("site").id_expression
+        counts = []
+        for filters in subsets:
+            parsed = [parse_filter(report.source, item, "filters") for item in filters]
+            conditions = [item.build_condition(self.timezone) for item in parsed]
+            counts.append(func.count().filter(and_(true(), *conditions)))
+        statement = report.statement.with_only_columns(site_id, *counts, maintain_column_froms=True)
+        rows = await fetch_rows(self.db, statement.group_by(site_id))
+        return [
+            build_figure(
+                query.model_copy(update={"filters": [*(query.filters or []), *filters]}),
+                Counter({row[0]: row[index] for row in rows}),
+            )
+            for index, filters in enumerate(subsets, 1)
         ]
-        if not columns:
-            return []
-        await check_scan_size(self.db, report)
-        counts: Counter[Column] = Counter()
-        async for batch in RowReader(self.db, report, columns).iterate_batches():
-            for column in columns:
-                flagged = set(column.flagged_options)
-                cells = batch[column.key]
-                counts[column] += sum(not flagged.isdisjoint(flatten_cell(cell)) for cell in cells)
-        items = []
-        for column, count in (+counts).most_common(MAX_FAILED_ITEM_COUNT):
-            is_flagged = match_options(column.key, *column.flagged_options)
-            query = self.build_query(form_id, is_flagged, HAS_FLAGS)
-            query.columns = ["submittedAt", "submittedBy", "site", column.key, "score", "status"]
-            title, label = report.source.title or "", column.label or ""
-            items.append(FailedItem(form_title=title, label=label, count=count, query=query))
-        return items
 
-    async def list_failed_items(self) -> list[FailedItem]:
-        forms = await self.aggregate_query(self.build_query(Entity.SUBMISSIONS, HAS_FLAGS), "form")
-        items: list[FailedItem] = []
-        for form_id, total in sorted(forms.totals.items(), key=lambda pair: -pair[1].value_count):
-            # No field of this or a later form can have failed more often than the last item.
-            if len(items) == MAX_FAILED_ITEM_COUNT and total.value_count <= items[-1].count:
-                break
-            items += await self.count_form_failures(str(form_id))
-            items = sorted(items, key=lambda item: (-item.count, item.label))
-            del items[MAX_FAILED_ITEM_COUNT:]
+    async def count_submissions(self, report: Report) -> tuple[Counter[UUID], ChartData]:
+        """Return the counts by site, and the chart by day."""
+        days = report.period.list_days()
+        day_starts = [convert_to_utc(day, self.timezone) for day in days]
+        # Searching the days' start times is much faster than converting each row to local time.
+        day_number = func.width_bucket(
+            report.source.get_column(BY_DAY.group_by).expression,
+            literal(day_starts, ARRAY(DateTime(timezone=True))),
+        ).label("day_number")
+        site_id = report.source.get_column("site").id_expression.label("site_id")
+        cells = (
+            report.statement.with_only_columns(
+                site_id, day_number, func.count().label("row_count"), maintain_column_froms=True
+            )
+            .group_by(site_id, day_number)
+            .subquery()
+        )
+        keys = (cells.c.site_id, cells.c.day_number)
+        totals = select(*keys, func.sum(cells.c.row_count)).group_by(func.grouping_sets(*keys))
+        site_counts: Counter[UUID] = Counter()
+        daily_counts = Aggregation(report.source, BY_DAY)
+        for row_site_id, number, total in await fetch_rows(self.db, totals):
+            if number is None:
+                site_counts[row_site_id] = int(total)
+            else:
+                daily_counts.add_values([days[number - 1]], None, int(total), int(total))
+        return site_counts, daily_counts.build_chart(report.period)
+
+    async def list_failed_items(self, submissions: Report) -> list[FailedItem]:
+        items = []
+        for form, column, count in await list_top_failures(self.db, submissions):
+            is_flagged = match_options(column.key, *column.flagged_options)
+            query = self.build_query(str(form.id), is_flagged, HAS_FLAGS)
+            query.columns = ["submittedAt", "submittedBy", "site", column.key, "score", "status"]
+            label = column.label or ""
+            items.append(FailedItem(form_title=form.title, label=label, count=count, query=query))
         return items
 
     async def build_overview(self) -> ReportOverview:
-        submissions = self.build_query(Entity.SUBMISSIONS).model_copy(update={"chart": BY_DAY})
-        daily_counts = await self.aggregate_query(submissions, BY_DAY.group_by)
-        is_decided = ReportFilter(
-            column="status", operator=Operator.NOT_IN, value=[OccurrenceStatus.DUE]
+        query = self.build_query(Entity.SUBMISSIONS).model_copy(update={"chart": BY_DAY})
+        submissions = await prepare_report(self.db, self.reader, query)
+        site_counts, chart = await self.count_submissions(submissions)
+        scheduled, scheduled_on_time = await self.compute_figures(
+            self.build_query(Entity.SCHEDULED_FORMS), [IS_DECIDED], [IS_ON_TIME]
         )
-        is_open = match_options("status", ActionStatus.OPEN)
-        is_compliant = match_options("compliance", ComplianceStatus.OK, ComplianceStatus.EXPIRING)
-        queries = {
-            "submissions": submissions,
-            "scheduled": self.build_query(Entity.SCHEDULED_FORMS, is_decided),
-            "scheduled_on_time": self.build_query(
-                Entity.SCHEDULED_FORMS, match_options("status", OccurrenceStatus.DONE)
-            ),
-            "open_actions": self.build_query(Entity.ACTIONS, is_open, is_dated=False),
-            "employees": self.build_query(Entity.EMPLOYEES, IS_ACTIVE, is_dated=False),
-            "compliant_employees": self.build_query(
-                Entity.EMPLOYEES, IS_ACTIVE, is_compliant, is_dated=False
-            ),
-        }
+        (open_actions,) = await self.compute_figures(
+            self.build_query(Entity.ACTIONS, IS_OPEN, is_dated=False), []
+        )
+        employees, compliant_employees = await self.compute_figures(
+            self.build_query(Entity.EMPLOYEES, IS_ACTIVE, is_dated=False), [], [IS_COMPLIANT]
+        )
         return ReportOverview(
-            date_from=self.period.first_day,
-            date_to=self.period.last_day,
-            submissions_chart=daily_counts.build_chart(self.period),
-            failed_items=await self.list_failed_items(),
-            **{name: await self.compute_figure(query) for name, query in queries.items()},
+            date_from=submissions.period.first_day,
+            date_to=submissions.period.last_day,
+            submissions=build_figure(query, site_counts),
+            submissions_chart=chart,
+            scheduled=scheduled,
+            scheduled_on_time=scheduled_on_time,
+            open_actions=open_actions,
+            employees=employees,
+            compliant_employees=compliant_employees,
+            failed_items=await self.list_failed_items(submissions),
         )

@@ -19,7 +19,6 @@ from crewmark.reports.overview import OverviewBuilder
 from crewmark.reports.rows import begin_snapshot
 from crewmark.reports.schemas import (
     DatePreset,
-    DateRange,
     ExportFormat,
     ReportOverview,
     ReportQuery,
@@ -67,8 +66,8 @@ async def get_report_overview(
     site_id: Annotated[UUID | None, Query(alias="siteId")] = None,
 ) -> ReportOverview:
     await begin_snapshot(db)
-    reader, date_range = Reader(manager, is_api_key=False), DateRange(date_preset=date_preset)
-    return await OverviewBuilder(db, reader, date_range, site_id).build_overview()
+    reader = Reader(manager, is_api_key=False)
+    return await OverviewBuilder(db, reader, date_preset, site_id).build_overview()
 
 
 @router.post("/run")

@@ -28,6 +28,10 @@ BATCH_ROW_COUNT = 400
 MAX_SCANNED_ROW_COUNT = 500_000
 # No column key starts with an underscore.
 ANSWERS, VERSION = "_answers", "_version"
+ANSWER_EXPRESSIONS = {
+    ANSWERS: col(SubmissionRevision.answers),
+    VERSION: col(Submission.template_version),
+}
 
 Batch = dict[str, Sequence[Any]]
 """Equally long lists of cells by column key. Converting by column is faster than by row."""
@@ -63,7 +67,11 @@ async def count_candidates(db: AsyncSession, report: Report, limit: int | None =
 
 
 async def check_scan_size(db: AsyncSession, report: Report) -> None:
-    if await count_candidates(db, report, MAX_SCANNED_ROW_COUNT + 1) > MAX_SCANNED_ROW_COUNT:
+    check_scanned_row_count(await count_candidates(db, report, MAX_SCANNED_ROW_COUNT + 1))
+
+
+def check_scanned_row_count(row_count: int) -> None:
+    if row_count > MAX_SCANNED_ROW_COUNT:
         raise InvalidInputError(
             "scan_too_large",
             f"filtering or charting answers would scan more than {MAX_SCANNED_ROW_COUNT} rows; "
@@ -91,8 +99,7 @@ class RowReader:
         self.expressions = dict(extras or {})
         for column in (*self.filter_columns, *self.columns):
             if isinstance(column, AnswerColumn):
-                self.expressions[ANSWERS] = col(SubmissionRevision.answers)
-                self.expressions[VERSION] = col(Submission.template_version)
+                self.expressions |= ANSWER_EXPRESSIONS
             else:
                 self.expressions[column.key] = column.expression
 
@@ -152,13 +159,7 @@ class RowReader:
         return cells
 
     async def read_answers(self, column: AnswerColumn, batch: Batch) -> list[Any]:
-        key, readers = column.field_key, column.readers
-        if not readers:
-            return [answers.get(key) for answers in batch[ANSWERS]]
-        cells = [
-            readers[version](answers) if version in readers else None
-            for version, answers in zip(batch[VERSION], batch[ANSWERS], strict=True)
-        ]
+        cells = column.read_cells(batch[VERSION], batch[ANSWERS])
         if not column.has_links:
             return cells
         ids = {value for value in flatten_cell(cells) if isinstance(value, UUID)}

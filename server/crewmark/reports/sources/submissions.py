@@ -17,7 +17,13 @@ from crewmark.forms.models import FormTemplate
 from crewmark.forms.queries import get_form_definition
 from crewmark.organisations.models import Site
 from crewmark.reports.answer_columns import build_answer_columns
-from crewmark.reports.columns import Column, Source, build_enum_column, build_site_column
+from crewmark.reports.columns import (
+    AnswerColumn,
+    Column,
+    Source,
+    build_enum_column,
+    build_site_column,
+)
 from crewmark.reports.schemas import ColumnType
 from crewmark.reports.visibility import select_readable_submissions, select_reportable_forms
 from crewmark.submissions.models import Submission, SubmissionRevision, SubmissionStatus
@@ -62,15 +68,19 @@ def build_submissions_source(reader: Reader) -> Source:
     )
 
 
+async def load_answer_columns(
+    db: AsyncSession, org_id: UUID, form_id: UUID, latest_version: int
+) -> list[AnswerColumn]:
+    definitions = {
+        version: await get_form_definition(db, org_id=org_id, template_id=form_id, version=version)
+        for version in range(1, latest_version + 1)
+    }
+    return build_answer_columns(definitions, RESERVED_KEYS)
+
+
 async def load_form_source(db: AsyncSession, reader: Reader, form_id: UUID) -> Source:
     form = await fetch_record(db, select_reportable_forms(reader).where(FormTemplate.id == form_id))
-    definitions = {
-        version: await get_form_definition(
-            db, org_id=form.org_id, template_id=form.id, version=version
-        )
-        for version in range(1, form.version + 1)
-    }
-    answer_columns = build_answer_columns(definitions, RESERVED_KEYS)
+    answer_columns = await load_answer_columns(db, form.org_id, form.id, form.version)
     source = build_submissions_source(reader)
     return replace(
         source,
