@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request
 
-from crewmark.accounts.dependencies import CurrentUploader, CurrentUser
+from crewmark.accounts.dependencies import CurrentUser, CurrentUserWithoutTransaction
 from crewmark.core.database import Database
 from crewmark.media import resumable, service
 from crewmark.media.file_types import MAX_MEDIA_BYTES, MEBIBYTE
@@ -37,7 +37,9 @@ MULTIPART_SCHEMA = {
         }
     },
 )
-async def create_media(db: Database, owner: CurrentUploader, request: Request) -> MediaOutput:
+async def create_media(
+    db: Database, owner: CurrentUserWithoutTransaction, request: Request
+) -> MediaOutput:
     """Upload a whole file. Repeating the request with the same id stores nothing twice."""
     return await service.receive_media(db, owner, request)
 
@@ -60,7 +62,7 @@ async def start_upload(db: Database, owner: CurrentUser, body: UploadInput) -> U
 )
 async def upload_media_part(
     db: Database,
-    owner: CurrentUploader,
+    owner: CurrentUserWithoutTransaction,
     request: Request,
     id: UUID,
     offset: Annotated[int, Query(ge=0, le=MAX_MEDIA_BYTES)],

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api_process import start_api_process
-from tests.support.scenario import create_scenario
+from tests.support.scenario_setup import create_scenario
 
 
 @pytest.fixture(scope="module")

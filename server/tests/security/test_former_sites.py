@@ -9,7 +9,7 @@ from tests.support.factories import (
     publish_form,
     read_json,
 )
-from tests.support.scenario import FIELDS
+from tests.support.scenario_setup import FIELDS
 
 
 @pytest.fixture

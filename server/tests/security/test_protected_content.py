@@ -19,7 +19,7 @@ from tests.support.access_matrix import ROWS
 from tests.support.clients import PASSWORD
 from tests.support.factories import read_json
 from tests.support.operations import send_request
-from tests.support.scenario import DEVICE_LATITUDE, LATITUDE, create_scenario
+from tests.support.scenario_setup import DEVICE_LATITUDE, LATITUDE, create_scenario
 
 PROTECTED_MARKERS = [
     *("approved-answer", "pending-answer", "rejected-answer", "confidential-answer"),
