@@ -104,16 +104,3 @@ def get_translation(english_text: str, language: Language, context: TextContext)
     if language is Language.ENGLISH:
         return english_text
     return load_translations(language)[context].get(english_text, english_text)
-
-
-@cache
-def load_catalogue(directory: Path, language: Language) -> dict[str, str]:
-    """`<language>.json` in `directory` maps each English text to its translation."""
-    if language is Language.ENGLISH:
-        return {}
-    catalogue: dict[str, str] = json.loads((directory / f"{language}.json").read_bytes())
-    return catalogue
-
-
-def translate_text(english_text: str, language: Language, directory: Path) -> str:
-    return load_catalogue(directory, language).get(english_text, english_text)
