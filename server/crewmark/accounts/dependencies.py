@@ -34,7 +34,6 @@ async def authenticate_user_without_transaction(session_id: SessionId) -> Princi
 
 CurrentUser = Annotated[Principal, Depends(authenticate_user)]
 CurrentUserWithoutTransaction = Annotated[Principal, Depends(authenticate_user_without_transaction)]
-CurrentUploader = CurrentUserWithoutTransaction
 
 
 class RoleGuard:
