@@ -20,10 +20,14 @@ interface ChartCardProps {
   data: ChartData;
   /** The column that the points are grouped by, unless they are periods. */
   group?: ReportColumn;
+  /** The column that is summed or averaged, which gives the values their unit. */
+  measured?: ReportColumn;
 }
 
-function formatMeasure(value: number | null): string {
-  return value === null ? i18n.t("reports.blank") : formatNumber(value, 2);
+function formatMeasure(value: number | null, measured: ReportColumn | undefined): string {
+  if (value === null) return i18n.t("reports.blank");
+  const rounded = Number(value.toFixed(2));
+  return measured ? formatValue(measured, rounded) : formatNumber(rounded);
 }
 
 function getGroupLabel({ key, name }: ChartPoint, group: ReportColumn | undefined): string {
@@ -46,16 +50,22 @@ function buildPlotPoints({ points, interval }: ChartData, group?: ReportColumn):
   });
 }
 
-function ValueRow({ item }: { item: PlotPoint }): ReactElement {
+function ValueRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View accessible className="flex-row gap-3 border-b border-border py-3">
-      <Text className="flex-1">{item.label}</Text>
-      <Text variant="label">{formatMeasure(item.value)}</Text>
+      <Text className="flex-1">{label}</Text>
+      <Text variant="label">{value}</Text>
     </View>
   );
 }
 
-export function ChartCard({ title, settings, data, group }: ChartCardProps): ReactElement {
+export function ChartCard({
+  title,
+  settings,
+  data,
+  group,
+  measured,
+}: ChartCardProps): ReactElement {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<{ data: ChartData; index: number } | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
@@ -77,8 +87,11 @@ export function ChartCard({ title, settings, data, group }: ChartCardProps): Rea
             className="flex-1"
           >
             {selected
-              ? t("reports.chart.point", { ...selected, value: formatMeasure(selected.value) })
-              : t(`reports.chart.${totalKey}`, { value: formatMeasure(data.total) })}
+              ? t("reports.chart.point", {
+                  ...selected,
+                  value: formatMeasure(selected.value, measured),
+                })
+              : t(`reports.chart.${totalKey}`, { value: formatMeasure(data.total, measured) })}
           </Text>
           {points.length > 0 && (
             <Button
@@ -106,7 +119,14 @@ export function ChartCard({ title, settings, data, group }: ChartCardProps): Rea
       )}
       {isListOpen && (
         <Sheet title={title} isScrollable={false} onClose={() => setIsListOpen(false)}>
-          <FlatList data={points} renderItem={ValueRow} initialNumToRender={20} tabIndex={0} />
+          <FlatList
+            data={points}
+            renderItem={({ item }) => (
+              <ValueRow label={item.label} value={formatMeasure(item.value, measured)} />
+            )}
+            initialNumToRender={20}
+            tabIndex={0}
+          />
         </Sheet>
       )}
     </Card>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Line, Polyline, Rect, Text as SvgText } from "react-native-svg";
 
 import type { ChartType } from "~/lib/api/generated";
@@ -8,9 +8,12 @@ import { useThemeColors } from "~/lib/theme/colors";
 
 import { computeTicks } from "./chart-scale";
 
-const HEIGHT = 184;
+const FULL_HEIGHT = 184;
+// In a short window, the full height leaves almost no room for the rows below the chart.
+const COMPACT_HEIGHT = 120;
+const MIN_FULL_WINDOW_HEIGHT = 740;
 const PLOT_TOP = 8;
-const PLOT_BOTTOM = HEIGHT - 24;
+const LABEL_ROW_HEIGHT = 24;
 const CHARACTER_WIDTH = 7;
 const AXIS_GAP = 10;
 const MIN_LABEL_WIDTH = 76;
@@ -46,6 +49,9 @@ export function ChartPlot({
   onSelect,
 }: ChartPlotProps): ReactElement {
   const colors = useThemeColors();
+  const height =
+    useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT ? COMPACT_HEIGHT : FULL_HEIGHT;
+  const plotBottom = height - LABEL_ROW_HEIGHT;
   const [availableWidth, setAvailableWidth] = useState(0);
   const ticks = computeTicks(points.map((point) => point.value ?? 0));
   const [min, max] = [Math.min(...ticks), Math.max(...ticks)];
@@ -61,7 +67,7 @@ export function ChartPlot({
   const font = { fontFamily: "Inter-Regular", fontSize: 12, fill: colors.muted };
   const getX = (index: number): number => (index + 0.5) * slotWidth;
   const getY = (value: number): number =>
-    PLOT_BOTTOM - ((value - min) / (max - min)) * (PLOT_BOTTOM - PLOT_TOP);
+    plotBottom - ((value - min) / (max - min)) * (plotBottom - PLOT_TOP);
   const marks = points.flatMap(({ value }, index) =>
     value === null ? [] : { index, x: getX(index), y: getY(value) },
   );
@@ -93,7 +99,7 @@ export function ChartPlot({
     if (index > 0 && isTimeSeries && getX(index) + halfWidth > width) return null;
     const x = Math.max(getX(index), halfWidth);
     return (
-      <SvgText key={index} x={x} y={HEIGHT - 5} textAnchor="middle" {...font}>
+      <SvgText key={index} x={x} y={height - 5} textAnchor="middle" {...font}>
         {text}
       </SvgText>
     );
@@ -106,7 +112,7 @@ export function ChartPlot({
       onLayout={(event) => setAvailableWidth(Math.floor(event.nativeEvent.layout.width))}
       className="flex-row"
     >
-      <Svg width={axisWidth} height={HEIGHT}>
+      <Svg width={axisWidth} height={height}>
         {ticks.map((tick) => (
           <SvgText
             key={tick}
@@ -120,7 +126,7 @@ export function ChartPlot({
         ))}
       </Svg>
       <ScrollView horizontal scrollEnabled={!isTimeSeries} className="flex-1">
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={height}>
           {ticks.map((tick) => (
             <Line key={tick} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
           ))}

@@ -37,7 +37,7 @@ function StatisticCard({ label, icon, value, detail, query }: Statistic): ReactE
             {label}
           </Text>
           {detail && (
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {detail}
             </Text>
           )}

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Chip, ChipRow } from "~/components/ui/chip";
 import type { ReportFilter, ReportQuery, ReportSourceDetail } from "~/lib/api/generated";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 
 import { ChartSheet } from "./chart-sheet";
 import { ColumnsSheet, selectColumns } from "./columns-sheet";
@@ -12,11 +14,16 @@ import { FilterSheet } from "./filter-sheet";
 import { describeDateRange } from "./labels";
 
 const MAX_FILTER_COUNT = 20;
+const MAX_WRAPPED_FILTER_COUNT = 1;
 
 interface QueryChipsProps {
   source: ReportSourceDetail;
   query: ReportQuery;
   onChange: (change: Partial<ReportQuery>) => void;
+}
+
+function WrappingChipRow({ children }: PropsWithChildren): ReactElement {
+  return <View className="-my-1.5 flex-row flex-wrap gap-x-2">{children}</View>;
 }
 
 /** Each chip states one setting of the report, and opens the sheet that changes it. */
@@ -27,6 +34,9 @@ export function QueryChips({ source, query, onChange }: QueryChipsProps): ReactE
   const [editor, setEditor] = useState<"dates" | "columns" | "chart" | number | null>(null);
   const filters = query.filters ?? [];
   const dateColumn = source.columns.find(({ key }) => key === source.dateColumn);
+  // Wrapping keeps the chart's chip in view, as long as it leaves room for the rows.
+  const Row =
+    useIsNarrow() || filters.length > MAX_WRAPPED_FILTER_COUNT ? ChipRow : WrappingChipRow;
   const closeEditor = (): void => setEditor(null);
 
   function applyChange(change: Partial<ReportQuery>): void {
@@ -48,7 +58,7 @@ export function QueryChips({ source, query, onChange }: QueryChipsProps): ReactE
 
   return (
     <>
-      <ChipRow>
+      <Row>
         {dateColumn && (
           <Chip
             isSelected={Boolean(query.datePreset || query.dateFrom || query.dateTo)}
@@ -84,7 +94,7 @@ export function QueryChips({ source, query, onChange }: QueryChipsProps): ReactE
           )}
           onPress={() => setEditor("chart")}
         />
-      </ChipRow>
+      </Row>
       {editor === "dates" && dateColumn && (
         <DateRangeSheet
           columnName={dateColumn.name}

@@ -58,6 +58,7 @@ export function ReportResults({
       settings={query.chart}
       data={firstPage.chart}
       group={source.columns.find(({ key }) => key === query.chart?.groupBy)}
+      measured={source.columns.find(({ key }) => key === query.chart?.column)}
     />
   );
 

@@ -126,6 +126,16 @@ it("shows a chart point's value on a tap", async () => {
   expect(screen.getByText("27 Dec 2026: 38")).toBeOnTheScreen();
 });
 
+it("states a chart's average in the unit of its column", async () => {
+  const chart = { ...REPORT.chart, measure: "average", column: "hours" };
+
+  await openRoute("/reports/report-1", {
+    routes: { "GET /reports/report-1": { ...REPORT, chart } },
+  });
+
+  expect(await screen.findByText("338 h on average")).toBeOnTheScreen();
+});
+
 it("lists the chart's values as text", async () => {
   await openReport();
 
