@@ -97,7 +97,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     router.dismissTo("/forms?tab=submissions");
   }
 
-  async function storeAndClose(): Promise<void> {
+  async function storeDraftAndClose(): Promise<void> {
     if (!(await editor.storeDraft())) return;
     showToast(t("fill.draftSaved"));
     navigateBack("/forms");
@@ -144,7 +144,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
           variant="link"
           size="compact"
           label={t("fill.storeAndClose")}
-          onPress={storeAndClose}
+          onPress={storeDraftAndClose}
         />
       }
       footer={

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { useActionsCaption } from "~/components/actions/use-tile-caption";
 import { useDocumentsCaption } from "~/components/documents/use-tile-caption";
@@ -13,6 +13,7 @@ import { useDestinations, type Destination } from "~/components/shell/destinatio
 import { Icon } from "~/components/ui/icon";
 import { LinkPressable } from "~/components/ui/link-pressable";
 import { Text } from "~/components/ui/text";
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 import { useHasRole } from "~/providers/account";
 import { useSiteFormsQuery } from "~/services/forms";
 
@@ -38,7 +39,7 @@ function useTileCaptions(): Partial<Record<Destination["name"], string>> {
 export function ModuleTiles(): ReactElement {
   const { t } = useTranslation();
   const captions = useTileCaptions();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   const modules = useDestinations("work", "records").filter(
     (destination) => destination.name !== "home",
   );

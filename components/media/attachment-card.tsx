@@ -40,7 +40,8 @@ export function AttachmentCard({
           title={name}
           subtitle={hint}
           leading={<IconTile icon={icon} />}
-          trailing={onRemove && false}
+          // An empty view replaces the chevron, which would crowd the remove button.
+          trailing={onRemove && <View />}
           onPress={() => setIsOpen(true)}
         />
       </View>

@@ -31,13 +31,13 @@ export function FileInput(props: MediaInputProps): ReactElement {
   const { t } = useTranslation();
   const { id, label, error, onChange } = props;
   const storeFile = useFileReplacement("document", props);
-  const [problem, setProblem] = useState<FileRefusal | "fileFailed" | null>(null);
+  const [errorCode, setErrorCode] = useState<FileRefusal | "fileFailed" | null>(null);
 
   async function attachFile(): Promise<void> {
     const asset = await pickFile(LIMITS.mimeTypes);
     if (!asset) return;
     const refusal = checkFile(asset, LIMITS);
-    setProblem(refusal);
+    setErrorCode(refusal);
     if (!refusal) await storeFile(asset.uri);
   }
 
@@ -52,10 +52,10 @@ export function FileInput(props: MediaInputProps): ReactElement {
           hint={t("media.fileLimits", LIMITS)}
           label={t("media.addFile", { label })}
           hasError={Boolean(error)}
-          onPress={() => attachFile().catch(() => setProblem("fileFailed"))}
+          onPress={() => attachFile().catch(() => setErrorCode("fileFailed"))}
         />
       )}
-      {problem && <Notice message={t(`media.${problem}`, LIMITS)} />}
+      {errorCode && <Notice message={t(`media.${errorCode}`, LIMITS)} />}
     </FieldFrame>
   );
 }

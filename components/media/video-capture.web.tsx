@@ -27,15 +27,15 @@ function readDurationSeconds(uri: string): Promise<number> {
 /** expo-camera records no video in a browser. A phone's file input offers its camera. */
 export function VideoCapture({ onCapture, ...button }: VideoCaptureProps): ReactElement {
   const { t } = useTranslation();
-  const [problem, setProblem] = useState<FileRefusal | "videoTooLong" | "videoFailed" | null>(null);
+  const [errorCode, setErrorCode] = useState<FileRefusal | "videoTooLong" | "videoFailed" | null>(null);
 
   async function chooseVideo(): Promise<void> {
     const asset = await pickFile(VIDEO_LIMITS.mimeTypes);
     if (!asset) return;
     const refusal = checkFile(asset, VIDEO_LIMITS);
-    if (refusal) return setProblem(refusal);
+    if (refusal) return setErrorCode(refusal);
     const seconds = Math.round(await readDurationSeconds(asset.uri));
-    if (seconds > MAX_VIDEO_SECONDS) return setProblem("videoTooLong");
+    if (seconds > MAX_VIDEO_SECONDS) return setErrorCode("videoTooLong");
     await onCapture(asset.uri);
   }
 
@@ -46,9 +46,9 @@ export function VideoCapture({ onCapture, ...button }: VideoCaptureProps): React
         {...button}
         icon="video-plus-outline"
         title={t("media.chooseVideo")}
-        onPress={() => chooseVideo().catch(() => setProblem("videoFailed"))}
+        onPress={() => chooseVideo().catch(() => setErrorCode("videoFailed"))}
       />
-      {problem && <Notice message={t(`media.${problem}`, limits)} />}
+      {errorCode && <Notice message={t(`media.${errorCode}`, limits)} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { currentPasswordSchema } from "~/components/account/account-schemas";
 import { NEW_PASSWORD_INPUT_PROPS } from "~/components/account/new-password-props";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
@@ -11,7 +12,7 @@ import { newPasswordSchema } from "~/lib/input-schemas";
 import { useChangePassword } from "~/services/administration";
 
 const schema = z.object({
-  currentPassword: z.string().min(1, "required"),
+  currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
 
@@ -43,6 +44,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
         autoCapitalize="none"
         autoComplete="current-password"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("newPassword")}
       />
       <FormTextField

@@ -13,7 +13,7 @@ import { Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
 import { describeErrorCode } from "~/lib/format/errors";
 import type { OutboxItem } from "~/lib/sync/items";
-import { canResendItem } from "~/lib/sync/resend";
+import { canResendItem, hasConflict } from "~/lib/sync/resend";
 import { useDiscardItem, useResendItem } from "~/services/outbox";
 
 import { describeContents } from "./item-details";
@@ -26,7 +26,7 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
   const [isDiscarding, setIsDiscarding] = useState(false);
   // After a conflict the id is taken, so an edited form would conflict again.
   const isEditable =
-    item.type === "submission" && item.status === "refused" && item.failure?.status !== 409;
+    item.type === "submission" && item.status === "refused" && !hasConflict(item);
   const callbacks = { onError: () => showToast(t("sync.storageFailed"), "danger") };
   const buttonProps = { variant: "outline", size: "compact", className: "grow px-3" } as const;
   return (
@@ -50,7 +50,7 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
         {canResendItem(item) && (
           <Button
             {...buttonProps}
-            label={t(item.failure?.status === 409 ? "sync.sendAsNew" : "sync.sendAgain")}
+            label={t(hasConflict(item) ? "sync.sendAsNew" : "sync.sendAgain")}
             isLoading={resendItem.isPending}
             onPress={() => resendItem.mutate(item, callbacks)}
           />

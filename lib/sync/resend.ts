@@ -1,7 +1,7 @@
 /** Sending a failed or refused item again by hand. */
 import type { OutboxItem } from "./items";
 
-function hasConflict(item: OutboxItem): boolean {
+export function hasConflict(item: OutboxItem): boolean {
   return item.failure?.status === 409;
 }
 
