@@ -77,16 +77,16 @@ export default function SettingsRoute(): ReactElement {
         action={{ label: t("settings.syncDetails"), onPress: () => router.push("/sync") }}
       >
         <SyncSummary />
-        <SyncNowButton />
+        <SyncNowButton className="lg:max-w-60" />
       </Section>
       <Button
         variant="dangerOutline"
         icon="logout"
         label={t("shell.signOut")}
         onPress={() => setSheet("signOut")}
-        className="mt-3"
+        className="mt-3 lg:max-w-60"
       />
-      <Text variant="small" color="muted" className="pt-1 text-center">
+      <Text variant="small" color="muted" className="pt-1 text-center lg:text-left">
         {t("settings.version", { version: Constants.expoConfig?.version })}
       </Text>
       {sheet === "profile" && <ProfileSheet onClose={closeSheet} />}

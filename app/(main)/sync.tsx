@@ -20,7 +20,7 @@ export default function SyncRoute(): ReactElement {
   const waiting = items.filter(({ status }) => status === "queued");
   const stopped = items.filter(({ status }) => status !== "queued");
   return (
-    <Screen title={t("modules.sync")} footer={<SyncNowButton className="flex-1" />}>
+    <Screen title={t("modules.sync")} footer={<SyncNowButton className="flex-1 lg:max-w-60" />}>
       {hasLoadFailed ? <Notice message={t("sync.loadFailed")} /> : <SyncSummary />}
       {unreadableCount > 0 && (
         <Notice tone="warning" message={t("sync.unreadable", { count: unreadableCount })} />

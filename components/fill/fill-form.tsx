@@ -116,7 +116,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
       label={t("fill.submit")}
       isLoading={form.formState.isSubmitting}
       onPress={() => form.handleSubmit(submitDraft, showFirstError)()}
-      className="flex-1"
+      className="flex-1 lg:max-w-60"
     />
   ) : (
     <>
@@ -124,7 +124,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
       <Button
         label={t(nextIndex < pages.length ? "fill.next" : "fill.review")}
         onPress={() => showStep({ index: nextIndex })}
-        className="flex-1"
+        className="flex-1 lg:max-w-60"
       />
     </>
   );
@@ -150,7 +150,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
       footer={
         <View className="flex-1 gap-3">
           {hasSaveFailed && <Notice message={t("fill.saveFailed")} />}
-          <View className="flex-row gap-3">{footer}</View>
+          <View className="flex-row gap-3 lg:justify-end">{footer}</View>
         </View>
       }
       scrollRef={scrollView}

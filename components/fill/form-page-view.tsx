@@ -44,8 +44,8 @@ export function FormPageView({ pages, pageIndex, targetPath }: FormPageViewProps
     <View className="gap-5">
       {pages.length > 1 && (
         <View className="gap-2">
-          <View className="flex-row items-center gap-3">
-            <Text variant="heading" className="min-w-0 flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="heading" className="max-w-full">
               {page?.title}
             </Text>
             <Text variant="caption" color="muted">

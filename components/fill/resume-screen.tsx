@@ -34,9 +34,9 @@ function DraftCard({ draft }: { draft: SubmissionItem }): ReactElement {
         </View>
       </View>
       <ProgressBar fraction={answered / Math.max(total, 1)} label={progress} />
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <DiscardDraftButton id={draft.id} />
+      <View className="-mb-2 gap-1 lg:mb-0 lg:flex-row lg:items-center lg:gap-4">
         <Button label={t("fill.resume")} onPress={() => router.setParams({ id: draft.id })} />
+        <DiscardDraftButton id={draft.id} />
       </View>
     </Card>
   );
@@ -56,7 +56,7 @@ export function ResumeScreen({ title, drafts, onStartNew }: ResumeScreenProps): 
       icon="plus"
       label={t("fill.startNew")}
       onPress={onStartNew}
-      className="flex-1"
+      className="flex-1 lg:max-w-60"
     />
   );
   return (

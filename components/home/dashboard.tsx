@@ -47,12 +47,15 @@ function Shortcuts(): ReactElement {
 
 /** What the user has to do, then the modules, then what is only worth knowing. */
 export function PhoneDashboard(): ReactElement {
+  // Renewing certificates is a vendor's main task.
+  const isVendor = useHasRole(["vendor"]);
   return (
     <>
       <UnsentBanner />
       <OpenWork />
+      {isVendor && <ExpiringSection />}
       <Shortcuts />
-      <ExpiringSection />
+      {!isVendor && <ExpiringSection />}
       <UnreadNewsSection />
       {useHasRole(["client"]) && <ClientSection />}
     </>

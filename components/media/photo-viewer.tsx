@@ -53,14 +53,17 @@ export function PhotoViewer({
     onRemove?.(id);
   }
 
-  const footer = (ids.length > 1 || editableUri) && (
+  const hasSeveral = ids.length > 1;
+  const footer = (hasSeveral || editableUri) && (
     <View className="min-h-[54px] flex-row items-center gap-3">
-      <IconButton
-        icon="chevron-left"
-        label={t("media.previousPhoto")}
-        disabled={index === 0}
-        onPress={() => turnPage(-1)}
-      />
+      {hasSeveral && (
+        <IconButton
+          icon="chevron-left"
+          label={t("media.previousPhoto")}
+          disabled={index === 0}
+          onPress={() => turnPage(-1)}
+        />
+      )}
       <View className="flex-1">
         {editableUri && (
           <Button
@@ -71,12 +74,14 @@ export function PhotoViewer({
           />
         )}
       </View>
-      <IconButton
-        icon="chevron-right"
-        label={t("media.nextPhoto")}
-        disabled={index === ids.length - 1}
-        onPress={() => turnPage(1)}
-      />
+      {hasSeveral && (
+        <IconButton
+          icon="chevron-right"
+          label={t("media.nextPhoto")}
+          disabled={index === ids.length - 1}
+          onPress={() => turnPage(1)}
+        />
+      )}
     </View>
   );
   return (

@@ -27,7 +27,9 @@ function readDurationSeconds(uri: string): Promise<number> {
 /** expo-camera records no video in a browser. A phone's file input offers its camera. */
 export function VideoCapture({ onCapture, ...button }: VideoCaptureProps): ReactElement {
   const { t } = useTranslation();
-  const [errorCode, setErrorCode] = useState<FileRefusal | "videoTooLong" | "videoFailed" | null>(null);
+  const [errorCode, setErrorCode] = useState<FileRefusal | "videoTooLong" | "videoFailed" | null>(
+    null,
+  );
 
   async function chooseVideo(): Promise<void> {
     const asset = await pickFile(VIDEO_LIMITS.mimeTypes);

@@ -25,21 +25,32 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
   const discardItem = useDiscardItem();
   const [isDiscarding, setIsDiscarding] = useState(false);
   // After a conflict the id is taken, so an edited form would conflict again.
-  const isEditable =
-    item.type === "submission" && item.status === "refused" && !hasConflict(item);
+  const isEditable = item.type === "submission" && item.status === "refused" && !hasConflict(item);
   const callbacks = { onError: () => showToast(t("sync.storageFailed"), "danger") };
-  const buttonProps = { variant: "outline", size: "compact", className: "grow px-3" } as const;
+  const buttonProps = {
+    variant: "outline",
+    size: "compact",
+    className: "grow px-3 lg:grow-0",
+  } as const;
   return (
     <Card variant="danger" className="gap-0 p-0">
       <ListRow
         title={item.title}
         subtitle={describeContents(item)}
         leading={<IconTile icon="alert-outline" tone="danger" />}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon="trash-can-outline"
+            label={t("sync.discardItem", { title: item.title })}
+            onPress={() => setIsDiscarding(true)}
+          />
+        }
       />
       <Text variant="caption" color="danger" className="px-3.5 pb-3">
         {describeErrorCode(item.failure?.code ?? "unknown")}
       </Text>
-      <View className="flex-row flex-wrap items-center justify-end gap-2 px-3.5 pb-3.5">
+      <View className="flex-row flex-wrap gap-2 px-3.5 pb-3.5">
         {isEditable && (
           <Button
             {...buttonProps}
@@ -55,11 +66,6 @@ export function StoppedItem({ item }: { item: OutboxItem }): ReactElement {
             onPress={() => resendItem.mutate(item, callbacks)}
           />
         )}
-        <IconButton
-          icon="trash-can-outline"
-          label={t("sync.discardItem", { title: item.title })}
-          onPress={() => setIsDiscarding(true)}
-        />
       </View>
       {isDiscarding && (
         <ConfirmSheet

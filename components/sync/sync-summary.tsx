@@ -35,8 +35,8 @@ export function SyncSummary(): ReactElement {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <Text variant="heading" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <Text variant="heading" className="max-w-full">
           {describeStatus()}
         </Text>
         {isOnline ? (

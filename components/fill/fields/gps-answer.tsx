@@ -97,6 +97,7 @@ export function GpsAnswer({ frame, value, onChange }: InputProps<GpsFix>): React
               label={t("gps.retake")}
               aria-label={t("gps.retakeLabel", { label })}
               onPress={startSearch}
+              className="-my-3"
             />
           }
         />
