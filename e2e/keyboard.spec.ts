@@ -72,6 +72,17 @@ test("Escape closes a sheet and returns the focus to its button", async ({ admin
   await expect(findButton(page, "New form")).toBeFocused();
 });
 
+test("a sheet takes the focus, and Tab wraps around inside it", async ({ admin, openApp }) => {
+  const page = await openApp(admin, "wide");
+  await pressKeyOn(page.getByRole("link", { name: "Sign out" }));
+  await expect(findButton(page, "Close")).toBeFocused();
+  await moveFocus(findButton(page, "Sign out"));
+
+  await page.keyboard.press("Tab");
+
+  await expect(findButton(page, "Close")).toBeFocused();
+});
+
 test("the focused control has a visible outline", async ({ openApp }) => {
   const button = findButton(await openApp(null, "wide"), "Sign in");
 

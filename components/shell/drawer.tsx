@@ -5,8 +5,8 @@ import Animated, { SlideInRight } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppModal } from "~/components/ui/app-modal";
+import { Backdrop } from "~/components/ui/backdrop";
 import { IconButton } from "~/components/ui/icon-button";
-import { Backdrop } from "~/components/ui/sheet";
 import { useUnreadCount } from "~/services/notifications";
 
 import { BellButton } from "./bell-button";

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,7 @@ import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useFocusRestoration } from "~/lib/theme/web-document";
 
 import { AppModal } from "./app-modal";
+import { Backdrop } from "./backdrop";
 import { IconButton } from "./icon-button";
 import { Notice } from "./notice";
 import { SheetBody } from "./sheet-body";
@@ -24,12 +25,6 @@ const SLIDE_STYLE = {
   animationDuration: 220,
   animationTimingFunction: "ease-out",
 } as const;
-
-export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
-  return (
-    <Pressable aria-hidden tabIndex={-1} onPress={onPress} className="absolute inset-0 bg-scrim" />
-  );
-}
 
 export interface SheetProps {
   title: string;

@@ -12,6 +12,7 @@ import type { Tone } from "./tones";
 
 const VISIBLE_MS = 3000;
 const VISIBLE_WITH_ACTION_MS = 6000;
+const BOTTOM_BAR_CLEARANCE = 96;
 
 const RENDERERS: ToastConfig = {
   notice: ({ text1, props, isVisible }) =>
@@ -61,6 +62,13 @@ export function ToastHost(): ReactElement {
     const earlierToast = latestToast;
     return () => void (latestToast !== earlierToast && presentLatestToast());
   }, []);
-  // Above a screen's bottom bar, clear of the header's buttons.
-  return <Toast config={RENDERERS} position="bottom" bottomOffset={bottom + 96} />;
+  // Without `type`, the library renders its own toast off screen, where Tab can reach it.
+  return (
+    <Toast
+      config={RENDERERS}
+      type="notice"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
