@@ -17,3 +17,16 @@ test("every font loads at start, before a screen needs it offline", async ({ ope
     .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
     .toEqual(Array(5).fill("loaded"));
 });
+
+test("text follows the browser's font size, and the layout keeps its sizes", async ({
+  openApp,
+}) => {
+  const page = await openApp(null);
+  const session = await page.context().newCDPSession(page);
+
+  await session.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+
+  const button = page.getByRole("button", { name: "Sign in" });
+  await expect(button.getByText("Sign in")).toHaveCSS("font-size", "32px");
+  await expect(button).toHaveCSS("padding-left", "16px");
+});

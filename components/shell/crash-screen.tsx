@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { EmptyState } from "~/components/ui/empty-state";
+import { ScrollableEmptyState } from "~/components/ui/empty-state";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-1 bg-background">
-      <EmptyState
+      <ScrollableEmptyState
         icon="alert-circle-outline"
         title={t("states.errorTitle")}
         message={t("states.crashMessage")}

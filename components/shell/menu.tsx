@@ -16,6 +16,9 @@ import { useDestinations, type DestinationGroup } from "./destinations";
 import { getModulePath, openModule } from "./navigation";
 import { SignOutSheet } from "./sign-out-sheet";
 
+// The summary does not scroll, so its height comes out of the menu's.
+const MAX_SUMMARY_FONT_SCALE = 1.3;
+
 interface MenuItemProps extends ButtonAction {
   icon: IconName;
   color?: "primary" | "warning";
@@ -51,10 +54,15 @@ export function AccountSummary(): ReactElement {
     <View className="flex-row items-center gap-3 p-3">
       <Avatar name={user.name} />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {user.name}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
+        >
           {joinDetails(t(`roles.${user.role}`), user.organisationName)}
         </Text>
       </View>

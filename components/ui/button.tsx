@@ -74,7 +74,7 @@ export function Button({
       onPress={() => onPress()}
       className={mergeClasses(
         buttonVariants({ variant, size }),
-        disabled && "opacity-40",
+        disabled && "opacity-40 web:hover:opacity-40",
         className,
       )}
       {...props}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { useFontScale } from "~/lib/hooks/use-font-scale";
 
@@ -41,5 +41,14 @@ export function EmptyState({
       </Text>
       {action && <Button {...action} className="mt-3 min-w-40 max-w-full" />}
     </View>
+  );
+}
+
+/** An `EmptyState` that fills its parent, and scrolls where large text makes it taller. */
+export function ScrollableEmptyState(props: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }

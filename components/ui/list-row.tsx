@@ -8,6 +8,7 @@ import { Text } from "./text";
 
 // `trailing` moves below the text when it would leave the text less than this.
 const MIN_TEXT_WIDTH = 136;
+const MAX_WIDTH_SCALE = 1.5;
 const ROW_CLASSES = "min-h-[68px] flex-row items-center gap-3 px-3.5 py-3";
 
 interface ListRowProps {
@@ -26,7 +27,7 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
-  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(useFontScale(), MAX_WIDTH_SCALE);
   const content = (
     <>
       {leading && <View className="min-h-11 justify-center self-start">{leading}</View>}

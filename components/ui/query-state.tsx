@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { isConnectionFailure, parseFailure } from "~/lib/api/errors";
 import { describeError } from "~/lib/format/errors";
 
-import { EmptyState } from "./empty-state";
+import { ScrollableEmptyState } from "./empty-state";
 import { Notice } from "./notice";
 import { SkeletonRows } from "./skeleton";
 
@@ -18,7 +18,7 @@ export interface QueryResult<Data> {
 export function UnavailableState({ reason }: { reason: "notFound" | "forbidden" }): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <ScrollableEmptyState
       icon={reason === "forbidden" ? "lock-outline" : "file-search-outline"}
       title={t(`states.${reason}Title`)}
       message={t(`states.${reason}Message`)}
@@ -65,7 +65,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   }
   if (!error) return <SkeletonRows />;
   return (
-    <EmptyState
+    <ScrollableEmptyState
       icon={isOffline ? "cloud-off-outline" : "alert-circle-outline"}
       tone={isOffline ? "neutral" : "warning"}
       title={t(isOffline ? "states.offlineTitle" : "states.errorTitle")}

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, Platform, View, type ViewStyle } from "react-native";
 
 import type { Page } from "~/lib/api/pagination";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
@@ -17,6 +17,10 @@ import { Text } from "./text";
 // Lets the last row scroll clear of a floating button and the home bar.
 const CONTENT_STYLE = { paddingBottom: 112 };
 const EMPTY_CONTENT_STYLE = { flexGrow: 1, paddingBottom: 80 };
+// Keeps a table's column titles in view. Inside the list, they share the rows' width beside its scrollbar.
+const PINNED_HEADER_STYLE = Platform.select({
+  web: { position: "sticky", top: 0, zIndex: 1 } as ViewStyle,
+});
 
 export interface ListQuery<Item> extends QueryResult<Item[] | { pages: Page<Item>[] }> {
   hasNextPage?: boolean;
@@ -78,7 +82,6 @@ export function RecordList<Item extends { id: string }>({
     const onPress = onPressItem && (() => onPressItem(item));
     return (
       <View>
-        {isFirst && tableColumns && <TableHeader columns={tableColumns} />}
         {isFirst && group ? (
           <Text variant="captionStrong" color="muted" className={index > 0 ? "pb-2 pt-4" : "pb-2"}>
             {group}
@@ -122,7 +125,13 @@ export function RecordList<Item extends { id: string }>({
           refreshing={isRefreshing}
           onRefresh={refreshItems}
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
-          ListHeaderComponent={header}
+          ListHeaderComponent={
+            <>
+              {header}
+              {tableColumns && items.length > 0 && <TableHeader columns={tableColumns} />}
+            </>
+          }
+          ListHeaderComponentStyle={header ? undefined : PINNED_HEADER_STYLE}
           ListFooterComponent={
             query.isFetchingNextPage ? (
               <ActivityIndicator

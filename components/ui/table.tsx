@@ -13,12 +13,15 @@ export interface Column<Item> {
 
 export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }): ReactElement {
   return (
-    <View className="flex-row gap-4 rounded-t-2xl border border-border bg-canvas px-4 py-2.5">
-      {columns.map(({ title, flex = 1 }) => (
-        <Text key={title} variant="captionStrong" color="muted" style={{ flex }}>
-          {title}
-        </Text>
-      ))}
+    // The outer fill hides the rows that scroll behind the round corners.
+    <View className="bg-canvas">
+      <View className="flex-row gap-4 rounded-t-2xl border border-border bg-canvas px-4 py-2.5">
+        {columns.map(({ title, flex = 1 }) => (
+          <Text key={title} variant="captionStrong" color="muted" style={{ flex }}>
+            {title}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import * as Checkbox from "@rn-primitives/checkbox";
 import * as Switch from "@rn-primitives/switch";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { playSelectionHaptic } from "~/lib/device/haptics";
 import { mergeClasses } from "~/lib/theme/class-names";
@@ -10,6 +11,9 @@ import { FieldError, type FieldProps } from "./field-frame";
 import { Icon } from "./icon";
 import { buildKeyActivationProps } from "./key-activation";
 import { Text } from "./text";
+
+const THUMB_TRAVEL = 20;
+const THUMB_STYLE = { transitionProperty: "transform", transitionDuration: 120 } as const;
 
 interface ToggleProps extends FieldProps {
   value: boolean;
@@ -72,11 +76,15 @@ export function SwitchField({ value, onChange, error, ...field }: ToggleProps): 
           <ToggleLabel {...field} />
           <View
             className={mergeClasses(
-              "h-7 w-12 justify-center rounded-full px-1",
-              value ? "items-end bg-primary" : "items-start bg-input",
+              "h-7 w-12 items-start justify-center rounded-full px-1",
+              value ? "bg-primary" : "bg-input",
             )}
           >
-            <View className="h-5 w-5 rounded-full bg-background" />
+            <Animated.View
+              style={[THUMB_STYLE, { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] }]}
+            >
+              <View className="h-5 w-5 rounded-full bg-background" />
+            </Animated.View>
           </View>
         </Pressable>
       </Switch.Root>

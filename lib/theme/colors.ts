@@ -1,4 +1,5 @@
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 
 import palette from "./palette.json";
 
@@ -11,7 +12,19 @@ export const FIXED_COLORS = {
   white: palette.light.background,
 } as const;
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** The web's `useColorScheme` misses a change between a component's first render and its effects. */
+export function useThemeName(): keyof typeof palette {
+  return useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme() === "dark" ? "dark" : "light",
+  );
+}
+
 /** The palette as values, for props that take no class name. */
 export function useThemeColors(): Record<ColorName, string> {
-  return useColorScheme() === "dark" ? palette.dark : palette.light;
+  return palette[useThemeName()];
 }

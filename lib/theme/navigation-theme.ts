@@ -1,13 +1,12 @@
 import { DarkTheme, DefaultTheme } from "expo-router";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
-import { useColorScheme } from "react-native";
 
-import { useThemeColors } from "./colors";
+import { useThemeColors, useThemeName } from "./colors";
 
 /** Colours the navigator and the root view, which show during transitions and rotation. */
 export function useNavigationTheme(): typeof DefaultTheme {
-  const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const baseTheme = useThemeName() === "dark" ? DarkTheme : DefaultTheme;
   const { background } = useThemeColors();
 
   useEffect(() => {
