@@ -8,8 +8,6 @@ import {
   STACK_ENVIRONMENT,
 } from "./e2e/support/stack";
 
-export const DEMO_PROJECT = { name: "demo", testMatch: "screens/demo.setup.ts" };
-
 export default defineConfig({
   testDir: "e2e",
   outputDir: ".cache/e2e-results",
@@ -20,9 +18,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   projects: [
-    DEMO_PROJECT,
     { name: "flows", testIgnore: "screens/*" },
-    { name: "screens", testMatch: "screens/*.spec.ts", dependencies: [DEMO_PROJECT.name] },
+    { name: "screens", testMatch: "screens/*.spec.ts" },
   ],
   use: {
     baseURL: APP_URL,

@@ -1,5 +1,5 @@
 /** Changes what the API answers, to put a screen into a state that the demo does not have. */
-import type { Page, Route } from "@playwright/test";
+import { expect, type Page, type Route } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import { API_URL } from "../support/stack";
@@ -23,6 +23,24 @@ export function failRequests(status: number) {
   return interceptApi((route) => route.fulfill({ status, json: {} }));
 }
 
+/** Holds every API request that changes something, until `release` is called. */
+export async function holdWrites(page: Page) {
+  const heldRoutes: Route[] = [];
+  let isReleased = false;
+  await page.route(`${API_URL}/**`, (route) =>
+    isReleased || route.request().method() === "GET"
+      ? route.continue()
+      : void heldRoutes.push(route),
+  );
+  return {
+    waitForFirst: () => expect.poll(() => heldRoutes.length).toBeGreaterThan(0),
+    async release() {
+      isReleased = true;
+      await Promise.all(heldRoutes.map((route) => route.continue()));
+    },
+  };
+}
+
 function rewriteResponses(reviver: JsonReviver) {
   return interceptApi(async (route) => {
     const response = await route.fetch();
@@ -37,6 +55,7 @@ export const lengthenText = rewriteResponses((key, value) =>
 );
 
 export const repeatRows = rewriteResponses((key, value) => {
+  if (key === "nextCursor") return null;
   if (key !== "items" || !Array.isArray(value) || !value[0]?.id) return value;
   return Array.from(
     { length: Math.max(MANY_ROW_COUNT, value.length) },

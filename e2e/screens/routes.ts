@@ -1,66 +1,41 @@
 /** Every screen of the app, for the screenshots and the accessibility tests. */
-import type { Page } from "@playwright/test";
-import { randomUUID } from "node:crypto";
-
 import type { DEMO_USERS } from "~/dev/demo/logins";
 import * as api from "~/lib/api/generated";
-import type { Client } from "~/lib/api/generated/client";
 
-import { pressButton } from "../support/fixtures";
+import {
+  buildDocumentPath,
+  buildFillPath,
+  buildRecordPath,
+  BUILDER_PATH,
+  FLAGGED_SUBMISSION_PATH,
+  SIGN_OFF_PATH,
+  type PathResolver,
+} from "./demo-paths";
+import type { ScreenBrowser } from "./screen-browser";
+import { answerSiteWalk, queueSiteWalks, SITE_WALK_PATH } from "./site-walk";
+import { clickButton, selectTab, type Step } from "./steps";
 
 export type DemoUserName = keyof typeof DEMO_USERS;
 
 export interface ScreenRoute {
   name: string;
-  /** A function resolves the path of a demo record, through the user's API client. */
-  path: string | ((client: Client) => Promise<string>);
+  path: string | PathResolver;
+  /** Runs before the path is opened. */
+  prepare?: (browser: ScreenBrowser) => Promise<void>;
   /** Reaches a view that has no path of its own. */
-  openView?: (page: Page) => Promise<void>;
+  openView?: Step;
   /** The buttons that open the screen's form, if it is in a sheet, and submit it empty. */
   formButtons?: (string | RegExp)[];
   hasSearch?: boolean;
+  isPhoneOnly?: boolean;
 }
 
-type ListOperation<Item> = (options: { client: Client }) => Promise<{ data: { items: Item[] } }>;
-
-async function findItem<Item>(
-  client: Client,
-  listItems: ListOperation<Item>,
-  isMatch: (item: Item) => boolean = () => true,
-): Promise<Item> {
-  const item = (await listItems({ client })).data.items.find(isMatch);
-  if (!item) throw new Error(`the demo has no item that matches ${isMatch}`);
-  return item;
-}
-
-/** Replaces `:id` in `pattern` with the id of the first matching item. */
-function buildRecordPath<Item extends { id: string }>(
-  pattern: string,
-  listItems: ListOperation<Item>,
-  isMatch?: (item: Item) => boolean,
-) {
-  return async (client: Client) =>
-    pattern.replace(":id", (await findItem(client, listItems, isMatch)).id);
-}
-
-const isForklift = ({ title }: { title: string }) => title.startsWith("Forklift");
-const selectTab = (name: string | RegExp) => (page: Page) =>
-  page.getByRole("tab", { name }).click();
-
-async function buildFillPath(client: Client) {
-  const form = await findItem(client, api.listForms, isForklift);
-  const site = await findItem(client, api.listSites);
-  return `/fill/${randomUUID()}?formId=${form.id}&siteId=${site.id}`;
-}
-
-const flaggedSubmissionPath = buildRecordPath(
-  "/submissions/:id",
-  api.listSubmissions,
-  ({ status, flagCount }) => status === "submitted" && flagCount > 0,
-);
-const builderPath = buildRecordPath("/builder/:id", api.listFormSummaries, isForklift);
-const buildDocumentPath = (suffix: string) =>
-  buildRecordPath(`/documents/:id${suffix}`, api.listDocuments, (item) => item.requiresAck);
+const DRAWER: ScreenRoute = {
+  name: "drawer",
+  path: "/forms",
+  openView: clickButton("Menu"),
+  isPhoneOnly: true,
+};
 
 export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute[]>> = {
   visitor: [
@@ -68,31 +43,36 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
     { name: "register", path: "/register", formButtons: [/^Create/] },
     { name: "join", path: "/join" },
     { name: "forgot-password", path: "/forgot-password" },
-    { name: "reset-password", path: "/reset-password" },
+    { name: "reset-password", path: "/reset-password?code=ABCD-EFGH" },
     { name: "unknown-path", path: "/unknown/path" },
   ],
   employee: [
     { name: "home", path: "/" },
+    DRAWER,
     { name: "forms", path: "/forms", hasSearch: true },
     {
       name: "fill",
-      path: buildFillPath,
+      path: buildFillPath("Forklift"),
       formButtons: ["Next", "Next", "Next", "Check answers", "Submit"],
     },
     { name: "submissions", path: "/forms?tab=submissions", hasSearch: true },
     { name: "documents", path: "/documents", hasSearch: true },
-    { name: "document", path: buildDocumentPath("") },
+    { name: "document", path: buildDocumentPath() },
     { name: "certifications", path: "/certifications" },
     { name: "news", path: "/news" },
     { name: "news-post", path: buildRecordPath("/news/:id", api.listNews) },
     { name: "notifications", path: "/notifications" },
     { name: "sync", path: "/sync" },
     { name: "admin-route", path: "/team" },
+    // These are last, because they leave unsent forms and a draft on the device.
+    { name: "sync-unsent", path: "/sync", prepare: queueSiteWalks },
+    { name: "answer-review", path: SITE_WALK_PATH, openView: answerSiteWalk },
   ],
   supervisor: [
     { name: "home", path: "/" },
+    DRAWER,
     { name: "review-queue", path: "/forms?tab=review" },
-    { name: "submission", path: flaggedSubmissionPath, formButtons: ["Reject", "Reject"] },
+    { name: "submission", path: FLAGGED_SUBMISSION_PATH, formButtons: ["Reject", "Reject"] },
     { name: "actions", path: "/actions", formButtons: ["Add an action", /^(Add|Save)/] },
     {
       name: "action",
@@ -100,6 +80,12 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
     },
     { name: "schedule-progress", path: "/schedules" },
     { name: "schedules", path: "/schedules", openView: selectTab("Schedules") },
+    {
+      name: "news-compose",
+      path: "/news",
+      openView: clickButton("Write a post"),
+      formButtons: ["Post"],
+    },
     { name: "roster", path: "/roster", hasSearch: true },
     { name: "employee", path: buildRecordPath("/roster/:id", api.listEmployees) },
     { name: "training-matrix", path: "/roster/matrix" },
@@ -109,21 +95,25 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
   ],
   admin: [
     { name: "home", path: "/" },
+    DRAWER,
     { name: "form-library", path: "/builder", formButtons: ["New form", "Create"] },
-    { name: "starter-forms", path: "/builder", openView: selectTab(/^Starter/) },
-    { name: "builder", path: builderPath },
+    { name: "starter-forms", path: "/builder", openView: selectTab("Starter forms") },
+    { name: "builder", path: BUILDER_PATH },
     {
       name: "builder-field",
-      path: builderPath,
+      path: BUILDER_PATH,
       openView: (page) =>
         page
           .getByRole("button", { name: /^Hydraulic hoses/ })
           .first()
           .click(),
     },
-    { name: "builder-settings", path: builderPath, openView: selectTab("Settings") },
+    { name: "builder-settings", path: BUILDER_PATH, openView: selectTab("Settings") },
+    { name: "builder-schedule", path: BUILDER_PATH, openView: selectTab("Schedule") },
+    { name: "builder-versions", path: BUILDER_PATH, openView: selectTab("Versions") },
     { name: "reports", path: "/reports" },
-    { name: "new-report", path: "/reports", openView: (page) => pressButton(page, "New report") },
+    { name: "saved-reports", path: "/reports?tab=saved" },
+    { name: "new-report", path: "/reports", openView: clickButton("New report") },
     {
       name: "report",
       path: buildRecordPath("/reports/:id", api.listReports, ({ name }) => /^Forklift/.test(name)),
@@ -144,11 +134,15 @@ export const SCREEN_ROUTES: Partial<Record<DemoUserName | "visitor", ScreenRoute
   ],
   client: [
     { name: "home", path: "/" },
+    DRAWER,
     { name: "sign-off-queue", path: "/forms?tab=review" },
+    { name: "submission", path: SIGN_OFF_PATH },
+    { name: "sign-off", path: SIGN_OFF_PATH, openView: clickButton("Sign off") },
     { name: "reports", path: "/reports" },
   ],
   vendor: [
     { name: "home", path: "/" },
+    DRAWER,
     { name: "certifications", path: "/certifications" },
   ],
 };

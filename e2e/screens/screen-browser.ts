@@ -5,6 +5,7 @@ import { DEMO_PASSWORD, DEMO_USERS } from "~/dev/demo/logins";
 import type { Client } from "~/lib/api/generated/client";
 
 import type { DemoUserName, ScreenRoute } from "./routes";
+import { clickButton } from "./steps";
 import { signIn } from "../support/fixtures";
 import { API_URL } from "../support/stack";
 
@@ -40,7 +41,13 @@ export class ScreenBrowser {
     await this.waitUntilSettled();
   }
 
-  async open({ path, openView }: ScreenRoute) {
+  /** Goes offline first, so that no intercepted write reaches the API afterwards. */
+  async stop() {
+    await this.page.context().setOffline(true);
+    await this.page.unrouteAll({ behavior: "ignoreErrors" });
+  }
+
+  async navigate(path: ScreenRoute["path"]) {
     // A sheet outlives a navigation that stays on the same route.
     if (await this.page.getByRole("dialog").count()) await this.page.keyboard.press("Escape");
     const url = typeof path === "string" ? path : await path(this.client!);
@@ -49,12 +56,17 @@ export class ScreenBrowser {
       dispatchEvent(new PopStateEvent("popstate"));
     }, url);
     await this.waitUntilSettled();
+  }
+
+  async open({ path, prepare, openView }: ScreenRoute) {
+    await prepare?.(this);
+    await this.navigate(path);
     await openView?.(this.page);
   }
 
   async submitEmptyForm({ formButtons = [] }: ScreenRoute) {
     for (const name of formButtons) {
-      await this.page.getByRole("button", { name, exact: true }).last().click();
+      await clickButton(name)(this.page);
       await this.waitUntilSettled();
     }
   }

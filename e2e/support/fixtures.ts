@@ -1,5 +1,5 @@
 import { test as baseTest, type BrowserContext, type Page } from "@playwright/test";
-import { randomUUID } from "node:crypto";
+import { randomBytes } from "node:crypto";
 
 import { addMember, registerAdmin, type ApiUser } from "~/dev/api-users";
 import { createSite, type InviteInput } from "~/lib/api/generated";
@@ -14,7 +14,7 @@ const VIEWPORTS = { phone: { width: 390, height: 844 }, wide: { width: 1440, hei
 type Viewport = keyof typeof VIEWPORTS;
 
 export function generateEmail() {
-  return `${randomUUID()}@northgate.example`;
+  return `crew-${randomBytes(5).toString("hex")}@northgate.example`;
 }
 
 export function createMember(admin: ApiUser, invite: Omit<InviteInput, "email">) {
