@@ -13,7 +13,8 @@ export async function saveFile(
   const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
   directory.create();
-  const file = new File(directory, fileName);
+  // expo-file-system leaves square brackets in the file's URI, which Android then cannot parse.
+  const file = new File(directory, fileName.replaceAll("[", "(").replaceAll("]", ")"));
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   try {

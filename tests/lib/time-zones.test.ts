@@ -8,3 +8,9 @@ it.each([
 ])("reads %s in %s as %s", (instant, timeZone, expectedDate) => {
   expect(getDateInZone(Date.parse(instant), timeZone)).toBe(expectedDate);
 });
+
+it("uses the device's date for a zone that the device does not know", () => {
+  expect(getDateInZone(new Date(2027, 2, 4, 23, 30).getTime(), "America/Unknown")).toBe(
+    "2027-03-04",
+  );
+});
