@@ -51,8 +51,8 @@ export function useActionRows(
       isLocal: true,
     }));
   const remoteRows = summaries.map((summary): ActionRow => {
-    const isClosing = summary.status === "open" && closures.some(({ id }) => id === summary.id);
-    return { ...summary, state: isClosing ? "unsent" : getActionState(summary), isLocal: false };
+    const hasUnsentClosure = closures.some(({ id }) => id === summary.id);
+    return { ...summary, state: getActionState(summary, hasUnsentClosure), isLocal: false };
   });
   return [...localRows, ...remoteRows];
 }

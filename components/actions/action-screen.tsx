@@ -83,7 +83,9 @@ export function ActionScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen title={t("actions.title")} onRefresh={query.refetch} {...buildScreenProps(buttons)}>
       {closure && <UnsentClosureNotice closure={closure} />}
-      <QueryState query={query}>{(data) => <ActionView action={data} />}</QueryState>
+      <QueryState query={query}>
+        {(data) => <ActionView action={data} hasUnsentClosure={closure !== undefined} />}
+      </QueryState>
       {action && openSheet === "close" && <CloseSheet action={action} onClose={closeSheet} />}
       {action && openSheet === "edit" && (
         <ActionSheet

@@ -50,12 +50,17 @@ function SourceSection({ action }: { action: ActionDetail }): ReactElement | nul
   );
 }
 
-export function ActionView({ action }: { action: ActionDetail }): ReactElement {
+interface ActionViewProps {
+  action: ActionDetail;
+  hasUnsentClosure: boolean;
+}
+
+export function ActionView({ action, hasUnsentClosure }: ActionViewProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <Card>
-        <ActionStateBadge state={getActionState(action)} />
+        <ActionStateBadge state={getActionState(action, hasUnsentClosure)} />
         <Text variant="heading" selectable>
           {action.description}
         </Text>

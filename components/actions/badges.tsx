@@ -21,7 +21,11 @@ const PRIORITY_STYLES = {
 /** `unsent` is an action, or its closure, that is still on this device. */
 export type ActionState = keyof typeof STATE_STYLES;
 
-export function getActionState({ status, isOverdue }: ActionSummary): ActionState {
+export function getActionState(
+  { status, isOverdue }: ActionSummary,
+  hasUnsentClosure: boolean,
+): ActionState {
+  if (status === "open" && hasUnsentClosure) return "unsent";
   return isOverdue ? "overdue" : status;
 }
 

@@ -5,7 +5,9 @@ import { z } from "zod";
 import { BoundField } from "~/components/ui/bound-field";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
+import { showToast } from "~/components/ui/toast";
 import type { ActionSummary } from "~/lib/api/generated";
+import { useIsOnline } from "~/lib/hooks/use-is-online";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
 import { textSchema } from "~/lib/input-schemas";
 import { useCloseAction } from "~/services/actions";
@@ -23,10 +25,16 @@ export function CloseSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const closeAction = useCloseAction();
+  const isOnline = useIsOnline();
   const form = useSubmitForm({
     schema,
     defaultValues: { note: "", photoIds: [] },
-    onSubmit: (closure) => closeAction(action, closure).then(onClose),
+    async onSubmit(closure) {
+      await closeAction(action, closure);
+      // Offline, the action's screen has a notice that stays until the closure is sent.
+      if (isOnline) showToast(t("actions.closed"));
+      onClose();
+    },
   });
   return (
     <FormSheet

@@ -16,9 +16,14 @@ import { EditDocumentSheet, NewVersionSheet } from "./document-sheets";
 interface AdminActionsProps {
   document: DocumentOutput;
   onOpenHistory: () => void;
+  onChanged?: () => void;
 }
 
-export function AdminActions({ document, onOpenHistory }: AdminActionsProps): ReactElement {
+export function AdminActions({
+  document,
+  onOpenHistory,
+  onChanged,
+}: AdminActionsProps): ReactElement {
   const { t } = useTranslation();
   const archive = useArchiveDocument();
   const restore = useRestoreDocument();
@@ -26,13 +31,14 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
   const closeSheet = (): void => setOpenSheet(null);
   const path = { id: document.id };
 
-  function restoreDocument(): void {
-    restore.mutate({ path }, { onSuccess: () => showToast(t("documents.restored")) });
+  function handleSaved(message: string): void {
+    closeSheet();
+    onChanged?.();
+    showToast(message);
   }
 
-  function handleArchived(): void {
-    closeSheet();
-    showToast(t("documents.archived"));
+  function restoreDocument(): void {
+    restore.mutate({ path }, { onSuccess: () => handleSaved(t("documents.restored")) });
   }
 
   return (
@@ -63,8 +69,12 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
         />
       </RowGroup>
       <Notice message={restore.error && describeError(restore.error)} />
-      {openSheet === "version" && <NewVersionSheet document={document} onClose={closeSheet} />}
-      {openSheet === "edit" && <EditDocumentSheet document={document} onClose={closeSheet} />}
+      {openSheet === "version" && (
+        <NewVersionSheet document={document} onSaved={handleSaved} onClose={closeSheet} />
+      )}
+      {openSheet === "edit" && (
+        <EditDocumentSheet document={document} onSaved={handleSaved} onClose={closeSheet} />
+      )}
       {openSheet === "archive" && (
         <ConfirmSheet
           isDestructive
@@ -72,7 +82,9 @@ export function AdminActions({ document, onOpenHistory }: AdminActionsProps): Re
           description={t("documents.archiveMessage")}
           confirmLabel={t("documents.archive")}
           isLoading={archive.isPending}
-          onConfirm={() => archive.mutate({ path }, { onSuccess: handleArchived })}
+          onConfirm={() =>
+            archive.mutate({ path }, { onSuccess: () => handleSaved(t("documents.archived")) })
+          }
           onClose={closeSheet}
           error={archive.error ? describeError(archive.error) : undefined}
         />

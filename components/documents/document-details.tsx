@@ -62,18 +62,18 @@ function AudienceRow({ document }: { document: DocumentOutput }): ReactElement {
 
 interface DocumentDetailsProps {
   document: DocumentOutput;
-  /** Called before another screen opens, to close a sheet that holds the details. */
-  onNavigate?: () => void;
+  /** Called after a change and before another screen opens, to close an enclosing sheet. */
+  onDone?: () => void;
 }
 
-export function DocumentDetails({ document, onNavigate }: DocumentDetailsProps): ReactElement {
+export function DocumentDetails({ document, onDone }: DocumentDetailsProps): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useHasRole(["admin"]);
   const isManager = useHasRole(MANAGER_ROLES);
   const { id, folder, changeNote, requiresAck, released, archived } = document;
 
   function openScreen(name: "audience" | "versions"): void {
-    onNavigate?.();
+    onDone?.();
     router.push(`/documents/${id}/${name}`);
   }
 
@@ -107,7 +107,13 @@ export function DocumentDetails({ document, onNavigate }: DocumentDetailsProps):
           </Card>
         </Pressable>
       )}
-      {isAdmin && <AdminActions document={document} onOpenHistory={() => openScreen("versions")} />}
+      {isAdmin && (
+        <AdminActions
+          document={document}
+          onChanged={onDone}
+          onOpenHistory={() => openScreen("versions")}
+        />
+      )}
       {!archived && <OfflineSetting document={document} />}
     </View>
   );

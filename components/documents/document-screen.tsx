@@ -81,7 +81,7 @@ export function DocumentScreen({ documentId }: { documentId: string }): ReactEle
         )}
         {isShowingDetails && (
           <Sheet title={document.title} onClose={closeDetails}>
-            <DocumentDetails document={document} onNavigate={closeDetails} />
+            <DocumentDetails document={document} onDone={closeDetails} />
           </Sheet>
         )}
       </View>

@@ -26,12 +26,14 @@ const newVersionSchema = versionSchema.extend({ changeNote: optionalTextSchema }
 
 interface DocumentSheetProps {
   document: DocumentOutput;
+  /** Receives the confirmation to show. */
+  onSaved: (message: string) => void;
   onClose: () => void;
 }
 
-function showPublishedToast(effectiveOn: string | null, today: string): void {
-  if (!effectiveOn || effectiveOn <= today) showToast(i18n.t("documents.published"));
-  else showToast(i18n.t("documents.publishedLater", { date: formatDate(effectiveOn) }));
+function describePublication(effectiveOn: string | null, today: string): string {
+  if (!effectiveOn || effectiveOn <= today) return i18n.t("documents.published");
+  return i18n.t("documents.publishedLater", { date: formatDate(effectiveOn) });
 }
 
 export function AddDocumentSheet({
@@ -60,7 +62,7 @@ export function AddDocumentSheet({
       await sendWithUpload(file.uri, (mediaId) =>
         createDocument.mutateAsync({ body: { ...values, mediaId } }),
       );
-      showPublishedToast(values.effectiveOn, today);
+      showToast(describePublication(values.effectiveOn, today));
       onClose();
     },
   });
@@ -87,7 +89,11 @@ export function AddDocumentSheet({
   );
 }
 
-export function EditDocumentSheet({ document, onClose }: DocumentSheetProps): ReactElement {
+export function EditDocumentSheet({
+  document,
+  onSaved,
+  onClose,
+}: DocumentSheetProps): ReactElement {
   const { t } = useTranslation();
   const updateDocument = useUpdateDocument();
   const form = useSubmitForm({
@@ -95,8 +101,7 @@ export function EditDocumentSheet({ document, onClose }: DocumentSheetProps): Re
     defaultValues: settingsSchema.parse(document),
     async onSubmit(body) {
       await updateDocument.mutateAsync({ path: { id: document.id }, body });
-      showToast(t("documents.saved"));
-      onClose();
+      onSaved(t("documents.saved"));
     },
   });
   return (
@@ -113,7 +118,7 @@ export function EditDocumentSheet({ document, onClose }: DocumentSheetProps): Re
   );
 }
 
-export function NewVersionSheet({ document, onClose }: DocumentSheetProps): ReactElement {
+export function NewVersionSheet({ document, onSaved, onClose }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useOrganisationDate();
   const publishVersion = usePublishDocumentVersion();
@@ -125,8 +130,7 @@ export function NewVersionSheet({ document, onClose }: DocumentSheetProps): Reac
       await sendWithUpload(file.uri, (mediaId) =>
         publishVersion.mutateAsync({ path: { id: document.id }, body: { ...values, mediaId } }),
       );
-      showPublishedToast(values.effectiveOn, today);
-      onClose();
+      onSaved(describePublication(values.effectiveOn, today));
     },
   });
   return (

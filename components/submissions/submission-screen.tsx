@@ -46,31 +46,19 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
     if (submission.status === "rejected" && submission.userId === user.id) {
       return <ReviseButton submission={submission} {...buttonLayout} />;
     }
-    const skipButton = queue.hasNext && (
-      <Button
-        variant="link"
-        size="compact"
-        label={t("submissions.skip")}
-        onPress={queue.openNext}
-      />
-    );
     if (submission.canSignOff) {
       return (
-        <>
-          {skipButton}
-          <Button
-            {...buttonLayout}
-            icon="draw"
-            label={t("submissions.signOff")}
-            onPress={() => setOpenSheet({ Sheet: SignoffSheet, submission })}
-          />
-        </>
+        <Button
+          {...buttonLayout}
+          icon="draw"
+          label={t("submissions.signOff")}
+          onPress={() => setOpenSheet({ Sheet: SignoffSheet, submission })}
+        />
       );
     }
     if (!submission.canReview) return null;
     return (
       <>
-        {skipButton}
         <Button
           {...buttonLayout}
           variant="dangerOutline"
@@ -89,9 +77,19 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
     );
   }
 
+  const skipButton = queue.hasNext ? (
+    <Button
+      variant="link"
+      size="compact"
+      label={t("submissions.skip")}
+      disabled={approve.isPending}
+      onPress={queue.openNext}
+    />
+  ) : undefined;
   const buttons = current && renderButtons(current);
   const wideButtons = current && (
     <>
+      {skipButton}
       <PdfButton submission={current} variant="outline" />
       {buttons}
     </>
@@ -104,6 +102,7 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
       documentTitle={current?.title ?? t("submissions.title")}
       layout="scroll"
       onRefresh={query.refetch}
+      actions={skipButton}
       {...buildScreenProps(isWide ? wideButtons : buttons)}
     >
       <QueryState query={query}>

@@ -98,9 +98,9 @@ it.each([
 });
 
 it.each([
-  ["certificationExpiring", null, 7, "Your First aid expires in 7 days"],
+  ["certificationExpiring", null, 7, "Your certification “First aid” expires in 7 days"],
   ["certificationExpiring", "Lee Tran", 0, "First aid expires today for Lee Tran"],
-  ["certificationExpired", null, 2, "Your First aid has expired"],
+  ["certificationExpired", null, 2, "Your certification “First aid” has expired"],
 ])("words %s with personName=%s dayCount=%s", async (type, personName, dayCount, expected) => {
   await launchWithInbox("/notifications", { type, personName, dayCount, subject: "First aid" });
 

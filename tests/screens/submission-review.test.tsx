@@ -123,6 +123,15 @@ it("shows a submission's position in the queue", async () => {
   expect(await screen.findByRole("heading", { name: "2 of 2" })).toBeOnTheScreen();
 });
 
+it("skips to the next submission in the queue", async () => {
+  await openApp("/forms?tab=review", [buildSubmission("a"), buildSubmission("b")]);
+  await pressButton(/Check a/);
+
+  await pressButton("Skip");
+
+  expect(screen).toHavePathname("/submissions/b");
+});
+
 it("sends the queue's filters to the server", async () => {
   const api = await openApp("/forms?tab=review&dateFrom=2026-05-01&siteId=malformed", []);
 
