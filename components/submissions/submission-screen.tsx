@@ -28,7 +28,7 @@ export function SubmissionScreen({ id }: { id: string }): ReactElement {
   const user = useCurrentUser();
   const isWide = useIsWide();
   const query = useSubmissionQuery(id);
-  const queue = useReviewQueue(query.data);
+  const queue = useReviewQueue(id, query.data);
   const approve = useApproveSubmission();
   // Held here, so that a sheet stays open and shows the conflict when someone else decides first.
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);

@@ -23,7 +23,10 @@ interface ReviewQueue {
 }
 
 /** Outside a queue, `openNext` does nothing. After the newest submission comes the oldest. */
-export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQueue {
+export function useReviewQueue(
+  currentId: string,
+  loaded: SubmissionSummary | undefined,
+): ReviewQueue {
   const { queue, search } = useLocalSearchParams<{ queue?: string; search?: string }>();
   const filters = useListFilters();
   const navigation = useNavigation();
@@ -32,13 +35,15 @@ export function useReviewQueue(current: SubmissionSummary | undefined): ReviewQu
     enabled: isQueue,
   });
   const items = isQueue ? flattenPages(query.data) : [];
-  const index = items.findIndex(({ id }) => id === current?.id);
+  const index = items.findIndex(({ id }) => id === currentId);
   const position =
     index >= 0 && !query.hasNextPage ? { number: index + 1, total: items.length } : null;
-  const others = items.filter(({ id }) => id !== current?.id);
+  // The queue has the submission before its detail loads, and loses it after a decision.
+  const current = loaded ?? items[index];
+  const others = items.filter(({ id }) => id !== currentId);
   const isAfterCurrent = ({ submittedAt, id }: SubmissionSummary): boolean => {
     const difference = Date.parse(submittedAt) - Date.parse(current?.submittedAt ?? "");
-    return difference === 0 ? id > (current?.id ?? "") : difference > 0;
+    return difference === 0 ? id > currentId : difference > 0;
   };
   const next = others.find(isAfterCurrent) ?? others[0];
 
