@@ -6,7 +6,7 @@ import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { EMAIL_INPUT_PROPS, FormTextField } from "~/components/ui/form-text-field";
-import { Notice } from "~/components/ui/notice";
+import { showToast } from "~/components/ui/toast";
 import type { CompanyContact, CompanyOutput } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
@@ -46,7 +46,11 @@ export function ContactSheet({ company, index, onClose }: ContactSheetProps): Re
   const form = useSubmitForm({
     schema,
     defaultValues: { name: "", jobTitle: "", phone: "", ...contact, email: contact?.email ?? "" },
-    onSubmit: (values) => updateCompany.mutateAsync(buildRequest([values])).then(onClose),
+    async onSubmit(values) {
+      await updateCompany.mutateAsync(buildRequest([values]));
+      showToast(t("roster.saved", { name: values.name }));
+      onClose();
+    },
   });
   const { control } = form;
   return (
@@ -88,9 +92,8 @@ export function ContactSheet({ company, index, onClose }: ContactSheetProps): Re
           isLoading={updateCompany.isPending}
           onConfirm={() => updateCompany.mutate(buildRequest([]), { onSuccess: onClose })}
           onClose={() => setIsRemoving(false)}
-        >
-          <Notice message={updateCompany.error && describeError(updateCompany.error)} />
-        </ConfirmSheet>
+          error={updateCompany.error ? describeError(updateCompany.error) : undefined}
+        />
       )}
     </FormSheet>
   );

@@ -11,7 +11,12 @@ import { showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { EquipmentOutput } from "~/lib/api/generated";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { lineSchema, optionalLineSchema, optionalNumberSchema } from "~/lib/input-schemas";
+import {
+  choiceSchema,
+  lineSchema,
+  optionalLineSchema,
+  optionalNumberSchema,
+} from "~/lib/input-schemas";
 import { useCreateEquipment, useInspectionForms, useUpdateEquipment } from "~/services/equipment";
 import { useSiteSelection } from "~/services/sites";
 
@@ -23,7 +28,7 @@ const schema = z.object({
   name: lineSchema,
   serial: optionalLineSchema,
   tagId: optionalLineSchema.transform(emptyToNull),
-  siteId: z.string().min(1, "equipment_site_required"),
+  siteId: choiceSchema,
   inspectionFormId: z.string().transform(emptyToNull),
   inspectionIntervalDays: optionalNumberSchema.refine(
     (days) => days === null || (Number.isInteger(days) && days >= 1 && days <= MAX_INTERVAL_DAYS),

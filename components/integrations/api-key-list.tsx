@@ -89,9 +89,8 @@ function KeySheet({
             revokeKey.mutate({ path: { id: apiKey.id } }, { onSuccess: finishRevoking })
           }
           onClose={() => setIsConfirming(false)}
-        >
-          <Notice message={revokeKey.error && describeError(revokeKey.error)} />
-        </ConfirmSheet>
+          error={revokeKey.error ? describeError(revokeKey.error) : undefined}
+        />
       )}
     </Sheet>
   );

@@ -45,6 +45,7 @@ export function AssignTagSheet({
       description={t("integrations.assignMessage", { count: group.eventCount })}
       confirmLabel={t("integrations.assign")}
       isLoading={assignTag.isPending}
+      error={assignTag.error ? describeError(assignTag.error) : undefined}
       onConfirm={submitAssignment}
       onClose={onClose}
     >
@@ -76,7 +77,6 @@ export function AssignTagSheet({
       {replacedTag ? (
         <Notice tone="warning" message={t("integrations.replacesTag", { tag: replacedTag })} />
       ) : null}
-      <Notice message={assignTag.error && describeError(assignTag.error)} />
     </ConfirmSheet>
   );
 }

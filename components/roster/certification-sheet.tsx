@@ -102,9 +102,8 @@ export function CertificationSheet({
           isLoading={deleteRecord.isPending}
           onConfirm={() => deleteRecord.mutate({ path: { id: record.id } }, { onSuccess: onClose })}
           onClose={() => setStep(null)}
-        >
-          <Notice message={deleteRecord.error && describeError(deleteRecord.error)} />
-        </ConfirmSheet>
+          error={deleteRecord.error ? describeError(deleteRecord.error) : undefined}
+        />
       )}
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { showToast } from "~/components/ui/toast";
 import { SwitchField } from "~/components/ui/toggles";
 import type { EmployeeOutput } from "~/lib/api/generated";
 import { useSubmitForm } from "~/lib/hooks/use-submit-form";
-import { lineSchema, optionalLineSchema } from "~/lib/input-schemas";
+import { choiceSchema, lineSchema, optionalLineSchema } from "~/lib/input-schemas";
 import { useCreateEmployee, useUpdateEmployee } from "~/services/roster";
 import { useSiteSelection } from "~/services/sites";
 import { useJobRequirementsQuery } from "~/services/training";
@@ -21,7 +21,7 @@ import { Suggestions } from "./suggestions";
 const schema = z.object({
   name: lineSchema,
   jobTitle: optionalLineSchema,
-  siteId: z.string().min(1, "required"),
+  siteId: choiceSchema,
   badgeTag: optionalLineSchema.transform((tag) => tag || null),
   hiredOn: z.string().nullable(),
   active: z.boolean(),

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { showToast } from "~/components/ui/toast";
 import type { Certification, TrainingDetails } from "~/lib/api/generated";
 import { useSubmitForm, type SubmitForm } from "~/lib/hooks/use-submit-form";
-import { lineSchema } from "~/lib/input-schemas";
+import { dateSchema, lineSchema } from "~/lib/input-schemas";
 import { useOrganisationDate } from "~/providers/organisation-date";
 import {
   useCreateTrainingClass,
@@ -19,14 +19,14 @@ import { certificateSchema } from "./certificate-field";
 const recordSchema = z.object({
   attendees: z.array(z.object({ id: z.string(), name: z.string() })),
   courseName: lineSchema,
-  completedOn: z.string("required").nullable().pipe(z.string("required")),
+  completedOn: dateSchema,
   expiresOn: z.string().nullable(),
   certificate: certificateSchema,
 });
 const classSchema = recordSchema.extend({
   attendees: recordSchema.shape.attendees.min(1, "attendee_required"),
 });
-const renewalSchema = recordSchema.extend({ expiresOn: recordSchema.shape.completedOn });
+const renewalSchema = recordSchema.extend({ expiresOn: dateSchema });
 
 export interface TrainingFormOptions {
   /** Without a holder, the form records a class. */

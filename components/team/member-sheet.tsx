@@ -6,7 +6,6 @@ import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { FormSheet } from "~/components/ui/form-sheet";
 import { FormTextField } from "~/components/ui/form-text-field";
-import { Notice } from "~/components/ui/notice";
 import { showToast } from "~/components/ui/toast";
 import type { UserOutput } from "~/lib/api/generated";
 import { describeError } from "~/lib/format/errors";
@@ -43,9 +42,8 @@ function ActivationButton({ user, onClose }: MemberSheetProps): ReactElement {
           isLoading={updateUser.isPending}
           onConfirm={() => updateUser.mutate(request, { onSuccess: onClose })}
           onClose={() => setIsConfirming(false)}
-        >
-          <Notice message={updateUser.error && describeError(updateUser.error)} />
-        </ConfirmSheet>
+          error={updateUser.error ? describeError(updateUser.error) : undefined}
+        />
       )}
     </>
   );

@@ -6,7 +6,6 @@ import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { DetailRow } from "~/components/ui/detail-row";
-import { Notice } from "~/components/ui/notice";
 import { Sheet } from "~/components/ui/sheet";
 import type { InviteOutput } from "~/lib/api/generated";
 import { formatDate } from "~/lib/format/dates";
@@ -45,7 +44,13 @@ export function PendingInviteSheet({
     </>
   );
   return (
-    <Sheet title={invite.name} description={t("team.resendHint")} footer={footer} onClose={onClose}>
+    <Sheet
+      title={invite.name}
+      description={t("team.resendHint")}
+      footer={footer}
+      error={resend.error ? describeError(resend.error) : undefined}
+      onClose={onClose}
+    >
       <RowGroup>
         <DetailRow label={t("account.email")}>{invite.email}</DetailRow>
         <DetailRow label={t("team.role")}>{t(`roles.${invite.role}`)}</DetailRow>
@@ -53,7 +58,6 @@ export function PendingInviteSheet({
           {formatDate(invite.expiresAt)}
         </DetailRow>
       </RowGroup>
-      <Notice message={resend.error && describeError(resend.error)} />
       {resend.data && <IssuedInviteSheet invite={resend.data} onClose={onClose} />}
       {isRevoking && (
         <ConfirmSheet
@@ -64,9 +68,8 @@ export function PendingInviteSheet({
           isLoading={revoke.isPending}
           onConfirm={() => revoke.mutate({ path }, { onSuccess: onClose })}
           onClose={() => setIsRevoking(false)}
-        >
-          <Notice message={revoke.error && describeError(revoke.error)} />
-        </ConfirmSheet>
+          error={revoke.error ? describeError(revoke.error) : undefined}
+        />
       )}
     </Sheet>
   );
