@@ -41,6 +41,7 @@ export function InboxScreen(): ReactElement {
           allLabel={t("notifications.all")}
           isUnreadOnly={isUnreadOnly}
           hasUnread={unreadCount > 0}
+          isMarking={markAllRead.isPending}
           onChange={setIsUnreadOnly}
           onMarkAllRead={() => markAllRead.mutate({}, { onError: showErrorToast })}
         />

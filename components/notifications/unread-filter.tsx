@@ -10,6 +10,7 @@ interface UnreadFilterProps {
   allLabel: string;
   isUnreadOnly: boolean;
   hasUnread: boolean;
+  isMarking?: boolean;
   onChange: (isUnreadOnly: boolean) => void;
   onMarkAllRead: () => void;
 }
@@ -18,6 +19,7 @@ export function UnreadFilter({
   allLabel,
   isUnreadOnly,
   hasUnread,
+  isMarking,
   onChange,
   onMarkAllRead,
 }: UnreadFilterProps): ReactElement {
@@ -35,6 +37,7 @@ export function UnreadFilter({
           variant="link"
           size="compact"
           label={t("notifications.markAllRead")}
+          isLoading={isMarking}
           onPress={onMarkAllRead}
           className="ml-auto"
         />
