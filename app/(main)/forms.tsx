@@ -9,7 +9,6 @@ import { SubmissionList } from "~/components/submissions/submission-list";
 import { SegmentedControl } from "~/components/ui/segmented-control";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
-import { useFormsQuery } from "~/services/forms";
 
 const TABS = ["forms", "submissions", "review"] as const;
 
@@ -24,8 +23,7 @@ export default function FormsRoute(): ReactElement {
   const params = useLocalSearchParams<{ tab?: string }>();
   const isManager = useHasRole(MANAGER_ROLES);
   const isClient = useHasRole(["client"]);
-  // A client fills in nothing, unless an admin has addressed a form to clients.
-  const canFill = Boolean(useFormsQuery().data?.length) || !isClient;
+  const canFill = !isClient;
   const isAvailable = { forms: canFill, submissions: true, review: isManager || isClient };
   const tabs = TABS.filter((name) => isAvailable[name]);
   const tab = tabs.find((name) => name === params.tab) ?? (isClient ? "submissions" : "forms");

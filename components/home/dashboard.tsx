@@ -10,15 +10,13 @@ import { SubmissionSection } from "~/components/roster/submission-section";
 import { DueSection } from "~/components/schedules/due-section";
 import { UnsentBanner } from "~/components/sync/unsent-banner";
 import { Section } from "~/components/ui/section";
-import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
-import { useFormsQuery } from "~/services/forms";
 import { useSiteSelection } from "~/services/sites";
 
 import { AttentionList } from "./attention-list";
 import { LoadStatus } from "./load-status";
 import { ModuleTiles } from "./module-tiles";
-import { SetupSteps } from "./setup-steps";
+import { SetupSteps, useHasPublishedForm } from "./setup-steps";
 import { StartCard } from "./start-card";
 import { VendorSetup } from "./vendor-setup";
 import { WeeklyFigures } from "./weekly-figures";
@@ -62,17 +60,20 @@ export function PhoneDashboard(): ReactElement {
   );
 }
 
+/** Figures of zero would push a new admin's first steps down. */
+function AdminFigures(): ReactElement | null {
+  return useHasPublishedForm() === false ? null : <WeeklyFigures />;
+}
+
 export function WideDashboard(): ReactElement {
   const { t } = useTranslation();
   const siteId = useSiteSelection().selectedSite?.id;
   const isClient = useHasRole(["client"]);
-  const isManager = useHasRole(MANAGER_ROLES);
-  // Figures of zero would push a new admin's first steps down.
-  const hasForms = useFormsQuery().data?.length !== 0;
   return (
     <View className="max-w-[1400px] gap-3">
       <UnsentBanner />
-      {isManager && hasForms && <WeeklyFigures />}
+      {useHasRole(["supervisor"]) && <WeeklyFigures />}
+      {useHasRole(["admin"]) && <AdminFigures />}
       <View className="flex-row items-start gap-6">
         <View className="flex-[3] gap-3">
           <OpenWork />

@@ -15,17 +15,21 @@ import { useFormSummariesQuery } from "~/services/form-builder";
 import { useSitesQuery } from "~/services/sites";
 import { useInvitesQuery, useUsersQuery } from "~/services/users";
 
+/** For admins only. Undefined while the forms load. */
+export function useHasPublishedForm(): boolean | undefined {
+  return useFormSummariesQuery().data?.some((form) => form.version > 0);
+}
+
 /** A new admin's first steps. Renders nothing once all are done. */
 export function SetupSteps(): ReactElement | null {
   const { t } = useTranslation();
   const sites = useSitesQuery().data;
   const invites = useInvitesQuery().data;
   const users = useUsersQuery().data;
-  const forms = useFormSummariesQuery().data;
-  if (!sites || !invites || !users || !forms) return null;
+  const hasForm = useHasPublishedForm();
+  if (!sites || !invites || !users || hasForm === undefined) return null;
 
   const hasTeam = invites.length > 0 || flattenPages(users).length > 1;
-  const hasForm = flattenPages(forms).some((form) => form.version > 0);
   const steps = [
     { name: "site", href: "/sites", icon: "map-marker-outline", isDone: sites.length > 0 },
     { name: "form", href: "/builder", icon: "form-select", isDone: hasForm },
