@@ -106,7 +106,7 @@ export const SAVE_FLOWS: SaveFlow[] = [
     "action",
     arrangeAction("/actions/:id"),
     [clickButton("Close action"), enterText("What was done", "Rail refitted")],
-    "Mark as done",
+    "Close action",
   ),
   defineFlow("schedules", arrangeSubmission("/schedules"), [
     clickButton("Schedule a form"),
@@ -118,7 +118,7 @@ export const SAVE_FLOWS: SaveFlow[] = [
   defineFlow(
     "documents",
     startAt("/documents"),
-    [clickButton("Add document"), attachPdf],
+    [clickButton("Add a document"), attachPdf],
     "Publish",
   ),
   defineFlow("document", arrangeDocument("employee"), [], "Acknowledge"),
