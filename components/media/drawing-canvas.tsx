@@ -9,7 +9,7 @@ import {
 import { View, type GestureResponderEvent } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import type { Size } from "./rasterise-svg";
+import { getSvgLayout, type Size } from "./rasterise-svg";
 
 export interface Drawing {
   /** SVG path data, one string per stroke. */
@@ -65,10 +65,21 @@ export function DrawingCanvas({
   const [visibleStroke, setVisibleStroke] = useState("");
   // Touch events can arrive faster than renders.
   const activeStroke = useRef("");
+  const pageOrigin = useRef({ x: 0, y: 0 });
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  const shownSize = { width: size.width * scale, height: size.height * scale };
+  const layout = getSvgLayout(size, shownSize);
 
-  function extendStroke({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
-    const point = `${Math.round(locationX / scale)} ${Math.round(locationY / scale)}`;
+  /** Only a touch's first location is used: Android measures each from the view then below it. */
+  function startStroke(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    pageOrigin.current = { x: pageX - locationX, y: pageY - locationY };
+    extendStroke(event);
+  }
+
+  function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const { x, y } = pageOrigin.current;
+    const point = `${Math.round((pageX - x) / scale)} ${Math.round((pageY - y) / scale)}`;
     // The first, zero-length segment makes a tap a dot.
     activeStroke.current = `${activeStroke.current || `M${point}`}L${point}`;
     setVisibleStroke(activeStroke.current);
@@ -82,25 +93,28 @@ export function DrawingCanvas({
 
   function renderSvg(ref: Ref<Svg>, background?: ReactNode): ReactElement {
     return (
-      <Svg
-        ref={ref}
-        width={size.width * scale}
-        height={size.height * scale}
-        viewBox={`0 0 ${size.width} ${size.height}`}
-      >
-        {background}
-        {[...drawing.strokes, visibleStroke].filter(Boolean).map((stroke, index) => (
-          <Path
-            key={index}
-            d={stroke}
-            fill="none"
-            stroke={color}
-            strokeWidth={strokeWidth}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ))}
-      </Svg>
+      // Never the touch target, so that locations are relative to the parent.
+      <View pointerEvents="none" className="absolute" style={layout}>
+        <Svg
+          ref={ref}
+          width={layout.width}
+          height={layout.height}
+          viewBox={`0 0 ${size.width} ${size.height}`}
+        >
+          {background}
+          {[...drawing.strokes, visibleStroke].filter(Boolean).map((stroke, index) => (
+            <Path
+              key={index}
+              d={stroke}
+              fill="none"
+              stroke={color}
+              strokeWidth={strokeWidth}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          ))}
+        </Svg>
+      </View>
     );
   }
 
@@ -114,20 +128,16 @@ export function DrawingCanvas({
         role="img"
         aria-label={label}
         className="web:cursor-crosshair web:touch-none web:select-none"
+        style={shownSize}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={extendStroke}
+        onResponderGrant={startStroke}
         onResponderMove={extendStroke}
         onResponderRelease={finishStroke}
         onResponderTerminate={finishStroke}
       >
-        {/* Never the touch target, so that locations are relative to the parent. */}
-        {strokesOnlyRef && (
-          <View pointerEvents="none" className="absolute">
-            {renderSvg(strokesOnlyRef)}
-          </View>
-        )}
-        <View pointerEvents="none">{renderSvg(svgRef, children)}</View>
+        {strokesOnlyRef && renderSvg(strokesOnlyRef)}
+        {renderSvg(svgRef, children)}
       </View>
     </View>
   );

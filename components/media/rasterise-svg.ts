@@ -1,4 +1,4 @@
-import { PixelRatio, Platform } from "react-native";
+import { PixelRatio, Platform, type ViewStyle } from "react-native";
 import type Svg from "react-native-svg";
 
 import { waitMilliseconds } from "~/lib/device/photos";
@@ -11,14 +11,28 @@ export interface Size {
   height: number;
 }
 
-/** Resolves to a PNG data URI of `size` pixels. */
+/** iOS takes an export's size in points; Android and browsers take it in pixels. */
+function getExportSize({ width, height }: Size): Size {
+  const pixelRatio = Platform.OS === "ios" ? PixelRatio.get() : 1;
+  return { width: Math.floor(width / pixelRatio), height: Math.floor(height / pixelRatio) };
+}
+
+/**
+ * The layout of an SVG that appears at `shownSize` and that `rasteriseSvg` exports at `size`.
+ *
+ * iOS draws an export at the view's own size, and crops or pads it to the requested one. So there
+ * the view has the export's size, and a transform fits it to the screen.
+ */
+export function getSvgLayout(size: Size, shownSize: Size): Size & ViewStyle {
+  if (Platform.OS !== "ios") return shownSize;
+  const exportSize = getExportSize(size);
+  const scale = shownSize.width / exportSize.width;
+  return { ...exportSize, transformOrigin: "left top", transform: [{ scale }] };
+}
+
+/** Resolves to a PNG data URI of `size` pixels. `svg` must be laid out by `getSvgLayout`. */
 export function rasteriseSvg(svg: Svg | null, size: Size): Promise<string> {
-  // iOS takes the size in points; Android and browsers take it in pixels.
-  const scale = Platform.OS === "ios" ? PixelRatio.get() : 1;
-  const options = {
-    width: Math.floor(size.width / scale),
-    height: Math.floor(size.height / scale),
-  };
+  const options = getExportSize(size);
   return new Promise((resolve, reject) => {
     if (!svg) return reject(new Error("svg is not mounted"));
     svg.toDataURL((base64) => {

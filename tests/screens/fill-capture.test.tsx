@@ -32,8 +32,10 @@ beforeEach(() => {
 async function drawStroke(label) {
   const area = await screen.findByLabelText(label);
   await act(async () => {
-    area.props.onResponderGrant({ nativeEvent: { locationX: 10, locationY: 10 } });
-    area.props.onResponderMove({ nativeEvent: { locationX: 80, locationY: 40 } });
+    area.props.onResponderGrant({
+      nativeEvent: { pageX: 10, pageY: 10, locationX: 10, locationY: 10 },
+    });
+    area.props.onResponderMove({ nativeEvent: { pageX: 80, pageY: 40 } });
     area.props.onResponderRelease();
   });
 }
