@@ -1,4 +1,5 @@
 import { CameraView, type CameraRecordingOptions } from "expo-camera";
+import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -56,6 +57,8 @@ export function VideoRecorder({ onCapture, onClose }: VideoRecorderProps): React
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isRunning: isRecording, hasFailed, runTask } = useCaptureTask();
   const stopRecording = (): void => camera.current?.stopRecording();
+  // A screen that locks after 30 seconds without a touch would end the recording.
+  useKeepAwake();
 
   async function recordVideo(): Promise<void> {
     const video = await camera.current?.recordAsync(RECORDING_OPTIONS);
