@@ -32,8 +32,8 @@ export function SetupSteps(): ReactElement | null {
   const hasTeam = invites.length > 0 || flattenPages(users).length > 1;
   const steps = [
     { name: "site", href: "/sites", icon: "map-marker-outline", isDone: sites.length > 0 },
-    { name: "form", href: "/builder", icon: "form-select", isDone: hasForm },
     { name: "team", href: "/team", icon: "account-plus-outline", isDone: hasTeam },
+    { name: "form", href: "/builder", icon: "form-select", isDone: hasForm },
   ] as const;
   const doneCount = steps.filter((step) => step.isDone).length;
   if (doneCount === steps.length) return null;
