@@ -55,6 +55,7 @@ export function ImageContent({ uri, title, onLoad, onError }: FileContentProps):
           <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, transformStyle]}>
             <Image
               source={{ uri }}
+              accessible
               accessibilityLabel={title}
               contentFit="contain"
               allowDownscaling={false}

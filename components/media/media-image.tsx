@@ -1,6 +1,6 @@
 import { Image, type ImageContentFit } from "expo-image";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon } from "~/components/ui/icon";
 import type { MediaSource } from "~/services/media";
@@ -24,6 +24,8 @@ export function MediaImage({ source, label, contentFit = "cover" }: MediaImagePr
   return (
     <Image
       source={source}
+      // VoiceOver skips the label without this. TalkBack would stop twice on a thumbnail with it.
+      accessible={Platform.OS === "ios"}
       accessibilityLabel={label}
       contentFit={contentFit}
       // A disk cache would keep one user's images after sign-out.
