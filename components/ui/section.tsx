@@ -12,7 +12,7 @@ export function Section({
   return (
     <View className="gap-2.5 pt-1.5">
       <View className="flex-row items-center justify-between gap-3">
-        <Text role="heading" aria-level={2} variant="heading" className="shrink">
+        <Text role="heading" aria-level={2} variant="heading" className="min-w-0 shrink">
           {title}
         </Text>
         {action && <Button {...action} variant="link" size="compact" className="-my-3" />}

@@ -155,7 +155,7 @@ export const SAVE_FLOWS: SaveFlow[] = [
   ]),
   defineFlow("job-requirements", arrangeEmployee("/roster/requirements"), [
     clickButton(/Scaffolder/),
-    enterText("Another course", "Working at height"),
+    enterText("New course", "Working at height"),
   ]),
   defineFlow("certifications", arrangeVendorLogin, [
     clickButton("Add a certificate"),
