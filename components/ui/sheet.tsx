@@ -102,7 +102,7 @@ export function Sheet({
                 </View>
               ) : null}
               {footer ? (
-                <View className="flex-row flex-wrap-reverse gap-3 px-4 pt-3">{footer}</View>
+                <View className="mt-3 flex-row flex-wrap-reverse gap-3 px-4">{footer}</View>
               ) : null}
             </View>
           </Animated.View>

@@ -71,6 +71,8 @@ export function SwitchField({ value, onChange, error, ...field }: ToggleProps): 
       <Switch.Root asChild checked={value} onCheckedChange={onChange} aria-label={field.label}>
         <Pressable
           {...buildToggleProps({ value, onChange })}
+          // The primitive would have a phone read an English "on" or "off" in every language.
+          aria-valuetext={undefined}
           className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
         >
           <ToggleLabel {...field} />
