@@ -1,8 +1,10 @@
-import type { TargetType } from "~/lib/api/generated";
+import type { NotificationType, TargetType } from "~/lib/api/generated";
 
 export interface PushTarget {
   type: TargetType;
   id: string;
+  /** The inbox item that the push announces. */
+  notification?: { id: string; type: NotificationType };
 }
 
 export interface PushService {
