@@ -16,7 +16,16 @@ def build_name_key(name: str) -> str:
 
 
 def join_name(name: str, last_names: list[str]) -> str:
-    """Appends each of `last_names` that `name` does not already hold as whole words."""
+    """Appends `last_names`, except those that `name` holds because it is a full name.
+
+    A given name can equal a last name, so a full name holds the first last name and more.
+    """
     words = f" {strip_accents(name).lower()} "
-    missing = [part for part in last_names if f" {strip_accents(part).lower()} " not in words]
+    keys = [f" {strip_accents(part).lower()} " for part in last_names]
+    is_full_name = keys[0] in words and keys[0] != words
+    missing = [
+        part
+        for part, key in zip(last_names, keys, strict=True)
+        if not (is_full_name and key in words)
+    ]
     return " ".join([name, *missing])

@@ -80,6 +80,11 @@ async def test_file_reads_like_the_clean_one(admin, content):
         ("Site,First name,Last name\nHarbour,Min,Na", "Min Na"),
         ("Site,Full name,Last name\nHarbour,Ana Costa,COSTA", "Ana Costa"),
         ("Obra,Apellido paterno,Apellido materno,Nombre\nHarbour,Paz,Paz,Eva", "Eva Paz Paz"),
+        ("Site,First name,Last name\nHarbour,Thomas,Thomas", "Thomas Thomas"),
+        (
+            "Obra,Nombre,Apellido paterno,Apellido materno\nHarbour,Juan Martín,López,Martín",
+            "Juan Martín López Martín",
+        ),
     ],
 )
 async def test_last_name_columns_complete_the_name(admin, content, expected_name):
