@@ -20,6 +20,13 @@ export const useUsersQuery = (query?: ListUsersData["query"]) =>
     listUsers({ query: { ...query, cursor } }),
   );
 
+export function useCompanyUsersQuery(companyId: string) {
+  return useQuery({
+    queryKey: listUsersQueryKey({ query: { companyId } }),
+    queryFn: () => fetchAllPages(({ query }) => listUsers({ query: { ...query, companyId } })),
+  });
+}
+
 export const useInvitesQuery = () =>
   useQuery({ queryKey: listInvitesQueryKey(), queryFn: () => fetchAllPages(listInvites) });
 

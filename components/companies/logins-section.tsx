@@ -8,17 +8,16 @@ import { PersonBadge, PersonSheet, type Person } from "~/components/team/person"
 import { Avatar } from "~/components/ui/avatar";
 import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
-import { flattenPages } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
 import type { CompanyOutput } from "~/lib/api/generated";
-import { useInvitesQuery, useUsersQuery } from "~/services/users";
+import { useCompanyUsersQuery, useInvitesQuery } from "~/services/users";
 
 /** The company's users and open invites. For admins only. */
 export function LoginsSection({ company }: { company: CompanyOutput }): ReactElement {
   const { t } = useTranslation();
-  const users = useUsersQuery({ companyId: company.id });
+  const users = useCompanyUsersQuery(company.id);
   const invites = useInvitesQuery().data?.filter(({ companyId }) => companyId === company.id);
-  const people: Person[] = [...flattenPages(users.data), ...(invites ?? [])];
+  const people: Person[] = [...(users.data ?? []), ...(invites ?? [])];
   const [isInviting, setIsInviting] = useState(false);
   const [openPerson, setOpenPerson] = useState<Person | null>(null);
   const invite = { label: t("team.inviteShort"), onPress: () => setIsInviting(true) };

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams, useNavigation, type Href } from "expo-router";
+import { useEffect } from "react";
 
 import { navigateBack } from "~/components/shell/navigation";
 import { flattenPages } from "~/components/ui/record-list";
@@ -45,7 +46,15 @@ export function useReviewQueue(
     const difference = Date.parse(submittedAt) - Date.parse(current?.submittedAt ?? "");
     return difference === 0 ? id > currentId : difference > 0;
   };
-  const next = others.find(isAfterCurrent) ?? others[0];
+  const following = others.find(isAfterCurrent);
+  const next = following ?? others[0];
+  const { fetchNextPage, hasNextPage, isFetching, isError } = query;
+  const needsNextPage =
+    isQueue && current !== undefined && !following && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [fetchNextPage, needsNextPage, items.length]);
 
   function openNext(): void {
     // The user may have left the screen while the decision was being sent.

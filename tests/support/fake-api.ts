@@ -17,6 +17,14 @@ export function createPage(items) {
   return { items, nextCursor: null };
 }
 
+/** A route's handler that serves `pages` in order, with each one's index as its cursor. */
+export function servePages(...pages) {
+  return ({ query }) => {
+    const index = Number(query.get("cursor") ?? 0);
+    return { items: pages[index], nextCursor: index + 1 < pages.length ? `${index + 1}` : null };
+  };
+}
+
 /** Answers the app's requests in memory. A route without a handler is a 404. */
 export class FakeApi {
   isOnline = true;
