@@ -6,11 +6,9 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/shell/screen";
 import { Button } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
-import { EmptyState } from "~/components/ui/empty-state";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
-import { QueryState } from "~/components/ui/query-state";
-import { Section } from "~/components/ui/section";
+import { RecordList } from "~/components/ui/record-list";
 import { SegmentedControl } from "~/components/ui/segmented-control";
 import { invalidateTags } from "~/lib/api/query-cache";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
@@ -19,7 +17,7 @@ import { useHasRole } from "~/providers/account";
 import { useSavedReportsQuery } from "~/services/reports";
 
 import { Overview } from "./overview";
-import { SavedReportRows } from "./saved-report-rows";
+import { openSavedReport, useSavedReportRows } from "./saved-report-rows";
 import { SourceSheet } from "./source-sheet";
 
 const TABS = ["overview", "saved"] as const;
@@ -27,21 +25,20 @@ const TABS = ["overview", "saved"] as const;
 function SavedReports({ onBuild }: { onBuild: () => void }): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useHasRole(["admin"]);
+  const isManager = useHasRole(MANAGER_ROLES);
   return (
-    <QueryState query={useSavedReportsQuery()}>
-      {(reports) =>
-        reports.length > 0 ? (
-          <SavedReportRows reports={reports} />
-        ) : (
-          <EmptyState
-            icon="chart-bar"
-            title={t("reports.emptyTitle")}
-            message={t(isAdmin ? "reports.emptyForAdmin" : "reports.emptyForViewer")}
-            action={{ label: t("reports.build"), onPress: onBuild }}
-          />
-        )
-      }
-    </QueryState>
+    <RecordList
+      query={useSavedReportsQuery()}
+      describeRow={useSavedReportRows()}
+      getGroupTitle={isManager ? undefined : () => t("reports.sharedWithYou")}
+      onPressItem={openSavedReport}
+      empty={{
+        icon: "chart-bar",
+        title: t("reports.emptyTitle"),
+        message: t(isAdmin ? "reports.emptyForAdmin" : "reports.emptyForViewer"),
+        action: { label: t("reports.build"), onPress: onBuild },
+      }}
+    />
   );
 }
 
@@ -51,10 +48,10 @@ export function ReportsScreen(): ReactElement {
   const isWide = useIsWide();
   const isManager = useHasRole(MANAGER_ROLES);
   const tab = useLocalSearchParams().tab === "saved" ? "saved" : "overview";
+  const isOverview = isManager && tab === "overview";
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const chooseSource = (): void => setIsChoosingSource(true);
   const openArchives = (): void => router.push("/reports/archives");
-  const savedReports = <SavedReports onBuild={chooseSource} />;
   const archivesButton = (
     <Button
       variant="outline"
@@ -66,24 +63,20 @@ export function ReportsScreen(): ReactElement {
   );
   return (
     <Screen
-      layout="scroll"
+      layout={isOverview ? "scroll" : "list"}
       title={t("modules.reports")}
       actions={isManager && isWide ? archivesButton : undefined}
       primaryAction={{ label: t("reports.new"), onPress: chooseSource }}
       onRefresh={() => invalidateTags(queryClient, ["reports"])}
     >
-      {isManager ? (
-        <>
-          <SegmentedControl
-            options={TABS.map((value) => ({ value, label: t(`reports.tabs.${value}`) }))}
-            value={tab}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
-          {tab === "overview" ? <Overview /> : savedReports}
-        </>
-      ) : (
-        <Section title={t("reports.sharedWithYou")}>{savedReports}</Section>
+      {isManager && (
+        <SegmentedControl
+          options={TABS.map((value) => ({ value, label: t(`reports.tabs.${value}`) }))}
+          value={tab}
+          onChange={(value) => router.setParams({ tab: value })}
+        />
       )}
+      {isOverview && <Overview />}
       {isManager && !isWide && (
         <RowGroup>
           <ListRow
@@ -94,6 +87,7 @@ export function ReportsScreen(): ReactElement {
           />
         </RowGroup>
       )}
+      {!isOverview && <SavedReports onBuild={chooseSource} />}
       {isChoosingSource && <SourceSheet onClose={() => setIsChoosingSource(false)} />}
     </Screen>
   );

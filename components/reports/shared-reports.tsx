@@ -2,11 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RowGroup } from "~/components/ui/card";
+import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
 import { useHasRole } from "~/providers/account";
 import { useSavedReportsQuery } from "~/services/reports";
 
-import { SavedReportRows } from "./saved-report-rows";
+import { openSavedReport, useSavedReportRows } from "./saved-report-rows";
 
 const MAX_SHOWN_COUNT = 3;
 
@@ -14,6 +16,7 @@ const MAX_SHOWN_COUNT = 3;
 export function SharedReports(): ReactElement | null {
   const { t } = useTranslation();
   const reports = useSavedReportsQuery().data;
+  const describeRow = useSavedReportRows();
   if (!useHasRole(["client"]) || !reports?.length) return null;
   const seeAll = { label: t("reports.seeAll"), onPress: () => router.push("/reports") };
   return (
@@ -21,7 +24,15 @@ export function SharedReports(): ReactElement | null {
       title={t("reports.sharedWithYou")}
       action={reports.length > MAX_SHOWN_COUNT ? seeAll : undefined}
     >
-      <SavedReportRows reports={reports.slice(0, MAX_SHOWN_COUNT)} />
+      <RowGroup>
+        {reports.slice(0, MAX_SHOWN_COUNT).map((report) => (
+          <ListRow
+            key={report.id}
+            {...describeRow(report)}
+            onPress={() => openSavedReport(report)}
+          />
+        ))}
+      </RowGroup>
     </Section>
   );
 }
