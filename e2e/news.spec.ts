@@ -20,12 +20,16 @@ test("acceptance 8: site news reaches that site only, in the feed and by push", 
 }) => {
   const { client } = admin;
   const siteB = (await createSite({ client, body: { name: "Harbour Yard" } })).data;
-  const outsider = await createMember(admin, {
+  const otherSiteMember = await createMember(admin, {
     name: "Lee",
     role: "employee",
     siteIds: [siteB.id],
   });
-  const pages = await Promise.all([openApp(supervisor), openApp(employee), openApp(outsider)]);
+  const pages = await Promise.all([
+    openApp(supervisor),
+    openApp(employee),
+    openApp(otherSiteMember),
+  ]);
   const [authorPage, siteAPage, siteBPage] = pages;
   for (const page of pages) {
     await page.getByRole("link", { name: /^News/ }).click();

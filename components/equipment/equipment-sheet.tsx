@@ -23,13 +23,13 @@ import { useSiteSelection } from "~/services/sites";
 const MAX_INTERVAL_DAYS = 3650;
 const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false } as const;
 
-const emptyToNull = (text: string): string | null => text || null;
+const convertEmptyToNull = (text: string): string | null => text || null;
 const schema = z.object({
   name: lineSchema,
   serial: optionalLineSchema,
-  tagId: optionalLineSchema.transform(emptyToNull),
+  tagId: optionalLineSchema.transform(convertEmptyToNull),
   siteId: choiceSchema,
-  inspectionFormId: z.string().transform(emptyToNull),
+  inspectionFormId: z.string().transform(convertEmptyToNull),
   inspectionIntervalDays: optionalNumberSchema.refine(
     (days) => days === null || (Number.isInteger(days) && days >= 1 && days <= MAX_INTERVAL_DAYS),
     "invalid_interval",

@@ -108,7 +108,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     navigateBack("/forms");
   }
 
-  const goBack = (): void => showStep({ index: Math.min(step.index, pages.length) - 1 });
+  const showPreviousStep = (): void => showStep({ index: Math.min(step.index, pages.length) - 1 });
   const nextIndex = step.targetPath ? pages.length : step.index + 1;
   const footer = isReviewing ? (
     <Button
@@ -120,7 +120,9 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     />
   ) : (
     <>
-      {step.index > 0 && <Button variant="outline" label={t("common.back")} onPress={goBack} />}
+      {step.index > 0 && (
+        <Button variant="outline" label={t("common.back")} onPress={showPreviousStep} />
+      )}
       <Button
         label={t(nextIndex < pages.length ? "fill.next" : "fill.review")}
         onPress={() => showStep({ index: nextIndex })}
@@ -134,7 +136,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
       title={isReviewing ? t("fill.reviewTitle") : draft.title}
       leading={
         isReviewing && pages.length > 0 ? (
-          <IconButton icon="chevron-left" label={t("common.back")} onPress={goBack} />
+          <IconButton icon="chevron-left" label={t("common.back")} onPress={showPreviousStep} />
         ) : (
           <IconButton icon="close" label={t("common.close")} onPress={closeForm} />
         )
@@ -157,7 +159,7 @@ export function FillForm({ draft }: { draft: SubmissionItem }): ReactElement {
     >
       <LeaveGuard
         {...{ editor, hasSaveFailed }}
-        onHardwareBack={step.index > 0 ? goBack : undefined}
+        onHardwareBack={step.index > 0 ? showPreviousStep : undefined}
       />
       <FillContext value={environment}>
         <DraftActionsProvider editor={editor}>

@@ -5,6 +5,7 @@ import { useDueItems } from "~/components/schedules/use-due-items";
 import { useNow } from "~/components/schedules/use-now";
 import { Badge } from "~/components/ui/badge";
 import type { PublishedForm } from "~/lib/api/generated";
+import { isNewDraft } from "~/lib/sync/drafts";
 import { useLocalSubmissions } from "~/services/outbox";
 import { useSiteSelection } from "~/services/sites";
 
@@ -15,7 +16,7 @@ export function useFormBadges(): (form: PublishedForm) => ReactElement | undefin
   const isSelected = (siteId: string): boolean => !selectedSite || selectedSite.id === siteId;
   const dueItems = useDueItems(useNow()).filter(({ siteIds }) => siteIds.some(isSelected));
   const drafts = useLocalSubmissions().filter(
-    ({ status, revision, siteId }) => status === "draft" && revision === 1 && isSelected(siteId),
+    (item) => isNewDraft(item) && isSelected(item.siteId),
   );
   return function renderBadge({ id }) {
     const formDueItems = dueItems.filter(({ schedule }) => schedule.formId === id);

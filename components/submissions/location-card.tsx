@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useColorScheme, View } from "react-native";
+import { View } from "react-native";
 
 import { MediaImage } from "~/components/media/media-image";
 import { RowGroup } from "~/components/ui/card";
@@ -9,12 +9,13 @@ import { Text } from "~/components/ui/text";
 import type { SubmissionDetail } from "~/lib/api/generated";
 import { formatNumber } from "~/lib/format/numbers";
 import { getActiveNumberLocale } from "~/lib/i18n";
+import { useThemeName } from "~/lib/theme/colors";
 import { useApiSource } from "~/services/media";
 
 export function LocationCard({ submission }: { submission: SubmissionDetail }): ReactElement {
   const { t } = useTranslation();
   const { id, revision, siteName: site, gpsAccuracyM, siteDistanceM, siteDirection } = submission;
-  const theme = useColorScheme() === "dark" ? "dark" : "light";
+  const theme = useThemeName();
   // The image cache is keyed by URL, and the map differs by revision and locale.
   const query = `theme=${theme}&revision=${revision}&locale=${getActiveNumberLocale()}`;
   const source = useApiSource(`/submissions/${id}/map?${query}`);

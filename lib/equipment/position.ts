@@ -8,12 +8,12 @@ interface Position {
 }
 
 function computeDistanceMetres(from: Position, to: Position): number {
-  const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+  const convertToRadians = (degrees: number): number => (degrees * Math.PI) / 180;
   const haversine =
-    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
-      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(convertToRadians(from.lat)) *
+      Math.cos(convertToRadians(to.lat)) *
+      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 

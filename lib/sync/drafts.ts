@@ -54,6 +54,11 @@ export function prefillEquipment(
   return { ...draft, values: { ...draft.values, [field.key]: equipmentId } };
 }
 
+/** False for the correction of a rejected submission, which is a later revision. */
+export function isNewDraft({ status, revision }: SubmissionItem): boolean {
+  return status === "draft" && revision === 1;
+}
+
 /** First-revision drafts with the form, the site and any prefilled equipment of `blank`. */
 export function findResumableDrafts(
   items: SubmissionItem[],
@@ -62,8 +67,7 @@ export function findResumableDrafts(
   const equipmentId = getEquipmentId(blank);
   return items.filter(
     (item) =>
-      item.status === "draft" &&
-      item.revision === 1 &&
+      isNewDraft(item) &&
       item.templateId === blank.templateId &&
       item.siteId === blank.siteId &&
       (!equipmentId || getEquipmentId(item) === equipmentId),

@@ -52,7 +52,7 @@ async def upload(employee):
     return upload
 
 
-async def age_media(media_id, days):
+async def backdate_media(media_id, days):
     async with begin_transaction() as db:
         media = await db.get_one(Media, UUID(media_id))
         media.created_at -= timedelta(days=days)
@@ -147,7 +147,7 @@ async def test_another_user_cannot_append_a_part(supervisor, upload):
 
 @pytest.mark.parametrize(("days", "expected"), [(6, True), (8, False)])
 async def test_unused_upload_is_kept_for_a_week(employee, days, expected):
-    path = await age_media((await create_media(employee))["id"], days)
+    path = await backdate_media((await create_media(employee))["id"], days)
 
     await delete_unused_media({})
 
@@ -157,7 +157,7 @@ async def test_unused_upload_is_kept_for_a_week(employee, days, expected):
 async def test_used_upload_is_never_deleted(employee, form, site):
     media = await create_media(employee)
     await submit_form(employee, form, site, answers={"notes": "x", "photos": [media["id"]]})
-    await age_media(media["id"], 400)
+    await backdate_media(media["id"], 400)
 
     await delete_unused_media({})
 
@@ -166,7 +166,7 @@ async def test_used_upload_is_never_deleted(employee, form, site):
 
 async def test_submission_with_a_deleted_upload_returns_media_missing(employee, form, site):
     media = await create_media(employee)
-    await age_media(media["id"], 8)
+    await backdate_media(media["id"], 8)
     await delete_unused_media({})
     body = build_submission(form, site, answers={"notes": "x", "photos": [media["id"]]})
 

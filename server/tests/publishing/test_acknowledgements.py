@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.accounts import put_user
 from tests.support.clients import create_member
 from tests.support.documents import create_document, post_acknowledgement, publish_version
 from tests.support.factories import get_json, list_notification_types, post_json, read_json
@@ -185,8 +186,7 @@ async def test_each_version_lists_its_own_acknowledgements(admin, document, empl
 
 async def test_version_lists_a_deactivated_user(admin, document, employee):
     read_json(await post_acknowledgement(employee, document))
-    body = {**employee.user, "active": False}
-    read_json(await admin.put(f"/users/{employee.user['id']}", json=body))
+    read_json(await put_user(admin, employee, active=False))
 
     assert await list_version_user_ids(admin, document, 1) == [employee.user["id"]]
 

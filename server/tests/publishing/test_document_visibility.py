@@ -21,19 +21,30 @@ async def test_site_user_reads_the_file(admin, employee, site):
     assert (await employee.get(f"/media/{document['mediaId']}")).content == PDF_CONTENT
 
 
-async def test_outsider_gets_nothing_by_list_id_media_link_or_notification(admin, site, outsider):
+async def test_excluded_user_gets_nothing_by_list_or_notification(admin, site, excluded_user):
+    await create_site_document(admin, site)
+
+    assert await list_ids(excluded_user, "/documents") == []
+    assert await list_notification_types(excluded_user) == []
+
+
+async def test_excluded_user_gets_404_by_id(admin, site, excluded_user):
+    document = await create_site_document(admin, site)
+    paths = ["/documents/{id}", "/media/{mediaId}", "/media/{mediaId}/info"]
+
+    responses = [await excluded_user.get(path.format(**document)) for path in paths]
+
+    assert [response.status_code for response in responses] == [404, 404, 404]
+
+
+async def test_excluded_user_cannot_acknowledge(admin, site, excluded_user):
     document = await create_site_document(admin, site)
 
-    assert await list_ids(outsider, "/documents") == []
-    assert (await outsider.get(f"/documents/{document['id']}")).status_code == 404
-    assert (await outsider.get(f"/media/{document['mediaId']}")).status_code == 404
-    assert (await outsider.get(f"/media/{document['mediaId']}/info")).status_code == 404
-    assert (await post_acknowledgement(outsider, document)).status_code == 404
-    assert await list_notification_types(outsider) == []
+    assert (await post_acknowledgement(excluded_user, document)).status_code == 404
 
 
-async def test_outsider_gets_nothing_by_socket(admin, employee, site, outsider):
-    async with open_socket(outsider) as socket:
+async def test_excluded_user_gets_nothing_by_socket(admin, employee, site, excluded_user):
+    async with open_socket(excluded_user) as socket:
         document = await create_site_document(admin, site)
         await post_acknowledgement(employee, document)
         await publish_version(admin, document)

@@ -42,14 +42,14 @@ async def test_post_arrives_live_with_a_push_only_on_request(
     assert [event["type"] for event in events].count("push") == expected_count
 
 
-async def test_outsider_gets_nothing_by_list_id_or_notification(outsider, post):
-    assert await list_ids(outsider, "/news") == []
-    assert (await outsider.get(f"/news/{post['id']}")).status_code == 404
-    assert await list_notification_types(outsider) == []
+async def test_excluded_user_gets_nothing_by_list_id_or_notification(excluded_user, post):
+    assert await list_ids(excluded_user, "/news") == []
+    assert (await excluded_user.get(f"/news/{post['id']}")).status_code == 404
+    assert await list_notification_types(excluded_user) == []
 
 
-async def test_outsider_gets_nothing_by_socket(admin, employee, site, outsider):
-    async with open_socket(outsider) as socket:
+async def test_excluded_user_gets_nothing_by_socket(admin, employee, site, excluded_user):
+    async with open_socket(excluded_user) as socket:
         post = await create_post(admin, site, push=True)
         await deliver_pushes({})
         await mark_read(employee, post)

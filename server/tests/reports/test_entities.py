@@ -70,11 +70,11 @@ async def test_every_entity_column_filters_and_charts(admin, records, entity):
 
 
 async def test_no_entity_crosses_a_site_or_an_organisation(admin, other_admin, other_site, records):
-    outsider = await create_member(admin, "supervisor", sites=[other_site])
+    other_supervisor = await create_member(admin, "supervisor", sites=[other_site])
 
     counts = {
         (await run_report(viewer, entity))["rowCount"]
-        for viewer in (outsider, other_admin)
+        for viewer in (other_supervisor, other_admin)
         for entity in Entity
     }
 

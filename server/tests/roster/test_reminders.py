@@ -75,12 +75,12 @@ async def test_renewed_course_sends_no_reminder(admin, supervisor, worker):
 
 
 async def test_supervisor_of_another_site_is_not_reminded(admin, worker, other_site):
-    outsider = await create_member(admin, "supervisor", sites=[other_site])
+    other_supervisor = await create_member(admin, "supervisor", sites=[other_site])
     await add_expiring_record(admin, worker, 7)
 
     await run_reminders(admin)
 
-    assert await list_reminders(outsider) == []
+    assert await list_reminders(other_supervisor) == []
 
 
 async def test_vendor_is_reminded_of_their_certificate(admin, vendor_user):

@@ -69,8 +69,8 @@ async def test_class_adds_a_record_for_each_employee(supervisor, worker, own_ent
 async def test_class_with_an_employee_of_another_site_adds_nothing(
     admin, supervisor, worker, other_site
 ):
-    outsider = await create_employee(admin, other_site)
-    body = {**DETAILS, "employeeIds": [worker["id"], outsider["id"]]}
+    other_employee = await create_employee(admin, other_site)
+    body = {**DETAILS, "employeeIds": [worker["id"], other_employee["id"]]}
 
     response = await supervisor.post("/training-classes", json=body)
 

@@ -9,6 +9,7 @@ from crewmark.core.database import begin_transaction, fetch_rows
 from crewmark.intake.router import create_submission
 from crewmark.intake.schemas import SubmissionInput
 from crewmark.schedules.jobs import advance_schedules
+from tests.support.accounts import put_user
 from tests.support.clients import create_member
 from tests.support.factories import build_submission, get_json, post_json, publish_form, submit_form
 from tests.support.schedules import (
@@ -243,8 +244,7 @@ async def test_person_who_moved_completes_the_form_at_the_new_site(
     body = build_schedule(form, site) | {"siteIds": [site["id"], other_site["id"]]}
     body["recurrence"] |= {"dueTime": "23:59"}
     await post_json(admin, "/schedules", body)
-    moved = {**employee.user, "siteIds": [other_site["id"]], "active": True}
-    await admin.put(f"/users/{employee.user['id']}", json=moved)
+    await put_user(admin, employee, siteIds=[other_site["id"]])
     await advance_schedules({})
 
     await submit_form(employee, form, other_site)

@@ -155,7 +155,7 @@ async def test_id_outside_the_callers_scope_is_refused(
 
 
 @pytest.mark.parametrize("assignee", ["{other_site_employee}", "{client}", "{other_admin}"])
-async def test_new_action_for_an_outsider_goes_to_its_creator(scenario, assignee):
+async def test_new_action_for_an_other_supervisor_goes_to_its_creator(scenario, assignee):
     body = {**NEW_ACTION, "assigneeId": assignee}
 
     response = await send_template(scenario, "supervisor", "POST /actions", body)
@@ -171,7 +171,7 @@ async def test_validation_does_not_name_the_fields_of_an_unavailable_form(scenar
     assert response.status_code == 403
 
 
-async def test_outsiders_do_not_count_as_readers_of_a_post(scenario):
+async def test_other_supervisors_do_not_count_as_readers_of_a_post(scenario):
     for name in ("other_site_employee", "client", "other_admin"):
         await send_template(scenario, name, "POST /news/read", {"postIds": ["{post}"]})
 

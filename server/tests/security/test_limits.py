@@ -12,7 +12,8 @@ from websockets import ConnectionClosed, connect
 
 from crewmark.accounts.rate_limits import AUTH_REQUESTS_PER_ADDRESS
 from crewmark.core.rate_limit import get_limiter, hash_identifiers
-from tests.support.clients import PASSWORD, create_member
+from tests.support.accounts import post_login
+from tests.support.clients import create_member
 from tests.support.factories import (
     build_submission,
     create_media,
@@ -169,10 +170,11 @@ async def test_video_past_20000_frames_returns_413(client):
 
 async def test_crew_of_200_signs_in_from_one_address(api_process, admin):
     crew = [await create_member(admin, "employee") for _ in range(200)]
-    bodies = [{"email": member.user["email"], "password": PASSWORD} for member in crew]
 
     async with api_process.create_client() as client:
-        responses = await asyncio.gather(*(client.post("/auth/login", json=b) for b in bodies))
+        responses = await asyncio.gather(
+            *(post_login(client, member.user["email"]) for member in crew)
+        )
 
     assert Counter(response.status_code for response in responses) == {200: 200}
 

@@ -16,6 +16,7 @@ from crewmark.core.logs import JsonFormatter
 from crewmark.core.redis import wait_for_pending_operations
 from crewmark.notifications.jobs import deliver_pushes
 from tests.support.access_matrix import ROWS
+from tests.support.accounts import post_login
 from tests.support.clients import PASSWORD
 from tests.support.factories import read_json
 from tests.support.operations import send_request
@@ -91,8 +92,7 @@ async def read_everything(scenario):
 
 async def collect_secrets(scenario, mail_sink):
     email, browser = scenario.employee.user["email"], scenario.anonymous
-    credentials = {"email": email, "password": PASSWORD}
-    session = read_json(await browser.post("/auth/login", json=credentials))
+    session = read_json(await post_login(browser, email))
     await browser.post("/auth/reset", json={"email": email})
     return [
         PASSWORD,

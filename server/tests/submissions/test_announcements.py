@@ -17,11 +17,13 @@ ROLES = ["admin", "supervisor", "employee", "client", "vendor"]
 async def test_review_request_reaches_only_the_sites_supervisors(
     admin, supervisor, employee, site, other_site
 ):
-    outsider = await create_member(admin, "supervisor", sites=[other_site])
+    other_supervisor = await create_member(admin, "supervisor", sites=[other_site])
 
     await submit_form(employee, await publish_form(admin, approverRole="supervisor"), site)
 
-    inboxes = [await list_notification_types(user) for user in (supervisor, outsider, admin)]
+    inboxes = [
+        await list_notification_types(user) for user in (supervisor, other_supervisor, admin)
+    ]
     assert inboxes == [["reviewRequested"], [], []]
 
 

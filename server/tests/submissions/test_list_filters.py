@@ -122,7 +122,7 @@ async def test_rejected_count_is_the_callers_own(supervisor, employee, submissio
 
 
 async def test_form_options_follow_visibility(admin, supervisor, other_site, form, submission):
-    outsider = await create_member(admin, "supervisor", sites=[other_site])
+    other_supervisor = await create_member(admin, "supervisor", sites=[other_site])
 
     assert await list_ids(supervisor, "/submissions/forms") == [form["id"]]
-    assert await list_ids(outsider, "/submissions/forms") == []
+    assert await list_ids(other_supervisor, "/submissions/forms") == []

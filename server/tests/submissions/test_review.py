@@ -45,9 +45,9 @@ async def test_concurrent_decisions_produce_one_conflict(admin, supervisor, subm
 
 
 async def test_supervisor_of_another_site_gets_404(admin, other_site, submission):
-    outsider = await create_member(admin, "supervisor", sites=[other_site])
+    other_supervisor = await create_member(admin, "supervisor", sites=[other_site])
 
-    assert (await post_decision(outsider, submission, "approve")).status_code == 404
+    assert (await post_decision(other_supervisor, submission, "approve")).status_code == 404
 
 
 @pytest.mark.parametrize(("search", "expected_count"), [("WALK", 1), ("okafor", 1), ("%", 0)])

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from crewmark.reports.archives.building import build_archive
+from tests.support.accounts import put_user
 from tests.support.actions import create_action
 from tests.support.clients import create_client, create_member, register_admin
 from tests.support.equipment import (
@@ -72,8 +73,7 @@ async def add_callers(scenario, app):
         scenario.callers[name] = await create_member(admin, role, company=company)
 
     deactivated = await create_member(admin, "admin")
-    body = {"name": "Former admin", "role": "admin", "siteIds": [], "active": False}
-    read_json(await admin.put(f"/users/{deactivated.user['id']}", json=body))
+    read_json(await put_user(admin, deactivated, active=False))
     scenario.callers.update(
         deactivated=deactivated,
         other_admin=await register_admin(app),
