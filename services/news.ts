@@ -10,6 +10,7 @@ import {
   removeNewsPostMutation,
   updateNewsPostMutation,
 } from "~/lib/api/generated/@tanstack/react-query.gen";
+import { flattenPages } from "~/lib/api/pagination";
 import { invalidateTags } from "~/lib/api/query-cache";
 import { useIsOnline } from "~/lib/hooks/use-is-online";
 import { STAFF_ROLES } from "~/lib/roles";
@@ -70,7 +71,7 @@ export function useNewsPostQuery(id: string, { enabled }: { enabled: boolean }) 
     meta: { isTransient: true },
     enabled,
   });
-  const feedPosts = useNewsFeedQuery().data?.pages.flatMap((page) => page.items) ?? [];
+  const feedPosts = flattenPages(useNewsFeedQuery().data);
   const listedPosts = [...feedPosts, ...(useUnreadPageQuery().data?.items ?? [])];
   const data = query.data ?? listedPosts.find((post) => post.id === id);
   return { data, error: query.error, refetch: query.refetch };

@@ -1,12 +1,18 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
 
-import type { Page } from "~/lib/api/pagination";
+import { flattenPages, type Page } from "~/lib/api/pagination";
+
+interface PagedQueryOptions<Item> {
+  enabled?: boolean;
+  /** In milliseconds, or false to stop polling. */
+  getPollInterval?: (loadedItems: Item[]) => number | false;
+}
 
 /** A cursor-paged list under a generated query key. Rows stay in view while a filter changes. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>,
-  { enabled = true } = {},
+  { enabled = true, getPollInterval }: PagedQueryOptions<Item> = {},
 ) {
   return useInfiniteQuery({
     queryKey: [...queryKey, "pages"],
@@ -15,5 +21,6 @@ export function usePagedQuery<Item>(
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     enabled,
+    refetchInterval: ({ state }) => getPollInterval?.(flattenPages(state.data)) ?? false,
   });
 }

@@ -27,6 +27,7 @@ import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";
 
 import { useApiMutation } from "./mutation";
+import { usePagedQuery } from "./paged-query";
 
 export const REPORT_ROLES: Role[] = [...MANAGER_ROLES, "client"];
 const TAGS = ["reports"];
@@ -85,10 +86,7 @@ export function isArchivePending({ status }: ArchiveOutput): boolean {
 
 /** Polls during a build, because its live events go to the requester only. */
 export function useArchivesQuery() {
-  return useQuery({
-    queryKey: listArchivesQueryKey(),
-    queryFn: () => fetchAllPages(listArchives),
-    refetchInterval: ({ state }) =>
-      !!state.data?.some(isArchivePending) && ARCHIVE_POLL_INTERVAL_MS,
+  return usePagedQuery(listArchivesQueryKey(), (cursor) => listArchives({ query: { cursor } }), {
+    getPollInterval: (archives) => archives.some(isArchivePending) && ARCHIVE_POLL_INTERVAL_MS,
   });
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/shell/screen";
-import { useScreenButtons } from "~/components/submissions/use-screen-buttons";
+import { useScreenButtons } from "~/components/shell/use-screen-buttons";
 import { Button } from "~/components/ui/button";
 import { Notice } from "~/components/ui/notice";
 import { QueryState } from "~/components/ui/query-state";

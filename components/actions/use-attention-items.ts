@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { AttentionItem } from "~/components/home/attention-item";
-import { flattenPages } from "~/components/ui/record-list";
+import { flattenPages } from "~/lib/api/pagination";
 import { joinDetails } from "~/lib/format/text";
 import { useActionCountsQuery, useAssignedActionsQuery } from "~/services/actions";
 

@@ -6,8 +6,8 @@ import { CertificationSections } from "~/components/roster/certification-section
 import { RecordLayout } from "~/components/roster/record-layout";
 import { SectionState } from "~/components/roster/section-state";
 import { TrainingSheet } from "~/components/roster/training-sheet";
-import { useMainAction } from "~/components/roster/use-main-action";
 import { Screen } from "~/components/shell/screen";
+import { useMainAction } from "~/components/shell/use-screen-buttons";
 import { RowGroup } from "~/components/ui/card";
 import { DetailRow } from "~/components/ui/detail-row";
 import { QueryState } from "~/components/ui/query-state";

@@ -4,9 +4,10 @@ import { View } from "react-native";
 
 import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
-import { flattenPages, RecordList } from "~/components/ui/record-list";
+import { RecordList } from "~/components/ui/record-list";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
+import { flattenPages } from "~/lib/api/pagination";
 import { formatDateTime, formatDay } from "~/lib/format/dates";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useHasRole } from "~/providers/account";

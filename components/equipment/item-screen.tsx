@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { openNewForm } from "~/components/fill/use-start-form";
-import { useMainAction } from "~/components/roster/use-main-action";
 import { Screen } from "~/components/shell/screen";
+import { useMainAction } from "~/components/shell/use-screen-buttons";
 import { QueryState } from "~/components/ui/query-state";
 import { parseFailure } from "~/lib/api/errors";
 import type { EquipmentOutput } from "~/lib/api/generated";

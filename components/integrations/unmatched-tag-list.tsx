@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { SOURCE_ICONS } from "~/components/equipment/use-event-location";
 import { Badge } from "~/components/ui/badge";
 import { IconTile } from "~/components/ui/icon-tile";
-import { flattenPages, RecordList } from "~/components/ui/record-list";
+import { RecordList } from "~/components/ui/record-list";
 import { Text } from "~/components/ui/text";
 import type { UnmatchedTag } from "~/lib/api/generated";
+import { flattenPages } from "~/lib/api/pagination";
 import { formatDateTime } from "~/lib/format/dates";
 import { useUnmatchedTagsQuery } from "~/services/device-events";
 

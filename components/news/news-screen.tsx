@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,10 +5,8 @@ import { Pressable, View } from "react-native";
 
 import { UnreadFilter } from "~/components/notifications/unread-filter";
 import { Screen } from "~/components/shell/screen";
-import { EmptyState, type EmptyStateProps } from "~/components/ui/empty-state";
-import { QueryState } from "~/components/ui/query-state";
-import { flattenPages, type ListQuery } from "~/components/ui/record-list";
-import type { NewsOutput } from "~/lib/api/generated";
+import type { EmptyStateProps } from "~/components/ui/empty-state";
+import { PagedList } from "~/components/ui/paged-list";
 import { MANAGER_ROLES } from "~/lib/roles";
 import { useCurrentUser, useHasRole } from "~/providers/account";
 import {
@@ -22,55 +19,12 @@ import {
 import { PostCard } from "./post-card";
 import { PostSheet } from "./post-sheet";
 
-// Lets the last card scroll clear of the compose button.
-const CONTENT_STYLE = { paddingBottom: 112 };
-
-interface PostListProps {
-  query: ListQuery<NewsOutput>;
-  empty: EmptyStateProps;
-}
-
-function PostList({ query, empty }: PostListProps): ReactElement {
-  const isUnread = useUnreadLookup();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshPosts(): void {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
-
-  return (
-    <QueryState query={query}>
-      {(data) => (
-        <FlashList
-          data={flattenPages(data)}
-          keyExtractor={(post) => post.id}
-          renderItem={({ item: post }) => (
-            <Pressable
-              role="button"
-              onPress={() => router.push(`/news/${post.id}`)}
-              className="pb-3 active:opacity-70"
-            >
-              <PostCard post={post} isUnread={isUnread(post)} />
-            </Pressable>
-          )}
-          ListEmptyComponent={<EmptyState {...empty} />}
-          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
-          onRefresh={refreshPosts}
-          refreshing={isRefreshing}
-          contentContainerStyle={CONTENT_STYLE}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
-    </QueryState>
-  );
-}
-
 export function NewsScreen(): ReactElement {
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
   const feedQuery = useNewsFeedQuery();
   const unreadQuery = useUnreadNewsQuery();
+  const isUnread = useUnreadLookup();
   const [isUnreadOnly, setIsUnreadOnly] = useState(false);
   const [isComposing, setIsComposing] = useState(false);
   const unreadIds = unreadQuery.data?.map((post) => post.id) ?? [];
@@ -104,7 +58,19 @@ export function NewsScreen(): ReactElement {
           onChange={setIsUnreadOnly}
           onMarkAllRead={() => recordPostsRead(userId, unreadIds)}
         />
-        <PostList query={isUnreadOnly ? unreadQuery : feedQuery} empty={empty} />
+        <PagedList
+          query={isUnreadOnly ? unreadQuery : feedQuery}
+          empty={empty}
+          renderItem={({ item: post }) => (
+            <Pressable
+              role="button"
+              onPress={() => router.push(`/news/${post.id}`)}
+              className="pb-3 active:opacity-70"
+            >
+              <PostCard post={post} isUnread={isUnread(post)} />
+            </Pressable>
+          )}
+        />
       </View>
       {isComposing && <PostSheet onClose={() => setIsComposing(false)} />}
     </Screen>

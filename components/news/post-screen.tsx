@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { navigateBack } from "~/components/shell/navigation";
 import { Screen } from "~/components/shell/screen";
-import { useScreenButtons } from "~/components/submissions/use-screen-buttons";
+import { useScreenButtons } from "~/components/shell/use-screen-buttons";
 import { Button } from "~/components/ui/button";
 import { ConfirmSheet } from "~/components/ui/confirm-sheet";
 import { QueryState } from "~/components/ui/query-state";

@@ -6,11 +6,10 @@ import { Screen } from "~/components/shell/screen";
 import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
-import { EmptyState } from "~/components/ui/empty-state";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
+import { PagedList } from "~/components/ui/paged-list";
 import { ProgressBar } from "~/components/ui/progress-bar";
-import { QueryState } from "~/components/ui/query-state";
 import { Text } from "~/components/ui/text";
 import { showErrorToast } from "~/components/ui/toast";
 import type { Tone } from "~/components/ui/tones";
@@ -122,22 +121,25 @@ export function ArchivesScreen(): ReactElement {
       title={t("archives.title")}
       subtitle={t("archives.summary")}
       primaryAction={request}
-      onRefresh={query.refetch}
+      layout="list"
     >
-      <QueryState query={query}>
-        {(archives) =>
-          archives.length > 0 ? (
-            archives.map((archive) => <ArchiveCard key={archive.id} archive={archive} />)
-          ) : (
-            <EmptyState
-              icon="folder-zip-outline"
-              title={t("archives.emptyTitle")}
-              message={t("archives.contents")}
-              action={{ ...request, label: t("archives.buildFirst") }}
-            />
-          )
-        }
-      </QueryState>
+      <View className="flex-1 gap-3 lg:max-w-[756px]">
+        <PagedList
+          query={query}
+          renderItem={({ item }) => (
+            // The key keeps a recycled card from showing another archive's download or request.
+            <View key={item.id} className="pb-3">
+              <ArchiveCard archive={item} />
+            </View>
+          )}
+          empty={{
+            icon: "folder-zip-outline",
+            title: t("archives.emptyTitle"),
+            message: t("archives.contents"),
+            action: { ...request, label: t("archives.buildFirst") },
+          }}
+        />
+      </View>
       {isRequesting && <ArchiveSheet onClose={() => setIsRequesting(false)} />}
     </Screen>
   );

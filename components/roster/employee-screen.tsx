@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmployeeDeviceEvents } from "~/components/equipment/employee-device-events";
 import { Screen } from "~/components/shell/screen";
+import { useMainAction } from "~/components/shell/use-screen-buttons";
 import { Badge } from "~/components/ui/badge";
 import { QueryState } from "~/components/ui/query-state";
 import { joinDetails } from "~/lib/format/text";
@@ -17,7 +18,6 @@ import { RecordLayout } from "./record-layout";
 import { SectionState } from "./section-state";
 import { SubmissionSection } from "./submission-section";
 import { TrainingSheet } from "./training-sheet";
-import { useMainAction } from "./use-main-action";
 
 export function EmployeeScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/ui/button";
 import { EmptyState } from "~/components/ui/empty-state";
-import { flattenPages } from "~/components/ui/record-list";
 import type { FormStatus } from "~/lib/api/generated";
+import { flattenPages } from "~/lib/api/pagination";
 import { useSchedulesQuery } from "~/services/schedules";
 
 import { ScheduleList } from "./schedule-list";

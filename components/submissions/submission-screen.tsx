@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/shell/screen";
+import { useScreenButtons } from "~/components/shell/use-screen-buttons";
 import { Button } from "~/components/ui/button";
 import { QueryState } from "~/components/ui/query-state";
 import { showErrorToast, showToast } from "~/components/ui/toast";
@@ -16,7 +17,6 @@ import { PdfButton } from "./pdf-button";
 import { ReviseButton } from "./revise-button";
 import { SubmissionView } from "./submission-detail";
 import { useReviewQueue } from "./use-review-queue";
-import { useScreenButtons } from "./use-screen-buttons";
 
 interface OpenSheet {
   Sheet: typeof RejectSheet;

@@ -2,8 +2,8 @@ import { router, useLocalSearchParams, useNavigation, type Href } from "expo-rou
 import { useEffect } from "react";
 
 import { navigateBack } from "~/components/shell/navigation";
-import { flattenPages } from "~/components/ui/record-list";
 import type { SubmissionSummary } from "~/lib/api/generated";
+import { flattenPages } from "~/lib/api/pagination";
 import { useSubmissionsQuery } from "~/services/submissions";
 
 import { buildListQuery, useListFilters, type ListFilters } from "./list-filters";

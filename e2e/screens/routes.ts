@@ -1,5 +1,4 @@
 /** Every screen of the app, for the screenshots and the accessibility tests. */
-import type { DEMO_USERS } from "~/dev/demo/logins";
 import * as api from "~/lib/api/generated";
 
 import {
@@ -9,26 +8,10 @@ import {
   BUILDER_PATH,
   FLAGGED_SUBMISSION_PATH,
   SIGN_OFF_PATH,
-  type PathResolver,
 } from "./demo-paths";
-import type { ScreenBrowser } from "./screen-browser";
+import type { DemoUserName, ScreenRoute } from "./screen-browser";
 import { answerSiteWalk, queueSiteWalks, SITE_WALK_PATH } from "./site-walk";
-import { clickButton, selectTab, type Step } from "./steps";
-
-export type DemoUserName = keyof typeof DEMO_USERS;
-
-export interface ScreenRoute {
-  name: string;
-  path: string | PathResolver;
-  /** Runs before the path is opened. */
-  prepare?: (browser: ScreenBrowser) => Promise<void>;
-  /** Reaches a view that has no path of its own. */
-  openView?: Step;
-  /** The buttons that open the screen's form, if it is in a sheet, and submit it empty. */
-  formButtons?: (string | RegExp)[];
-  hasSearch?: boolean;
-  isPhoneOnly?: boolean;
-}
+import { clickButton, selectTab } from "./steps";
 
 const DRAWER: ScreenRoute = {
   name: "drawer",

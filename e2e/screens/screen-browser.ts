@@ -4,10 +4,25 @@ import { signInUser } from "~/dev/api-users";
 import { DEMO_PASSWORD, DEMO_USERS } from "~/dev/demo/logins";
 import type { Client } from "~/lib/api/generated/client";
 
-import type { DemoUserName, ScreenRoute } from "./routes";
-import { clickButton } from "./steps";
+import type { PathResolver } from "./demo-paths";
+import { clickButton, type Step } from "./steps";
 import { signIn } from "../support/fixtures";
 import { API_URL } from "../support/stack";
+
+export type DemoUserName = keyof typeof DEMO_USERS;
+
+export interface ScreenRoute {
+  name: string;
+  path: string | PathResolver;
+  /** Runs before the path is opened. */
+  prepare?: (browser: ScreenBrowser) => Promise<void>;
+  /** Reaches a view that has no path of its own. */
+  openView?: Step;
+  /** The buttons that open the screen's form, if it is in a sheet, and submit it empty. */
+  formButtons?: (string | RegExp)[];
+  hasSearch?: boolean;
+  isPhoneOnly?: boolean;
+}
 
 export interface Display {
   width: number;

@@ -1,7 +1,7 @@
 /** Captures each screen of routes.ts in each state of states.ts, and in a new organisation. */
 import { captureDisplays, isScreenSelected, PHONE_DISPLAY } from "./displays";
-import { SCREEN_ROUTES, type ScreenRoute } from "./routes";
-import { ScreenBrowser } from "./screen-browser";
+import { SCREEN_ROUTES } from "./routes";
+import { ScreenBrowser, type ScreenRoute } from "./screen-browser";
 import { STATES } from "./states";
 import { signIn, test } from "../support/fixtures";
 

@@ -2,8 +2,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { failRequests, interceptApi, lengthenText, repeatRows } from "./api-interception";
-import type { ScreenRoute } from "./routes";
-import type { ScreenBrowser } from "./screen-browser";
+import type { ScreenBrowser, ScreenRoute } from "./screen-browser";
 import { combineSteps, clickButton, selectOption } from "./steps";
 
 interface ScreenState {
@@ -37,7 +36,7 @@ async function chooseSpanish(browser: ScreenBrowser, userName: string) {
   await combineSteps(clickButton(/^Language/), selectOption("Español"))(browser.page);
 }
 
-function loadsData({ openView, prepare }: ScreenRoute, userName: string) {
+function hasRemoteData({ openView, prepare }: ScreenRoute, userName: string) {
   return userName !== "visitor" && !openView && !prepare;
 }
 
@@ -45,15 +44,16 @@ export const STATES: Record<string, ScreenState> = {
   filled: { appliesTo: () => true },
   spanish: { appliesTo: () => true, afterSignIn: chooseSpanish },
   "long-text": { appliesTo: (_, userName) => userName !== "visitor", beforeSignIn: lengthenText },
-  "many-rows": { appliesTo: loadsData, beforeSignIn: repeatRows, beforeCapture: scrollToEnd },
-  loading: { appliesTo: loadsData, beforeSignIn: interceptApi(() => undefined) },
-  error: { appliesTo: loadsData, beforeSignIn: failRequests(500) },
-  "not-permitted": { appliesTo: loadsData, beforeSignIn: failRequests(403) },
+  "many-rows": { appliesTo: hasRemoteData, beforeSignIn: repeatRows, beforeCapture: scrollToEnd },
+  loading: { appliesTo: hasRemoteData, beforeSignIn: interceptApi(() => undefined) },
+  error: { appliesTo: hasRemoteData, beforeSignIn: failRequests(500) },
+  "not-permitted": { appliesTo: hasRemoteData, beforeSignIn: failRequests(403) },
   "not-found": {
-    appliesTo: (route, userName) => loadsData(route, userName) && typeof route.path !== "string",
+    appliesTo: (route, userName) =>
+      hasRemoteData(route, userName) && typeof route.path !== "string",
     beforeSignIn: failRequests(404),
   },
-  offline: { appliesTo: loadsData, afterSignIn: ({ page }) => page.context().setOffline(true) },
+  offline: { appliesTo: hasRemoteData, afterSignIn: ({ page }) => page.context().setOffline(true) },
   "no-results": {
     appliesTo: ({ hasSearch }) => Boolean(hasSearch),
     async afterOpen({ page }) {

@@ -5,6 +5,10 @@ export interface Page<Item> {
 
 const MAX_PAGE_SIZE = 500;
 
+export function flattenPages<Item>(data: Item[] | { pages: Page<Item>[] } | undefined): Item[] {
+  return Array.isArray(data) ? data : (data?.pages.flatMap((page) => page.items) ?? []);
+}
+
 /** For the short lists that must be complete offline, such as sites and forms. */
 export async function fetchAllPages<Item>(
   fetchPage: (options: { query: { limit: number; cursor?: string } }) => Promise<{

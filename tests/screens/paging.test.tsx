@@ -39,3 +39,18 @@ it("skips from the end of the review queue's first page to its second", async ()
 
   await waitFor(() => expect(screen).toHavePathname("/submissions/c"));
 });
+
+it("polls an archive until it is built", async () => {
+  const archive = {
+    ...{ id: "archive-1", siteName: "Riverside Tower", requesterName: "Dana Reyes" },
+    ...{ dateFrom: "2026-10-01", dateTo: "2026-12-31", createdAt: "2027-01-04T09:00:00Z" },
+    ...{ status: "building", renderedCount: 12, submissionCount: 40 },
+  };
+  const route = "GET /reports/archives";
+  const api = await openAsAdmin("/reports/archives", { [route]: createPage([archive]) });
+  await screen.findByText("12 of 40 submissions added");
+
+  api.setRoute(route, createPage([{ ...archive, status: "ready" }]));
+
+  expect(await screen.findByRole("button", { name: /Download/ }, { timeout: 5000 })).toBeEnabled();
+});
