@@ -29,7 +29,7 @@ function buildOption(column: ReportColumn): Option {
 export function ChartSheet({ source, value, onApply, onClose }: ChartSheetProps): ReactElement {
   const { t } = useTranslation();
   const numbers = source.columns.filter(({ type }) => type === "number");
-  const groups = source.columns.filter(({ type }) => type !== "number" && type !== "text");
+  const groups = source.columns.filter(({ isGroupable }) => isGroupable);
   const [chart, setChart] = useState<Required<ChartSettings>>({
     type: "bar",
     measure: "count",

@@ -26,6 +26,7 @@ function buildColumn(key, type, overrides = {}) {
     optionNames: {},
     unit: null,
     operators,
+    isGroupable: type !== "number" && type !== "text",
     isRepeated: false,
     ...options,
     ...overrides,

@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from typing import Any
+from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import Float, cast, func, literal, select
@@ -12,7 +13,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewmark.core.database import fetch_rows
 from crewmark.core.errors import InvalidInputError
-from crewmark.reports.columns import DATE_TYPES, Column, Source, flatten_cell
+from crewmark.record_links.names import fetch_record_names
+from crewmark.reports.columns import DATE_TYPES, AnswerColumn, Column, Source, flatten_cell
 from crewmark.reports.date_ranges import Period
 from crewmark.reports.filters import ISO_DATE_LENGTH
 from crewmark.reports.rows import Report, RowReader, check_scan_size, count_batch_rows
@@ -62,8 +64,12 @@ class Aggregation:
         self.totals: dict[str | None, Total] = defaultdict(Total)
         self.overall = Total()
         self.row_count = 0
-        if self.group.type in (ColumnType.TEXT, ColumnType.NUMBER):
+        self.record_ids: set[UUID] = set()
+        if not self.group.is_groupable:
             raise build_column_error("chart.groupBy", self.group, "cannot group rows")
+        if isinstance(self.group, AnswerColumn):
+            # Record links are read as ids, so that two records with one name stay apart.
+            self.group = replace(self.group, has_links=False)
         if settings.measure is not ChartMeasure.COUNT:
             self.measured = source.get_column(settings.column or "", "chart.column")
             if self.measured.type is not ColumnType.NUMBER:
@@ -78,6 +84,8 @@ class Aggregation:
 
     def add_values(self, keys: list[Any], name: Any, value_count: int, value_sum: float) -> None:
         self.overall.add_values(value_count, value_sum)
+        if isinstance(self.group, AnswerColumn):
+            self.record_ids.update(key for key in keys if isinstance(key, UUID))
         for key in {self.format_key(key) for key in keys} or {None}:
             self.totals[key].add_values(value_count, value_sum)
             self.totals[key].name = None if self.group.id_expression is None else name
@@ -87,6 +95,9 @@ class Aggregation:
         if report.scan_filters or any(column.is_encrypted for column in columns):
             await check_scan_size(db, report)
             await self.aggregate_scan(db, report, columns)
+            names = await fetch_record_names(db, report.principal.org_id, self.record_ids)
+            for record_id, name in names.items():
+                self.totals[str(record_id)].name = name
         else:
             await self.aggregate_in_sql(db, report)
 

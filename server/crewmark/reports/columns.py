@@ -43,6 +43,10 @@ class Column:
     def is_repeated(self) -> bool:
         return self.group_key is not None
 
+    @property
+    def is_groupable(self) -> bool:
+        return self.type not in (ColumnType.TEXT, ColumnType.NUMBER)
+
     def build_comparable(self, timezone: str) -> ColumnElement[Any]:
         """The SQL value that filters compare and charts group: an instant becomes its day."""
         if self.type is ColumnType.DATE_TIME:
@@ -59,6 +63,10 @@ class AnswerColumn(Column):
     readers: dict[int, AnswerReader] = field(default_factory=dict)
     """By form version. Empty when every version stores the cell value under `field_key`."""
     has_links: bool = False
+
+    @property
+    def is_groupable(self) -> bool:
+        return self.has_links or super().is_groupable
 
     def read_cells(self, versions: Sequence[int], answer_maps: Sequence[Answers]) -> list[Any]:
         """One cell per submission. A record link's cell is still its id."""

@@ -165,6 +165,7 @@ class ReportColumn(ApiModel):
     )
     flagged_options: list[str]
     unscored_options: list[str]
+    is_groupable: bool = Field(description="A chart's `groupBy` may name this column.")
     is_repeated: bool = Field(description="Cells list one value per row of a repeating group.")
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import post_json
+from tests.support.factories import create_equipment, get_json, post_json, publish_form, submit_form
 from tests.support.reports import build_filter, run_report
 
 
@@ -50,3 +50,46 @@ async def test_long_range_of_days_is_charted_by_week(admin, source):
     )
 
     assert (result["chart"]["interval"], result["chart"]["total"]) == ("week", 4)
+
+
+@pytest.fixture
+async def forklift_source(admin, site):
+    """Two forklifts named alike fail twice and once, and one check names no forklift."""
+    link = {"key": "forklift", "label": "Forklift", "type": "recordLink", "linkEntity": "equipment"}
+    choice = {"key": "brakes", "label": "Brakes", "type": "choice", "options": ["Pass", "Fail"]}
+    form = await publish_form(admin, fields=[link, choice | {"flaggedOptions": ["Fail"]}])
+    first, second = [(await create_equipment(admin, site, serial=""))["id"] for _ in range(2)]
+    for answers in (
+        {"forklift": first, "brakes": "Fail"},
+        {"forklift": first, "brakes": "Fail"},
+        {"forklift": second, "brakes": "Fail"},
+        {"forklift": second, "brakes": "Pass"},
+        {"brakes": "Pass"},
+    ):
+        await submit_form(admin, form, site, answers=answers)
+    return form["id"]
+
+
+@pytest.mark.parametrize(
+    ("filters", "expected"),
+    [
+        ([], [("Toyota 8FG25", 2), ("Toyota 8FG25", 1), (None, 0)]),
+        (
+            [build_filter("forklift", "contains", "toyota")],
+            [("Toyota 8FG25", 2), ("Toyota 8FG25", 1)],
+        ),
+    ],
+)
+async def test_record_link_has_one_point_per_record(admin, forklift_source, filters, expected):
+    chart = {"groupBy": "forklift", "measure": "sum", "column": "flaggedAnswers"}
+
+    result = await run_report(admin, forklift_source, chart=chart, filters=filters)
+
+    assert list_points(result) == expected
+
+
+async def test_source_marks_a_record_link_groupable(admin, forklift_source):
+    source = await get_json(admin, f"/reports/sources/{forklift_source}")
+
+    keys = [column["key"] for column in source["columns"] if column["isGroupable"]]
+    assert keys == ["submittedAt", "site", "forklift", "brakes", "status"]

@@ -85,6 +85,7 @@ async def describe_source(
             option_names=get_option_names(column, language),
             flagged_options=list(column.flagged_options),
             unscored_options=list(column.unscored_options),
+            is_groupable=column.is_groupable,
             is_repeated=column.is_repeated,
         )
         for column in source.columns
