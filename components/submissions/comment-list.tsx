@@ -87,10 +87,13 @@ export function CommentList({ submission }: CommentListProps): ReactElement {
     (item) => !query.data?.some(({ id }) => id === item.id),
   );
   const [isWriting, setIsWriting] = useState(false);
+  const isClient = user.role === "client";
+  const clientComment = query.data?.findLast(({ isFromClient }) => isFromClient);
 
   function renderComments(comments: CommentOutput[]): ReactElement {
     if (comments.length + unsent.length === 0) {
-      return <Notice tone="neutral" icon="comment-outline" message={t("comments.emptyMessage")} />;
+      const message = t(isClient ? "comments.clientEmptyMessage" : "comments.emptyMessage");
+      return <Notice tone="neutral" icon="comment-outline" message={message} />;
     }
     return (
       <RowGroup>
@@ -120,6 +123,15 @@ export function CommentList({ submission }: CommentListProps): ReactElement {
         renderComments(query.data ?? [])
       ) : (
         <QueryState query={query}>{renderComments}</QueryState>
+      )}
+      {clientComment && (
+        <Notice
+          tone="neutral"
+          icon="eye-off-outline"
+          message={t(isClient ? "comments.clientNoReplies" : "comments.staffNoReplies", {
+            name: clientComment.authorName,
+          })}
+        />
       )}
       <Button
         variant="outline"

@@ -190,6 +190,19 @@ it("queues a comment that is written offline", async () => {
   expect(await screen.findByText("Waiting to send")).toBeOnTheScreen();
 });
 
+it.each([
+  ["supervisor", "The client can't see your team's comments. To answer Priya Nair, call or email."],
+  ["client", "The site team reads this but can't reply here. If you need an answer, call or email."],
+])("tells role=%s that a client's comment gets no reply in the app", async (role, expected) => {
+  const api = await openApp("/submissions/a", [buildSubmission("a")], role);
+  const comment = { id: "c1", authorName: "Priya Nair", body: "Which gate?", createdAt: AT };
+  api.setRoute("GET /submissions/a/comments", createPage([{ ...comment, isFromClient: true }]));
+
+  await pressButton(/^Comments/, "tab");
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 it("shows a draft's progress in the list", async () => {
   const { api, device } = await createSignedInPhone();
   const form = { id: SITE.id, version: 1, title: "Gate check", siteIds: [], fields: FIELDS };
