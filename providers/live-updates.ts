@@ -5,7 +5,7 @@ import { createChangeBatcher } from "~/lib/api/change-batcher";
 import type { LiveEvent } from "~/lib/api/generated";
 import { LiveSocket } from "~/lib/api/live-socket";
 import { invalidateTags } from "~/lib/api/query-cache";
-import { describeNotification } from "~/lib/format/notifications";
+import { buildPushTarget, describeNotification } from "~/lib/format/notifications";
 
 import { useCurrentUser } from "./account";
 import { useDeviceServices } from "./device";
@@ -29,7 +29,7 @@ export function useLiveUpdates(): void {
       if (event.type === "change") return recordChange(event.targetType);
       if (event.type === "ready") return void queryClient.invalidateQueries();
       const { notification } = event;
-      const target = { type: notification.targetType, id: notification.targetId };
+      const target = buildPushTarget(notification);
       // The inbox has the item even when it cannot be shown.
       pushService.send(userId, describeNotification(notification), target).catch(() => undefined);
     }

@@ -6,11 +6,10 @@ import { View } from "react-native";
 import { Screen } from "~/components/shell/screen";
 import { RecordList } from "~/components/ui/record-list";
 import { showErrorToast } from "~/components/ui/toast";
-import type { InboxItem } from "~/lib/api/generated";
 import { formatDay } from "~/lib/format/dates";
+import { buildPushTarget } from "~/lib/format/notifications";
 import {
   useMarkAllNotificationsRead,
-  useMarkNotificationRead,
   useNotificationsQuery,
   useUnreadCount,
 } from "~/services/notifications";
@@ -24,15 +23,8 @@ export function InboxScreen(): ReactElement {
   const [isUnreadOnly, setIsUnreadOnly] = useState(false);
   const query = useNotificationsQuery({ unreadOnly: isUnreadOnly });
   const unreadCount = useUnreadCount();
-  const markRead = useMarkNotificationRead();
   const markAllRead = useMarkAllNotificationsRead();
   const openTarget = useOpenTarget();
-
-  function openItem({ id, type, readAt, targetType, targetId }: InboxItem): void {
-    if (!readAt) markRead.mutate({ path: { id } });
-    if (type === "commentAdded") router.navigate(`/submissions/${targetId}?tab=comments`);
-    else openTarget({ type: targetType, id: targetId });
-  }
 
   return (
     <Screen title={t("modules.notifications")} layout="list">
@@ -49,7 +41,7 @@ export function InboxScreen(): ReactElement {
           query={query}
           getGroupTitle={(item) => formatDay(item.createdAt)}
           describeRow={describeInboxRow}
-          onPressItem={openItem}
+          onPressItem={(item) => openTarget(buildPushTarget(item), { isRead: item.readAt !== null })}
           empty={{
             icon: "bell-outline",
             title: t("notifications.emptyTitle"),

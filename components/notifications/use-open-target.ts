@@ -5,14 +5,16 @@ import { useNow } from "~/components/schedules/use-now";
 import { useOpenDueForm } from "~/components/schedules/use-open-due-form";
 import type { PushTarget } from "~/lib/device/push";
 import { useCurrentUser } from "~/providers/account";
+import { useMarkNotificationRead } from "~/services/notifications";
 
 import { getTargetHref } from "./targets";
 
-/** Returns a function that opens the record that a notification names. */
-export function useOpenTarget(): (target: PushTarget) => void {
+/** Returns a function that marks a notification read and opens the record that it names. */
+export function useOpenTarget(): (target: PushTarget, options?: { isRead: boolean }) => void {
   const { role } = useCurrentUser();
   const dueItems = useDueItems(useNow());
   const openDueForm = useOpenDueForm();
+  const markRead = useMarkNotificationRead();
 
   /** Falls back on Home, which shows what is still due and asks for the site. */
   function openSchedule(scheduleId: string): void {
@@ -22,7 +24,10 @@ export function useOpenTarget(): (target: PushTarget) => void {
     else router.dismissTo("/");
   }
 
-  return (target) => {
+  return (target, options) => {
+    if (target.notification && !options?.isRead) {
+      markRead.mutate({ path: { id: target.notification.id } });
+    }
     if (target.type === "schedule") openSchedule(target.id);
     else router.navigate(getTargetHref(target, role));
   };

@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -131,7 +131,8 @@ function WideView({ submission }: SubmissionProps): ReactElement {
 function PhoneView({ submission }: SubmissionProps): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ tab?: string }>();
-  const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? "answers");
+  const tab = TABS.find((name) => name === params.tab) ?? "answers";
+  const setTab = (name: Tab): void => router.setParams({ tab: name });
   const commentCount = useCommentsQuery(submission.id).data?.length ?? 0;
   const hasFlags = submission.flagCount > 0;
   const hasLocation = submission.gpsLat !== null;

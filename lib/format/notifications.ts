@@ -1,4 +1,5 @@
 import type { NotificationOutput } from "~/lib/api/generated";
+import type { PushTarget } from "~/lib/device/push";
 import { i18n } from "~/lib/i18n";
 
 /** A reminder without `personName` is about the reader's own certification. */
@@ -16,4 +17,8 @@ export function describeNotification(notification: NotificationOutput): string {
   }
   const name = personName ?? i18n.t("notifications.someone");
   return i18n.t(`notifications.types.${type}`, { subject, name });
+}
+
+export function buildPushTarget({ id, type, targetType, targetId }: NotificationOutput): PushTarget {
+  return { type: targetType, id: targetId, notification: { id, type } };
 }

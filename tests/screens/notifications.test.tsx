@@ -55,7 +55,7 @@ it("hands a push event to the push service", async () => {
     {
       userId: user.id,
       title: "Dana Reyes rejected Gate check",
-      target: { type: "submission", id: "s1" },
+      target: { type: "submission", id: "s1", notification: { id: "n1", type: "submissionRejected" } },
     },
   ]);
 });
@@ -66,6 +66,27 @@ it("opens the target of a tapped push", async () => {
   await act(async () => device.pushService.simulateTap({ type: "submission", id: "s1" }));
 
   expect(screen).toHavePathname("/submissions/s1");
+});
+
+async function tapPush(device, overrides = {}) {
+  FakeSocket.current.deliverEvent({ type: "push", notification: { ...NOTIFICATION, ...overrides } });
+  await act(async () => device.pushService.simulateTap(device.pushService.sends[0].target));
+}
+
+it("marks the inbox item of a tapped push read", async () => {
+  const { api, device } = await launchWithInbox();
+
+  await tapPush(device);
+
+  await waitFor(() => expect(api.findRequests("POST /notifications/n1/read")).toHaveLength(1));
+});
+
+it("opens a comment's push at the submission's comments", async () => {
+  const { device } = await launchWithInbox();
+
+  await tapPush(device, { type: "commentAdded" });
+
+  expect(screen).toHavePathnameWithParams("/submissions/s1?tab=comments");
 });
 
 it("marks an inbox item read when it is opened", async () => {
