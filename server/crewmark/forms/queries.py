@@ -3,23 +3,24 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, true
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import ColumnElement, Select, and_, cast, exists, func, or_, true
+from sqlalchemy.dialects.postgresql import JSONPATH, array
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from crewmark.accounts.models import User
-from crewmark.core.database import fetch_record
+from crewmark.core.database import fetch_record, fetch_rows
 from crewmark.core.errors import NotFoundError
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal, Role
 from crewmark.core.schemas import Line, Ordinal
-from crewmark.forms.definition import FormDefinition
+from crewmark.forms.definition import FieldType, FormDefinition, LinkEntity
 from crewmark.forms.models import FormStatus, FormTemplate, FormVersion
 from crewmark.forms.schemas import FormSummary, FormVersionSummary, PublishedForm
 
 MAX_CACHED_DEFINITIONS = 500
+REQUIRED_COURSES_PATH = 'lax $.fields.**.required_courses[*] ? (@.type() == "string")'
 BY_TITLE = Keyset(FormTemplate.title, FormTemplate.id, value_types=tuple[Line, UUID])
 LATEST_FIRST = Keyset(col(FormVersion.version), value_types=tuple[Ordinal], descending=True)
 IS_CURRENT_VERSION = and_(
@@ -74,9 +75,30 @@ async def list_published_forms(
 async def list_form_summaries(
     db: AsyncSession, admin: Principal, paging: PageRequest
 ) -> Page[FormSummary]:
-    columns = [getattr(FormTemplate, name) for name in FormSummary.model_fields]
-    statement = select_organisation_forms(admin.org_id).with_only_columns(*columns)
+    equipment_field = {"type": FieldType.RECORD_LINK, "link_entity": LinkEntity.EQUIPMENT}
+    has_equipment_field = exists().where(
+        IS_CURRENT_VERSION, col(FormVersion.definition)["fields"].contains([equipment_field])
+    )
+    names = FormSummary.model_fields.keys() & FormTemplate.model_fields.keys()
+    statement = select_organisation_forms(admin.org_id).with_only_columns(
+        *(getattr(FormTemplate, name) for name in sorted(names)),
+        has_equipment_field.label("has_equipment_field"),
+    )
     return await fetch_page(db, statement, keyset=BY_TITLE, paging=paging, item_type=FormSummary)
+
+
+async def fetch_required_course_names(
+    db: AsyncSession, org_id: UUID, *conditions: ColumnElement[bool]
+) -> list[str]:
+    """The courses that record links require, in the published versions that meet `conditions`."""
+    names = func.jsonb_path_query(FormVersion.definition, cast(REQUIRED_COURSES_PATH, JSONPATH))
+    statement = (
+        select(names)
+        .join_from(FormVersion, FormTemplate, col(FormTemplate.id) == FormVersion.template_id)
+        .where(col(FormTemplate.org_id) == org_id, *conditions)
+        .distinct()
+    )
+    return [name for (name,) in await fetch_rows(db, statement)]
 
 
 async def list_form_versions(

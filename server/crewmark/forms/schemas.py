@@ -40,6 +40,9 @@ class FormSummary(ApiModel):
     version: int
     has_unpublished_changes: bool
     updated_at: datetime
+    has_equipment_field: bool = Field(
+        description="The published version has a top-level link to equipment, as inspections need."
+    )
 
 
 class StarterForm(FormDefinition):

@@ -3,8 +3,7 @@
 from uuid import UUID
 
 from anyio import to_thread
-from sqlalchemy import cast, false, func, select
-from sqlalchemy.dialects.postgresql import JSONPATH
+from sqlalchemy import false, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,7 +12,7 @@ from crewmark.core.database import convert_to_dicts, fetch_rows
 from crewmark.core.principal import STAFF_ROLES, Principal, Role
 from crewmark.equipment.models import Equipment
 from crewmark.equipment.queries import select_equipment_outputs
-from crewmark.forms.models import FormTemplate, FormVersion
+from crewmark.forms.queries import fetch_required_course_names
 from crewmark.organisations.models import Company
 from crewmark.organisations.references import COMPANY_SITE_IDS
 from crewmark.record_links.qualifications import fetch_qualifications
@@ -27,19 +26,10 @@ from crewmark.record_links.schemas import (
 from crewmark.roster.compliance import normalise_name
 from crewmark.roster.models import Employee, TrainingRecord
 
-REQUIRED_COURSES_PATH = 'lax $.fields.**.required_courses[*] ? (@.type() == "string")'
-
 
 async def fetch_required_course_keys(db: AsyncSession, org_id: UUID) -> list[str]:
     """Covers every published version, because a draft keeps the version that it started with."""
-    names = func.jsonb_path_query(FormVersion.definition, cast(REQUIRED_COURSES_PATH, JSONPATH))
-    statement = (
-        select(names)
-        .join_from(FormVersion, FormTemplate, col(FormTemplate.id) == FormVersion.template_id)
-        .where(col(FormTemplate.org_id) == org_id)
-        .distinct()
-    )
-    return sorted({normalise_name(name) for (name,) in await fetch_rows(db, statement)})
+    return sorted({normalise_name(name) for name in await fetch_required_course_names(db, org_id)})
 
 
 async def list_employee_options(db: AsyncSession, principal: Principal) -> EmployeeOptions:

@@ -11,6 +11,7 @@ from crewmark.core.live_events import TargetType, announce_change
 from crewmark.core.pagination import Keyset, Page, PageRequest, fetch_page
 from crewmark.core.principal import Principal
 from crewmark.core.schemas import Text
+from crewmark.forms.queries import IS_CURRENT_VERSION, fetch_required_course_names
 from crewmark.organisations.locking import lock_organisation
 from crewmark.roster.compliance import normalise_name
 from crewmark.roster.filters import EmployeeFilter, select_filtered_employees
@@ -32,7 +33,11 @@ async def list_courses(
     required = select(RequiredCourse.course_key, RequiredCourse.course_name).where(
         RequiredCourse.org_id == manager.org_id
     )
-    key, spelling = union_all(held, required).subquery().c
+    form_courses = [
+        select(literal(normalise_name(name)), literal(name))
+        for name in await fetch_required_course_names(db, manager.org_id, IS_CURRENT_VERSION)
+    ]
+    key, spelling = union_all(held, required, *form_courses).subquery().c
     name = func.mode().within_group(spelling)
     statement = select(key.label("key"), name.label("name")).group_by(key)
     keyset = Keyset(key, value_types=tuple[Text])

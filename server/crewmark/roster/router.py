@@ -132,7 +132,7 @@ async def list_expiring_certifications(
 
 @router.get("/courses")
 async def list_courses(db: Database, manager: CurrentManager, paging: Paging) -> Page[CourseOutput]:
-    """The courses that an employee holds or a job title requires."""
+    """The courses that an employee holds, or that a job title or a form requires."""
     return await requirements.list_courses(db, manager, paging)
 
 

@@ -69,3 +69,22 @@ async def test_publish_names_the_incomplete_field(admin, field, expected_problem
 
 async def test_supervisor_cannot_publish(supervisor, form):
     assert (await supervisor.post(f"/forms/{form['id']}/publish")).status_code == 403
+
+
+EQUIPMENT_LINK = {"key": "item", "label": "Item", "type": "recordLink", "linkEntity": "equipment"}
+
+
+@pytest.mark.parametrize(
+    ("field", "expected"),
+    [
+        (EQUIPMENT_LINK, True),
+        (EQUIPMENT_LINK | {"linkEntity": "employee"}, False),
+        ({"key": "items", "label": "Items", "type": "group", "fields": [EQUIPMENT_LINK]}, False),
+    ],
+)
+async def test_summary_reports_a_top_level_equipment_field(admin, field, expected):
+    await publish_form(admin, fields=[field], audienceRoles=["employee"])
+
+    [summary] = (await get_json(admin, "/forms/summaries"))["items"]
+
+    assert summary["hasEquipmentField"] is expected

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_employee, get_json
+from tests.support.factories import create_employee, get_json, publish_form
 from tests.support.training import add_expiring_record, list_names
 
 COURSES = ["Crane licence", "First aid", "Hot work", "Induction"]
@@ -63,3 +63,13 @@ async def test_requirements_of_another_organisation_do_not_apply(admin, other_ad
 
 async def test_supervisor_cannot_set_requirements(supervisor):
     assert (await require_courses(supervisor, COURSES)).status_code == 403
+
+
+async def test_courses_include_those_that_a_form_requires(admin):
+    link = {"key": "operator", "label": "Operator", "type": "recordLink", "linkEntity": "employee"}
+    await publish_form(admin, fields=[link | {"requiredCourses": ["Forklift licence", "Hot work"]}])
+    await require_courses(admin, ["Hot work"])
+
+    courses = (await get_json(admin, "/courses"))["items"]
+
+    assert [course["name"] for course in courses] == ["Forklift licence", "Hot work"]
