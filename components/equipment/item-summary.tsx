@@ -19,6 +19,7 @@ import { useSiteNames } from "~/services/sites";
 
 import { LabelButton } from "./label-button";
 import { EquipmentStatusBadge } from "./status-badge";
+import { UnsentInspection } from "./unsent-inspection";
 import { useEventLocation } from "./use-event-location";
 
 interface ItemSummaryProps {
@@ -71,6 +72,7 @@ export function ItemSummary({
           message={item.serviceReason}
         />
       )}
+      <UnsentInspection item={item} />
       {isLate && dueOn && (
         <Notice
           tone="warning"

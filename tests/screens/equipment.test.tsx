@@ -140,6 +140,28 @@ it("starts an inspection with the scanned item filled in, offline", async () => 
   ).toBeOnTheScreen();
 });
 
+it.each([
+  ["Fail", "Failed inspection, not sent yet"],
+  ["Pass", "Inspection not sent yet"],
+])("shows an unsent inspection with the answer %s on its item", async (answer, expected) => {
+  const brakes = { key: "brakes", type: "choice", label: "Brakes", options: ["Pass", "Fail"] };
+  const { api, device } = await createPhone({
+    items: [buildItem({ inspectionFormId: FORM_ID })],
+    fields: [FIELDS[0], { ...brakes, flaggedOptions: ["Fail"] }],
+  });
+  launchApp(device, `/equipment/${ITEM_ID}`);
+  await pressButton("Start inspection");
+  await pressButton(answer, "radio");
+  await setOnline(api, false);
+  await pressButton("Check answers");
+  await pressButton("Submit");
+  await screen.findByText("Queued");
+
+  await pressButton("Back");
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 it("finds a typed tag when the camera is denied", async () => {
   cameraPermission.granted = false;
   launchApp((await createPhone()).device);
