@@ -92,7 +92,9 @@ export function FormLibraryScreen(): ReactElement {
       {isCreating && (
         <TitleSheet
           heading={t("builder.newForm")}
-          createForm={(title) => createForm.mutateAsync({ body: { title, fields: [] } })}
+          createForm={(title) =>
+            createForm.mutateAsync({ body: { title, fields: [], approverRole: "supervisor" } })
+          }
           onClose={() => setIsCreating(false)}
         />
       )}

@@ -54,6 +54,7 @@ export function SettingsTab(): ReactElement {
         <Card>
           <SelectField
             label={t("builder.settings.approver")}
+            helpText={t("builder.settings.approverHint")}
             options={APPROVERS.map((value) => ({
               value,
               label: t(`builder.settings.approvers.${value}`),

@@ -163,6 +163,18 @@ it("creates a draft from a starter form", async () => {
   expect(api.findRequests("POST /forms")).toMatchObject([{ body: starter }]);
 });
 
+it("asks supervisors to approve a new form", async () => {
+  const api = await openBuilder({ url: "/builder" });
+  api.setRoute("POST /forms", FORM);
+  await pressButton("New form");
+  await enterText("Title", "Pour record");
+
+  await pressButton("Create");
+
+  await waitFor(() => expect(screen).toHavePathname("/builder/form-1"));
+  expect(api.findRequests("POST /forms")).toMatchObject([{ body: { approverRole: "supervisor" } }]);
+});
+
 it("refuses a supervisor", async () => {
   await openBuilder({ role: "supervisor" });
 
