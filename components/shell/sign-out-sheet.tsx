@@ -13,7 +13,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     <ConfirmSheet
       isDestructive
       title={t("shell.signOutTitle")}
-      description={count > 0 ? t("shell.signOutUnsent", { count }) : t("shell.signOutMessage")}
+      description={[count > 0 && t("shell.signOutUnsent", { count }), t("shell.signOutMessage")]
+        .filter(Boolean)
+        .join(" ")}
       confirmLabel={t("shell.signOut")}
       onConfirm={() => void session.signOut()}
       onClose={onClose}

@@ -116,7 +116,7 @@ it("shows the unsent count at sign-out, then keeps the form and stops sending", 
   await screen.findByText("1 form waiting to send");
   await pressButton("Menu");
   await pressButton("Sign out", "link");
-  await screen.findByText(/^1 item hasn't been sent/);
+  await screen.findByText(/^1 item hasn't been sent.* need a connection/);
 
   await act(() => new SessionManager(device).endSession({ hasExpired: false }));
   api.isOnline = true;
