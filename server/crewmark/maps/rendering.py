@@ -143,6 +143,9 @@ def render_map(location: Location, locale: Locale, theme: MapTheme = MapTheme.LI
         draw_label(canvas, site, -y_offset, location.site_name, palette.site)
         distance = format_distance(offset.distance_m, locale)
         fix_text = f"{distance} {format_direction(offset.direction, locale)} · {accuracy_text}"
+        if offset.distance_m <= accuracy_m:
+            # The site is inside the accuracy circle, so the offset is measurement error.
+            fix_text = accuracy_text
         draw_label(canvas, fix, y_offset, fix_text, palette.fix_text)
     else:
         draw_label(canvas, fix, -20, accuracy_text, palette.fix_text)
