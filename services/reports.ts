@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -33,6 +34,8 @@ export const REPORT_ROLES: Role[] = [...MANAGER_ROLES, "client"];
 const TAGS = ["reports"];
 // Filters on answers can scan hundreds of thousands of submissions.
 const SCAN_TIMEOUT_MS = 90_000;
+// The overview costs too much to refetch on each live event.
+const OVERVIEW_POLL_INTERVAL_MS = 30_000;
 const ARCHIVE_POLL_INTERVAL_MS = 3000;
 
 export const useCreateReport = () => useApiMutation(createReportMutation(), TAGS);
@@ -46,6 +49,8 @@ export function useSavedReportsQuery() {
     queryKey: listReportsQueryKey(),
     queryFn: () => fetchAllPages(listReports),
     enabled: useHasRole(REPORT_ROLES),
+    // No live event covers saved reports, so they are refetched when their screen is shown again.
+    subscribed: useIsFocused(),
   });
 }
 
@@ -63,6 +68,8 @@ export function useOverviewQuery(query: { datePreset: DatePreset; siteId?: strin
   return useQuery({
     ...getReportOverviewOptions({ query, timeout: SCAN_TIMEOUT_MS }),
     placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+    refetchInterval: OVERVIEW_POLL_INTERVAL_MS,
   });
 }
 

@@ -11,6 +11,7 @@ import { ProgressBar } from "~/components/ui/progress-bar";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import { flattenPages } from "~/lib/api/pagination";
+import { STAFF_ROLES } from "~/lib/roles";
 import { useFormSummariesQuery } from "~/services/form-builder";
 import { useSitesQuery } from "~/services/sites";
 import { useInvitesQuery, useUsersQuery } from "~/services/users";
@@ -29,7 +30,11 @@ export function SetupSteps(): ReactElement | null {
   const hasForm = useHasPublishedForm();
   if (!sites || !invites || !users || hasForm === undefined) return null;
 
-  const hasTeam = invites.length > 0 || flattenPages(users).length > 1;
+  // The admin is one of them.
+  const staff = [...invites, ...flattenPages(users)].filter(({ role }) =>
+    STAFF_ROLES.includes(role),
+  );
+  const hasTeam = staff.length > 1;
   const steps = [
     { name: "site", href: "/sites", icon: "map-marker-outline", isDone: sites.length > 0 },
     { name: "team", href: "/team", icon: "account-plus-outline", isDone: hasTeam },

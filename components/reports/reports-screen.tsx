@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Screen } from "~/components/shell/screen";
 import { Button } from "~/components/ui/button";
@@ -22,7 +23,12 @@ import { SourceSheet } from "./source-sheet";
 
 const TABS = ["overview", "saved"] as const;
 
-function SavedReports({ onBuild }: { onBuild: () => void }): ReactElement {
+interface SavedReportsProps {
+  header?: ReactElement;
+  onBuild: () => void;
+}
+
+function SavedReports({ header, onBuild }: SavedReportsProps): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useHasRole(["admin"]);
   const isManager = useHasRole(MANAGER_ROLES);
@@ -31,6 +37,7 @@ function SavedReports({ onBuild }: { onBuild: () => void }): ReactElement {
       query={useSavedReportsQuery()}
       describeRow={useSavedReportRows()}
       getGroupTitle={isManager ? undefined : () => t("reports.sharedWithYou")}
+      header={header}
       onPressItem={openSavedReport}
       empty={{
         icon: "chart-bar",
@@ -61,6 +68,17 @@ export function ReportsScreen(): ReactElement {
       onPress={openArchives}
     />
   );
+  const archivesRow =
+    isManager && !isWide ? (
+      <RowGroup>
+        <ListRow
+          title={t("archives.title")}
+          subtitle={t("archives.summary")}
+          leading={<IconTile icon="folder-zip-outline" tone="warning" />}
+          onPress={openArchives}
+        />
+      </RowGroup>
+    ) : undefined;
   return (
     <Screen
       layout={isOverview ? "scroll" : "list"}
@@ -76,18 +94,17 @@ export function ReportsScreen(): ReactElement {
           onChange={(value) => router.setParams({ tab: value })}
         />
       )}
-      {isOverview && <Overview />}
-      {isManager && !isWide && (
-        <RowGroup>
-          <ListRow
-            title={t("archives.title")}
-            subtitle={t("archives.summary")}
-            leading={<IconTile icon="folder-zip-outline" tone="warning" />}
-            onPress={openArchives}
-          />
-        </RowGroup>
+      {isOverview ? (
+        <>
+          <Overview />
+          {archivesRow}
+        </>
+      ) : (
+        <SavedReports
+          header={archivesRow && <View className="pb-3">{archivesRow}</View>}
+          onBuild={chooseSource}
+        />
       )}
-      {!isOverview && <SavedReports onBuild={chooseSource} />}
       {isChoosingSource && <SourceSheet onClose={() => setIsChoosingSource(false)} />}
     </Screen>
   );
