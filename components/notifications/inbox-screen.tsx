@@ -41,7 +41,9 @@ export function InboxScreen(): ReactElement {
           query={query}
           getGroupTitle={(item) => formatDay(item.createdAt)}
           describeRow={describeInboxRow}
-          onPressItem={(item) => openTarget(buildPushTarget(item), { isRead: item.readAt !== null })}
+          onPressItem={(item) =>
+            openTarget(buildPushTarget(item), { isRead: item.readAt !== null })
+          }
           empty={{
             icon: "bell-outline",
             title: t("notifications.emptyTitle"),

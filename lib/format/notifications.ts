@@ -19,6 +19,11 @@ export function describeNotification(notification: NotificationOutput): string {
   return i18n.t(`notifications.types.${type}`, { subject, name });
 }
 
-export function buildPushTarget({ id, type, targetType, targetId }: NotificationOutput): PushTarget {
+export function buildPushTarget({
+  id,
+  type,
+  targetType,
+  targetId,
+}: NotificationOutput): PushTarget {
   return { type: targetType, id: targetId, notification: { id, type } };
 }

@@ -55,7 +55,11 @@ it("hands a push event to the push service", async () => {
     {
       userId: user.id,
       title: "Dana Reyes rejected Gate check",
-      target: { type: "submission", id: "s1", notification: { id: "n1", type: "submissionRejected" } },
+      target: {
+        type: "submission",
+        id: "s1",
+        notification: { id: "n1", type: "submissionRejected" },
+      },
     },
   ]);
 });
@@ -69,7 +73,10 @@ it("opens the target of a tapped push", async () => {
 });
 
 async function tapPush(device, overrides = {}) {
-  FakeSocket.current.deliverEvent({ type: "push", notification: { ...NOTIFICATION, ...overrides } });
+  FakeSocket.current.deliverEvent({
+    type: "push",
+    notification: { ...NOTIFICATION, ...overrides },
+  });
   await act(async () => device.pushService.simulateTap(device.pushService.sends[0].target));
 }
 

@@ -192,7 +192,10 @@ it("queues a comment that is written offline", async () => {
 
 it.each([
   ["supervisor", "The client can't see your team's comments. To answer Priya Nair, call or email."],
-  ["client", "The site team reads this but can't reply here. If you need an answer, call or email."],
+  [
+    "client",
+    "The site team reads this but can't reply here. If you need an answer, call or email.",
+  ],
 ])("tells role=%s that a client's comment gets no reply in the app", async (role, expected) => {
   const api = await openApp("/submissions/a", [buildSubmission("a")], role);
   const comment = { id: "c1", authorName: "Priya Nair", body: "Which gate?", createdAt: AT };
