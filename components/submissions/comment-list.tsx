@@ -28,11 +28,14 @@ interface CommentListProps {
 }
 
 function CommentSheet({
-  submission: { id, title },
+  submission: { id, title, companyName },
   onClose,
 }: CommentListProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const isClient = useHasRole(["client"]);
+  const teamAudience = companyName
+    ? t("comments.vendorAudience", { companyName })
+    : t("comments.staffAudience");
   const addComment = useAddComment(id, t("comments.outboxTitle", { title }));
   const [commentId] = useState(() => randomUUID());
   const form = useSubmitForm({
@@ -47,7 +50,7 @@ function CommentSheet({
     <FormSheet
       form={form}
       title={t("comments.add")}
-      description={t(isClient ? "comments.clientAudience" : "comments.staffAudience")}
+      description={isClient ? t("comments.clientAudience") : teamAudience}
       confirmLabel={t("comments.send")}
       onClose={onClose}
     >

@@ -34,7 +34,7 @@ interface SubmissionProps {
 }
 
 function Heading({ submission }: SubmissionProps): ReactElement {
-  const { title, status, userName, siteName, submittedAt } = submission;
+  const { title, status, userName, companyName, siteName, submittedAt } = submission;
   const isWide = useIsWide();
   const time = formatDateTime(submittedAt);
   return (
@@ -48,7 +48,7 @@ function Heading({ submission }: SubmissionProps): ReactElement {
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="caption" color="muted">
-            {joinDetails(userName, siteName, isWide && time)}
+            {joinDetails(userName, companyName, siteName, isWide && time)}
           </Text>
           {!isWide && (
             <Text variant="caption" color="muted">

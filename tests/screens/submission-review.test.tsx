@@ -206,6 +206,15 @@ it.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+it("says that a vendor reads the comments on its form", async () => {
+  await openApp("/submissions/a", [buildSubmission("a", { companyName: "Apex Scaffold" })]);
+  await pressButton("Comments", "tab");
+
+  await pressButton("Add a comment");
+
+  expect(await screen.findByText(/^Apex Scaffold and the site team can read it/)).toBeOnTheScreen();
+});
+
 it("shows a draft's progress in the list", async () => {
   const { api, device } = await createSignedInPhone();
   const form = { id: SITE.id, version: 1, title: "Gate check", siteIds: [], fields: FIELDS };

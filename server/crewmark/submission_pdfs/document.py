@@ -29,7 +29,9 @@ def create_summary(content: PdfContent) -> Iterator[Flowable]:
         if submission.score is None
         else format_score(submission.score),
         translate_text("Site"): submission.site_name,
-        translate_text("Filled in by"): submission.user_name,
+        translate_text("Filled in by"): ", ".join(
+            filter(None, [submission.user_name, submission.company_name])
+        ),
         translate_text("Started"): content.format_instant(submission.started_at),
         translate_text("Submitted"): content.format_instant(submission.submitted_at),
         translate_text("Received"): content.format_instant(submission.received_at),

@@ -9,7 +9,7 @@ from crewmark.accounts.models import User
 from crewmark.core.database import fetch_record
 from crewmark.core.principal import Principal, Role
 from crewmark.forms.queries import get_form_definition
-from crewmark.organisations.models import Site
+from crewmark.organisations.models import Company, Site
 from crewmark.submissions.location import Location, find_location
 from crewmark.submissions.models import (
     Submission,
@@ -75,8 +75,14 @@ async def get_submission(
     db: AsyncSession, principal: Principal, submission_id: UUID
 ) -> SubmissionDetail:
     submission = await get_visible_submission(db, principal, submission_id)
-    names = select(Site, User.name).join(User, col(User.id) == submission.user_id)
-    site, user_name = (await db.exec(names.where(Site.id == submission.site_id))).one()
+    names = (
+        select(Site, User.name, Company.name)
+        .select_from(Site)
+        .join(User, col(User.id) == submission.user_id)
+        .outerjoin(Company, col(Company.id) == submission.company_id)
+        .where(Site.id == submission.site_id)
+    )
+    site, user_name, company_name = (await db.exec(names)).one()
     revisions = await list_revisions(db, principal, submission)
     history = await list_history(db, revisions, user_name)
     *earlier, current = revisions
@@ -96,6 +102,7 @@ async def get_submission(
         fields=definition.fields,
         site_name=site.name,
         user_name=user_name,
+        company_name=company_name,
         reject_reason=history[-1].reason,
         history=history,
         earlier_revisions=[EarlierRevision.model_validate(revision) for revision in earlier],

@@ -58,6 +58,7 @@ class EarlierRevision(ApiModel):
 
 
 class SubmissionDetail(SubmissionSummary):
+    company_name: str | None = Field(description="The submitter's company, for a vendor.")
     fields: list[FormField]
     answers: dict[str, Any]
     started_at: datetime

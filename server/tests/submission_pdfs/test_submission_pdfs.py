@@ -61,6 +61,13 @@ async def test_pdf_identifies_the_submission(employee, submission, read_pdf_text
     assert expected in await read_pdf_text(employee, submission)
 
 
+async def test_pdf_names_a_vendors_company(admin, vendor_user, site, read_pdf_text):
+    form = await publish_form(admin, audienceRoles=["vendor"])
+    submission = await submit_form(vendor_user, form, site)
+
+    assert "Tom Berg, Apex Scaffold" in await read_pdf_text(admin, submission)
+
+
 @pytest.mark.parametrize("expected", ["Llenado por", "Enviado por Sam Okafor", "Página 1 de"])
 async def test_pdf_is_in_the_language_of_the_request(employee, submission, read_pdf_text, expected):
     employee.headers["Accept-Language"] = "es"

@@ -64,3 +64,14 @@ async def test_submission_outside_visibility_returns_404(
     user = {"other_admin": other_admin, "client": client_user, "vendor": vendor_user}[reader]
 
     assert (await user.get(f"/submissions/{submission['id']}{suffix}")).status_code == 404
+
+
+@pytest.mark.parametrize(("role", "expected"), [("vendor", "Apex Scaffold"), ("employee", None)])
+async def test_detail_names_a_vendors_company(admin, employee, vendor_user, site, role, expected):
+    form = await publish_form(admin, audienceRoles=[role])
+    submitter = {"vendor": vendor_user, "employee": employee}[role]
+    submission = await submit_form(submitter, form, site)
+
+    detail = await get_json(admin, f"/submissions/{submission['id']}")
+
+    assert detail["companyName"] == expected
