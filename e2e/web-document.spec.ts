@@ -30,3 +30,17 @@ test("text follows the browser's font size, and the layout keeps its sizes", asy
   await expect(button.getByText("Sign in")).toHaveCSS("font-size", "32px");
   await expect(button).toHaveCSS("padding-left", "16px");
 });
+
+test("icons follow a change of theme, and the change back", async ({ openApp }) => {
+  const page = await openApp(null);
+  const icon = page
+    .getByRole("button", { name: /^Language/ })
+    .locator("[aria-hidden]")
+    .first();
+
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(icon).toHaveCSS("color", "rgb(165, 190, 255)");
+  await page.emulateMedia({ colorScheme: "light" });
+
+  await expect(icon).toHaveCSS("color", "rgb(0, 34, 124)");
+});

@@ -9,7 +9,7 @@ import { Text } from "~/components/ui/text";
 import type { SubmissionDetail } from "~/lib/api/generated";
 import { formatNumber } from "~/lib/format/numbers";
 import { getActiveNumberLocale } from "~/lib/i18n";
-import { useThemeName } from "~/lib/theme/colors";
+import { useThemeName } from "~/lib/theme/theme-name";
 import { useApiSource } from "~/services/media";
 
 export function LocationCard({ submission }: { submission: SubmissionDetail }): ReactElement {

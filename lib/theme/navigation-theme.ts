@@ -2,7 +2,8 @@ import { DarkTheme, DefaultTheme } from "expo-router";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
 
-import { useThemeColors, useThemeName } from "./colors";
+import { useThemeColors } from "./colors";
+import { useThemeName } from "./theme-name";
 
 /** Colours the navigator and the root view, which show during transitions and rotation. */
 export function useNavigationTheme(): typeof DefaultTheme {
