@@ -10,7 +10,7 @@ import { Screen } from "./screen";
 export function RoleGate({ roles, children }: PropsWithChildren<{ roles: Role[] }>): ReactNode {
   if (useHasRole(roles)) return children;
   return (
-    <Screen title="">
+    <Screen title="" layout="list">
       <UnavailableState reason="forbidden" />
     </Screen>
   );

@@ -14,8 +14,10 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, type ButtonAction } from "~/components/ui/button";
+import { Button, ButtonScaleLimitContext, type ButtonAction } from "~/components/ui/button";
+import { ForbiddenListContext } from "~/components/ui/forbidden-list";
 import { IconButton } from "~/components/ui/icon-button";
+import { UnavailableState } from "~/components/ui/query-state";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useDocumentTitle } from "~/lib/theme/web-document";
 
@@ -23,6 +25,9 @@ import { BackButton, PhoneHeader, WideHeader, type HeaderProps } from "./screen-
 
 // Keeps the focused input and its error clear of the bottom bar.
 const KEYBOARD_CLEARANCE = 120;
+// Lets two buttons share the bottom bar of a phone.
+const MAX_FOOTER_FONT_SCALE = 1.5;
+const HIDDEN_STYLE = { display: "none" } as const;
 
 interface ScreenProps extends HeaderProps {
   /** A round floating button on a phone, and a header button on a wide screen. */
@@ -39,7 +44,7 @@ interface ScreenProps extends HeaderProps {
 
 /** The frame of every signed-in screen: header, body, main action and safe areas. */
 export function Screen({
-  primaryAction,
+  primaryAction: requestedAction,
   footer,
   layout = "reading",
   onRefresh,
@@ -52,6 +57,8 @@ export function Screen({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [isNested] = useState(usePathname().split("/").length > 2);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isForbidden, setIsForbidden] = useState(false);
+  const primaryAction = isForbidden ? undefined : requestedAction;
   useDocumentTitle(documentTitle ?? header.title);
   const columnClasses = `w-full px-4 lg:px-8 ${layout === "reading" ? "lg:max-w-[820px]" : ""}`;
   const bottomClearance = (footer ? 16 : bottom + 24) + (primaryAction && !isWide ? 72 : 0);
@@ -83,7 +90,16 @@ export function Screen({
       )}
       <View className="flex-1">
         {layout === "list" ? (
-          <View className={`flex-1 gap-3 ${columnClasses}`}>{children}</View>
+          <>
+            {isForbidden && <UnavailableState reason="forbidden" />}
+            {/* The list stays mounted, so that it can report when its query succeeds. */}
+            <View
+              className={`flex-1 gap-3 ${columnClasses}`}
+              style={isForbidden ? HIDDEN_STYLE : undefined}
+            >
+              <ForbiddenListContext value={setIsForbidden}>{children}</ForbiddenListContext>
+            </View>
+          </>
         ) : (
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -109,7 +125,11 @@ export function Screen({
             className="border-t border-border bg-background pt-3"
             style={{ paddingBottom: bottom + 12 }}
           >
-            <View className={`flex-row gap-3 ${columnClasses}`}>{footer}</View>
+            <View className={`flex-row gap-3 ${columnClasses}`}>
+              <ButtonScaleLimitContext value={MAX_FOOTER_FONT_SCALE}>
+                {footer}
+              </ButtonScaleLimitContext>
+            </View>
           </View>
         </KeyboardStickyView>
       ) : null}

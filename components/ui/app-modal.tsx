@@ -13,6 +13,7 @@ import { Keyboard, Modal, Platform, View, type ModalProps } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { createStore, useStore, type StoreApi } from "zustand";
 
+import { ForbiddenListContext } from "./forbidden-list";
 import { ToastHost } from "./toast";
 
 /** Longer than iOS's dismissal, during which it refuses to present another modal. */
@@ -84,8 +85,11 @@ function NativeModal({ label, onClose, children, ...props }: AppModalProps): Rea
       {/* A native modal covers the app's toasts, and on Android is outside its gesture root. */}
       <GestureHandlerRootView>
         <LayerContext value={store}>
-          {children}
-          <LayerHost store={store} />
+          {/* A list in a modal is not the list of the screen below. */}
+          <ForbiddenListContext value={null}>
+            {children}
+            <LayerHost store={store} />
+          </ForbiddenListContext>
         </LayerContext>
       </GestureHandlerRootView>
       <ToastHost />

@@ -51,7 +51,7 @@ export function FieldFrame({
           {label}
           {isRequired && (
             <Text variant="label" color="danger">
-              {" *"}
+              {"\u00A0*"}
             </Text>
           )}
         </Text>

@@ -9,6 +9,10 @@ import { Text } from "./text";
 // `trailing` moves below the text when it would leave the text less than this.
 const MIN_TEXT_WIDTH = 136;
 const MAX_WIDTH_SCALE = 1.5;
+// Above this text size a long word needs the chevron's room.
+const MAX_FONT_SCALE_WITH_CHEVRON = 1.5;
+// For `title` and for each line of `subtitle`, at the default text size.
+const MAX_WRAPPED_LINES = 4;
 const ROW_CLASSES = "min-h-[68px] flex-row items-center gap-3 px-3.5 py-3";
 
 interface ListRowProps {
@@ -27,24 +31,31 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
-  const flexBasis = MIN_TEXT_WIDTH * Math.min(useFontScale(), MAX_WIDTH_SCALE);
+  const fontScale = useFontScale();
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE);
+  const lineLimit = Math.ceil(MAX_WRAPPED_LINES * fontScale);
+  const hasChevron = !trailing && onPress && fontScale <= MAX_FONT_SCALE_WITH_CHEVRON;
   const content = (
     <>
       {leading && <View className="min-h-11 justify-center self-start">{leading}</View>}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow" style={{ flexBasis }}>
-          <Text variant="label" numberOfLines={4}>
+          <Text variant="label" numberOfLines={lineLimit}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={3}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={lineLimit * subtitle.split("\n").length}
+            >
               {subtitle}
             </Text>
           ) : null}
         </View>
         {trailing}
       </View>
-      {!trailing && onPress && <Icon name="chevron-right" color="input" />}
+      {hasChevron && <Icon name="chevron-right" color="input" />}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
@@ -52,7 +63,7 @@ export function ListRow({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`${ROW_CLASSES} active:bg-control web:hover:bg-canvas`}
+      className={`${ROW_CLASSES} active:bg-control web:hover:bg-control`}
     >
       {content}
     </Pressable>

@@ -3,10 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
+import { parseFailure } from "~/lib/api/errors";
 import { flattenPages, type Page } from "~/lib/api/pagination";
 import { useThemeColors } from "~/lib/theme/colors";
 
 import { EmptyState, type EmptyStateProps } from "./empty-state";
+import { useReportForbiddenList } from "./forbidden-list";
 import { QueryState, type QueryResult } from "./query-state";
 
 // Lets the last row scroll clear of a floating button and the home bar.
@@ -31,17 +33,19 @@ export function PagedList<Item extends { id: string }>({
   query,
   empty,
   ...props
-}: PagedListProps<Item>): ReactElement {
+}: PagedListProps<Item>): ReactElement | null {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = flattenPages(query.data);
+  const isReplaced = useReportForbiddenList(parseFailure(query.error).status === 403);
 
   function refreshItems(): void {
     setIsRefreshing(true);
     void query.refetch().finally(() => setIsRefreshing(false));
   }
 
+  if (isReplaced) return null;
   return (
     <QueryState query={query}>
       {() => (

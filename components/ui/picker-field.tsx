@@ -35,7 +35,11 @@ export function PickerField({
         }}
         className={`${getControlClasses(field.error)} gap-2 py-2 active:opacity-70`}
       >
-        <Text color={valueText ? "foreground" : "muted"} numberOfLines={2} className="flex-1">
+        <Text
+          color={valueText ? "foreground" : "muted"}
+          numberOfLines={2}
+          className="min-w-0 flex-1"
+        >
           {text}
         </Text>
         <Icon name={icon} color="muted" />

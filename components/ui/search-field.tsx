@@ -34,7 +34,9 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         className="min-w-0 flex-1 py-3 font-inter text-[1rem] text-foreground web:text-ellipsis web:outline-none"
       />
-      {value !== "" && (
+      {value === "" ? (
+        <View className="w-1.5" />
+      ) : (
         <IconButton
           variant="plain"
           icon="close"

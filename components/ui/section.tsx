@@ -11,11 +11,11 @@ export function Section({
 }: PropsWithChildren<{ title: string; action?: ButtonAction }>): ReactElement {
   return (
     <View className="gap-2.5 pt-1.5">
-      <View className="flex-row items-center justify-between gap-3">
-        <Text role="heading" aria-level={2} variant="heading" className="min-w-0 shrink">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text role="heading" aria-level={2} variant="heading" className="max-w-full">
           {title}
         </Text>
-        {action && <Button {...action} variant="link" size="compact" className="-my-3" />}
+        {action && <Button {...action} variant="link" size="compact" className="-mx-1 -my-3" />}
       </View>
       {children}
     </View>

@@ -38,7 +38,7 @@ export function TableRow<Item>({ columns, item, onPress }: TableRowProps<Item>):
       role={onPress && "button"}
       disabled={!onPress}
       onPress={onPress}
-      className="min-h-[52px] flex-row items-center gap-4 px-4 py-2 active:bg-control web:hover:bg-canvas"
+      className="min-h-[52px] flex-row items-center gap-4 px-4 py-2 active:bg-control web:hover:bg-control"
     >
       {columns.map(({ title, flex = 1, render }, index) => {
         const cell = render(item);
@@ -46,7 +46,7 @@ export function TableRow<Item>({ columns, item, onPress }: TableRowProps<Item>):
           <View key={title} style={{ flex }}>
             {typeof cell === "string" ? (
               <Text variant={index === 0 ? "captionStrong" : "caption"} numberOfLines={2}>
-                {cell}
+                {cell || "–"}
               </Text>
             ) : (
               cell

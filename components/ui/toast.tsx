@@ -17,8 +17,10 @@ const BOTTOM_BAR_CLEARANCE = 96;
 const RENDERERS: ToastConfig = {
   notice: ({ text1, props, isVisible }) =>
     isVisible && (
-      <View className="w-11/12 max-w-md rounded-xl bg-surface shadow-lg">
-        <Notice message={text1} {...props} />
+      <View className="w-full max-w-[480px] px-4">
+        <View className="rounded-xl bg-surface shadow-lg">
+          <Notice message={text1} {...props} />
+        </View>
       </View>
     ),
 };

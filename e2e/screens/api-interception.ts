@@ -19,8 +19,11 @@ export function interceptApi(handleRequest: (route: Route) => unknown) {
     );
 }
 
+const ERROR_CODES: Record<number, string> = { 403: "forbidden", 404: "not_found" };
+
 export function failRequests(status: number) {
-  return interceptApi((route) => route.fulfill({ status, json: {} }));
+  const json = { code: ERROR_CODES[status] };
+  return interceptApi((route) => route.fulfill({ status, json }));
 }
 
 /** Holds every API request that changes something, until `release` is called. */

@@ -29,7 +29,7 @@ async function blockSubmissions(page: Page) {
     if (route.request().method() !== "POST") return route.fallback();
     if (!isFirstRequest) return route.abort();
     isFirstRequest = false;
-    return route.fulfill({ status: 403, json: { code: "forbidden" } });
+    return route.fulfill({ status: 403, json: { code: "site_not_assigned" } });
   });
 }
 

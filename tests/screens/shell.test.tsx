@@ -1,8 +1,15 @@
 import { act, screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
-import { createPage } from "../support/fake-api";
-import { createSignedInPhone, launchApp, pressButton } from "../support/render-app";
+import { createPage, Reply } from "../support/fake-api";
+import {
+  buildUser,
+  createSignedInPhone,
+  launchApp,
+  pressButton,
+  setOnline,
+  SITE,
+} from "../support/render-app";
 
 async function openForms(width, fontScale) {
   act(() => Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } }));
@@ -32,4 +39,30 @@ it.each([
   await pressButton("1 unread notification");
 
   expect(await screen.findByRole("heading", { name: "Notifications" })).toBeOnTheScreen();
+});
+
+async function openForbiddenSites() {
+  const { api, device } = await createSignedInPhone(buildUser({ role: "admin" }));
+  api.setRoute("GET /sites", new Reply(403, { code: "forbidden" }));
+  launchApp(device, "/sites");
+  await screen.findByText("You don't have access");
+  return api;
+}
+
+it("hides the search and the main action of a forbidden list", async () => {
+  await openForbiddenSites();
+
+  expect(screen.queryByRole("searchbox")).toBeNull();
+  expect(screen.queryByRole("button", { name: /^Add/ })).toBeNull();
+});
+
+it("shows a forbidden list again once its query succeeds", async () => {
+  const api = await openForbiddenSites();
+  api.setRoute("GET /sites", createPage([SITE]));
+
+  await setOnline(api, false);
+  await setOnline(api, true);
+
+  expect(await screen.findByRole("button", { name: /^Add/ })).toBeOnTheScreen();
+  expect(await screen.findByText(SITE.name)).toBeOnTheScreen();
 });
