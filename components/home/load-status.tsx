@@ -10,6 +10,11 @@ import { useHasRole } from "~/providers/account";
 import { useDueSchedulesQuery } from "~/services/schedules";
 import { useSubmissionCountsQuery } from "~/services/submissions";
 
+function isLoadFailure(error: unknown): boolean {
+  const status = parseFailure(error).status ?? 0;
+  return isConnectionFailure(error) || status === 403 || status === 429 || status >= 500;
+}
+
 /** Home's sections render nothing without data, which must not read as "nothing is due". */
 export function LoadStatus(): ReactElement | null {
   const { t } = useTranslation();
@@ -17,9 +22,7 @@ export function LoadStatus(): ReactElement | null {
   const isOnline = useIsOnline();
   const isClient = useHasRole(["client"]);
   const queries = [useDueSchedulesQuery(), useSubmissionCountsQuery()];
-  const hasFailed = queries.some(
-    ({ error }) => isConnectionFailure(error) || (parseFailure(error).status ?? 0) >= 500,
-  );
+  const hasFailed = queries.some(({ error }) => isLoadFailure(error));
 
   if (!isOnline) {
     const message = t(isClient ? "home.offlineClient" : "home.offline");

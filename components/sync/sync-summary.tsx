@@ -20,6 +20,7 @@ export function SyncSummary(): ReactElement {
   const { activeItems, deliveredCount } = useUploadState();
   const { syncedAt } = useFetchAhead();
   const queued = items.filter(({ status }) => status === "queued");
+  const stoppedCount = items.length - queued.length;
   const isSending = isOnline && queued.some(({ id }) => id in activeItems);
   const total = deliveredCount + queued.length;
   const completed = queued.reduce(
@@ -30,7 +31,7 @@ export function SyncSummary(): ReactElement {
   function describeStatus(): string {
     if (isSending) return t("sync.sending", { number: deliveredCount + 1, total });
     if (queued.length > 0) return describeUnsentCount(queued);
-    return items.length > 0 ? t("sync.notSent", { count: items.length }) : t("sync.allSent");
+    return stoppedCount > 0 ? t("sync.notSent", { count: stoppedCount }) : t("sync.allSent");
   }
 
   return (
@@ -45,6 +46,11 @@ export function SyncSummary(): ReactElement {
           <Badge icon="wifi-off" label={t("sync.offline")} />
         )}
       </View>
+      {queued.length > 0 && stoppedCount > 0 && (
+        <Text variant="captionStrong" color="danger">
+          {t("sync.notSent", { count: stoppedCount })}
+        </Text>
+      )}
       {isSending && <ProgressBar fraction={completed / total} label={describeStatus()} />}
       {syncedAt > 0 && (
         <Text variant="caption" color="muted">

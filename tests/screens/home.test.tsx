@@ -19,8 +19,8 @@ async function openHome(role, routes = {}) {
   return api;
 }
 
-it("says so when what is due could not be loaded", async () => {
-  await openHome("employee", { "GET /schedules/due": new Reply(500, {}) });
+it.each([403, 500])("says so when loading what is due fails with status=%d", async (status) => {
+  await openHome("employee", { "GET /schedules/due": new Reply(status, {}) });
 
   expect(await screen.findByText(LOAD_FAILED, {}, { timeout: 5000 })).toBeOnTheScreen();
 });
