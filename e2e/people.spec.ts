@@ -73,7 +73,7 @@ test("a vendor renews an expired certificate, and the supervisor sees it", async
   await createTrainingRecord({ client: admin.client, body });
   const page = await openApp(vendor);
   await pressButton(page, /Liability insurance.*Expired/);
-  await page.getByRole("heading", { name: "Current" }).waitFor();
+  await page.getByRole("heading", { name: "Latest" }).waitFor();
   await pressButton(page, /Liability insurance.*Expired/);
   await pressButton(page, "Renew");
   await pressButton(page, "1 year");

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CompanyDocuments } from "~/components/documents/company-documents";
-import { CertificationSections } from "~/components/roster/certification-sections";
+import { HolderCertifications } from "~/components/roster/holder-certifications";
 import { RecordLayout } from "~/components/roster/record-layout";
-import { SectionState } from "~/components/roster/section-state";
 import { TrainingSheet } from "~/components/roster/training-sheet";
 import { Screen } from "~/components/shell/screen";
 import { useMainAction } from "~/components/shell/use-screen-buttons";
@@ -75,15 +74,11 @@ export function CompanyScreen({ id }: { id: string }): ReactElement {
             details={<CompanyDetails company={company} />}
           >
             {isVendor && (
-              <SectionState query={certifications}>
-                {(list) => (
-                  <CertificationSections
-                    title={t("companies.certificates")}
-                    list={list}
-                    holder={holder}
-                  />
-                )}
-              </SectionState>
+              <HolderCertifications
+                title={t("companies.certificates")}
+                query={certifications}
+                holder={holder}
+              />
             )}
             <ContactsSection company={company} />
             <CompanyDocuments companyId={id} />

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyNote } from "~/components/roster/empty-note";
+import { SectionState } from "~/components/roster/section-state";
 import { RowGroup } from "~/components/ui/card";
 import { ListRow } from "~/components/ui/list-row";
-import { QueryState } from "~/components/ui/query-state";
 import { Section } from "~/components/ui/section";
 import type { DocumentOutput } from "~/lib/api/generated";
 import { useDocumentsQuery } from "~/services/documents";
@@ -37,7 +37,7 @@ export function CompanyDocuments({ companyId }: { companyId: string }): ReactEle
 
   return (
     <Section title={t("modules.documents")}>
-      <QueryState query={useDocumentsQuery()}>{renderDocuments}</QueryState>
+      <SectionState query={useDocumentsQuery()}>{renderDocuments}</SectionState>
     </Section>
   );
 }

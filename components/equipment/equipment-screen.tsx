@@ -38,7 +38,7 @@ export function EquipmentScreen(): ReactElement {
   const isWide = useIsWide();
   const today = useOrganisationDate();
   const getSiteName = useSiteNames();
-  const { selectedSite } = useSiteSelection();
+  const { sites, selectedSite } = useSiteSelection();
   const { data: catalogue, error, refetch } = useEquipmentCatalogueQuery();
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<EquipmentStatus | null>(null);
@@ -98,19 +98,17 @@ export function EquipmentScreen(): ReactElement {
       actions={isWide ? tools : undefined}
       primaryAction={addItem}
     >
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-4">
-        <View className="max-w-full grow">
-          <SiteSelector />
+      {(sites.length > 0 || (isAdmin && !isWide)) && (
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-4">
+          <View className="max-w-full grow">
+            <SiteSelector />
+          </View>
+          {!isWide && <View className="-my-3 flex-row gap-3">{tools}</View>}
         </View>
-        {!isWide && <View className="-my-3 flex-row gap-3">{tools}</View>}
-      </View>
+      )}
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField
-            label={t("recordLinks.search.equipment")}
-            value={search}
-            onChange={setSearch}
-          />
+          <SearchField label={t("equipment.search")} value={search} onChange={setSearch} />
         </View>
         <ScanButton isIconOnly />
       </View>

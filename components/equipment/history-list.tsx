@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { omitStaleError } from "~/components/roster/section-query";
 import { SectionState } from "~/components/roster/section-state";
 import { Chip, ChipRow } from "~/components/ui/chip";
 import { RecordList } from "~/components/ui/record-list";
@@ -72,7 +73,7 @@ export function HistoryList({ itemId, lastEventId, summary }: HistoryListProps):
   return (
     <>
       <RecordList<HistoryEntry>
-        query={query}
+        query={{ ...query, ...omitStaleError(query) }}
         header={header}
         describeRow={describeRow}
         getGroupTitle={(entry) => formatDay(entry.at)}

@@ -6,7 +6,7 @@ import { ScrollView, View } from "react-native";
 import { openNewForm } from "~/components/fill/use-start-form";
 import { Screen } from "~/components/shell/screen";
 import { useMainAction } from "~/components/shell/use-screen-buttons";
-import { QueryState } from "~/components/ui/query-state";
+import { QueryState, type QueryResult } from "~/components/ui/query-state";
 import { parseFailure } from "~/lib/api/errors";
 import type { EquipmentOutput } from "~/lib/api/generated";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
@@ -20,7 +20,13 @@ import { HistoryList } from "./history-list";
 import { ItemSummary } from "./item-summary";
 import { ServiceSheet } from "./service-sheet";
 
-function LoadedItemScreen({ item }: { item: EquipmentOutput }): ReactElement {
+interface LoadedItemScreenProps {
+  item: EquipmentOutput;
+  /** Its error marks `item` as a stored copy, whose service status may have changed. */
+  query: QueryResult<EquipmentOutput>;
+}
+
+function LoadedItemScreen({ item, query }: LoadedItemScreenProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const forms = useFormsQuery().data;
@@ -57,18 +63,22 @@ function LoadedItemScreen({ item }: { item: EquipmentOutput }): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <Screen title={t("equipment.item")} layout="list" documentTitle={item.name} {...mainAction}>
-      {isWide ? (
-        <View className="flex-1 flex-row gap-8">
-          <ScrollView className="flex-[2]" contentContainerClassName="gap-3 pb-8">
-            {summary}
-          </ScrollView>
-          <View className="flex-[3] gap-3">
-            <HistoryList {...history} />
-          </View>
-        </View>
-      ) : (
-        <HistoryList {...history} summary={summary} />
-      )}
+      <QueryState query={{ ...query, data: item }}>
+        {() =>
+          isWide ? (
+            <View className="flex-1 flex-row gap-8">
+              <ScrollView className="flex-[2]" contentContainerClassName="gap-3 pb-8">
+                {summary}
+              </ScrollView>
+              <View className="flex-[3] gap-3">
+                <HistoryList {...history} />
+              </View>
+            </View>
+          ) : (
+            <HistoryList {...history} summary={summary} />
+          )
+        }
+      </QueryState>
       {openSheet === "edit" && <EquipmentSheet item={item} onClose={closeSheet} />}
       {openSheet === "service" && <ServiceSheet item={item} onClose={closeSheet} />}
     </Screen>
@@ -82,9 +92,11 @@ export function ItemScreen({ id }: { id: string }): ReactElement {
   const catalogue = useEquipmentCatalogueQuery({ enabled: false });
   const listed = catalogue.data?.findRecord(id);
   const item = catalogue.dataUpdatedAt > query.dataUpdatedAt ? (listed ?? query.data) : query.data;
-  if (item && parseFailure(query.error).status !== 404) return <LoadedItemScreen item={item} />;
+  const { status } = parseFailure(query.error);
+  if (item && status !== 403 && status !== 404)
+    return <LoadedItemScreen item={item} query={query} />;
   return (
-    <Screen title={t("equipment.item")}>
+    <Screen title={t("equipment.item")} layout="list">
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SiteSheet } from "~/components/sites/site-sheet";
-import { Button, type ButtonAction } from "~/components/ui/button";
+import type { ButtonAction } from "~/components/ui/button";
 import { RowGroup } from "~/components/ui/card";
 import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
@@ -49,17 +49,14 @@ export function ImportReview({ kind, file, onChooseFile }: ImportReviewProps): R
     void refetch();
   }
 
-  const footer = (
-    <Button
-      label={preview?.canApply && count > 0 ? t("imports.apply", { count }) : t("imports.title")}
-      disabled={!preview?.canApply || count === 0}
-      isLoading={isFetching || applyImport.isPending}
-      onPress={importRows}
-      className="flex-1"
-    />
-  );
+  const apply = {
+    label: preview?.canApply && count > 0 ? t("imports.apply", { count }) : t("imports.title"),
+    disabled: !preview?.canApply || count === 0,
+    isLoading: isFetching || applyImport.isPending,
+    onPress: importRows,
+  };
   return (
-    <ImportFrame kind={kind} footer={footer}>
+    <ImportFrame kind={kind} action={apply}>
       <RowGroup>
         <ListRow
           title={file.name}

@@ -35,37 +35,34 @@ export function ImportStart({ kind, onChooseFile }: ImportStartProps): ReactElem
     path: `/imports/${kind}/template`,
     fileName: `${t(`imports.kinds.${kind}`)}.xlsx`,
   };
-  const footer = (
-    <Button
-      icon="upload"
-      label={t("imports.chooseFile")}
-      onPress={onChooseFile}
-      className="flex-1"
-    />
-  );
+  const chooseFile = {
+    icon: "upload",
+    label: t("imports.chooseFile"),
+    onPress: onChooseFile,
+  } as const;
   return (
-    <ImportFrame kind={kind} footer={footer}>
-      <View>
+    <ImportFrame kind={kind} action={chooseFile}>
+      <View className="w-full gap-3 self-center lg:max-w-xl">
         <EmptyState
           icon="file-table-outline"
           title={t("imports.startTitle")}
           message={t(`imports.hints.${kind}`)}
         />
+        <RowGroup>
+          {(["required", "optional"] as const).map((group) => (
+            <DetailRow key={group} label={t(`imports.columnGroups.${group}`)}>
+              {joinDetails(...COLUMNS[kind][group].map((field) => getFieldLabel(kind, field)))}
+            </DetailRow>
+          ))}
+        </RowGroup>
+        <Button
+          variant="outline"
+          icon="download"
+          label={t("imports.downloadTemplate")}
+          isLoading={download.isPending}
+          onPress={() => download.mutate(template, { onError: showErrorToast })}
+        />
       </View>
-      <RowGroup>
-        {(["required", "optional"] as const).map((group) => (
-          <DetailRow key={group} label={t(`imports.columnGroups.${group}`)}>
-            {joinDetails(...COLUMNS[kind][group].map((field) => getFieldLabel(kind, field)))}
-          </DetailRow>
-        ))}
-      </RowGroup>
-      <Button
-        variant="outline"
-        icon="download"
-        label={t("imports.downloadTemplate")}
-        isLoading={download.isPending}
-        onPress={() => download.mutate(template, { onError: showErrorToast })}
-      />
     </ImportFrame>
   );
 }

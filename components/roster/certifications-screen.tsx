@@ -19,7 +19,12 @@ export function CertificationsScreen(): ReactElement {
   const holder = companyId ? { companyId } : undefined;
   const add = holder && { label: t("training.vendor.add"), onPress: () => setIsAdding(true) };
   return (
-    <Screen title={t("modules.certifications")} primaryAction={add} onRefresh={query.refetch}>
+    <Screen
+      title={t("modules.certifications")}
+      layout="scroll"
+      primaryAction={add}
+      onRefresh={query.refetch}
+    >
       <QueryState query={query}>
         {(list) =>
           list.records.length + list.missingCourseNames.length > 0 ? (
@@ -27,9 +32,9 @@ export function CertificationsScreen(): ReactElement {
           ) : (
             <EmptyState
               icon="certificate-outline"
-              title={t("training.emptyTitle")}
+              title={t(holder ? "training.vendor.emptyTitle" : "training.emptyTitle")}
               message={t(holder ? "training.vendor.emptyOwn" : "training.employee.emptyOwn")}
-              action={add}
+              action={add && { ...add, icon: "plus" }}
             />
           )
         }

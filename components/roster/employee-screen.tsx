@@ -11,11 +11,10 @@ import { useEmployeeQuery } from "~/services/roster";
 import { useSiteNames } from "~/services/sites";
 import { useCertificationsQuery } from "~/services/training";
 
-import { CertificationSections } from "./certification-sections";
 import { CertificationBadge, ComplianceBadge } from "./compliance-badge";
 import { EmployeeDetails } from "./employee-details";
+import { HolderCertifications } from "./holder-certifications";
 import { RecordLayout } from "./record-layout";
-import { SectionState } from "./section-state";
 import { SubmissionSection } from "./submission-section";
 import { TrainingSheet } from "./training-sheet";
 
@@ -65,24 +64,20 @@ export function EmployeeScreen({ id }: { id: string }): ReactElement {
             details={
               <>
                 <EmployeeDetails employee={employee} />
-                <SubmissionSection
-                  title={t("roster.linkedForms")}
-                  emptyMessage={t("roster.noLinkedForms", { name: employee.name })}
-                  filter={{ linkedRecordId: id }}
-                />
                 <EmployeeDeviceEvents employeeId={id} />
               </>
             }
           >
-            <SectionState query={certifications}>
-              {(list) => (
-                <CertificationSections
-                  title={t("modules.certifications")}
-                  list={list}
-                  holder={holder}
-                />
-              )}
-            </SectionState>
+            <HolderCertifications
+              title={t("modules.certifications")}
+              query={certifications}
+              holder={holder}
+            />
+            <SubmissionSection
+              title={t("roster.linkedForms")}
+              emptyMessage={t("roster.noLinkedForms", { name: employee.name })}
+              filter={{ linkedRecordId: id }}
+            />
           </RecordLayout>
         )}
       </QueryState>

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -53,6 +54,7 @@ export function ExpiringScreen(): ReactElement {
           icon: "check-circle-outline",
           title: t("training.noneExpiringTitle"),
           message: t("training.noneExpiringMessage"),
+          action: { label: t("matrix.openRoster"), onPress: () => router.dismissTo("/roster") },
         }}
       />
     </Screen>

@@ -43,7 +43,7 @@ export function MatrixCards({
             >
               <View className="flex-1">
                 <Text variant="caption">{cell.courseName}</Text>
-                {cell.expiresOn !== null && (
+                {cell.status !== null && (
                   <Text variant="small" color="muted">
                     {describeExpiry(cell.expiresOn)}
                   </Text>

@@ -58,7 +58,7 @@ export function RequirementsSheet({
     <FormSheet
       form={form}
       title={jobTitle}
-      description={t("matrix.chooseCourses")}
+      description={t(names.length > 0 ? "matrix.chooseCourses" : "matrix.addFirstCourse")}
       confirmLabel={t("common.save")}
       onClose={onClose}
     >

@@ -49,7 +49,9 @@ export function RosterScreen(): ReactElement {
   const wideActions = (
     <>
       <Button variant="outline" size="compact" {...openMatrix} />
-      {isAdmin && <Button variant="outline" size="compact" icon="school-outline" {...addClass} />}
+      {isAdmin && !hasNoStaff && (
+        <Button variant="outline" size="compact" icon="school-outline" {...addClass} />
+      )}
     </>
   );
   return (

@@ -21,6 +21,8 @@ export function SitesScreen(): ReactElement {
   const [search, setSearch] = useState("");
   const [editor, setEditor] = useState<{ site?: SiteOutput } | null>(null);
   const addSite = { label: t("sites.add"), icon: "plus", onPress: () => setEditor({}) } as const;
+  const describeClient = ({ clientId }: SiteOutput): string =>
+    clientId ? getCompanyName(clientId) : t("sites.noClient");
   const renderStatus = ({ active }: SiteOutput): ReactElement => (
     <Badge
       tone={active ? "success" : "neutral"}
@@ -35,13 +37,13 @@ export function SitesScreen(): ReactElement {
         isFiltered={search !== ""}
         describeRow={(site) => ({
           title: site.name,
-          subtitle: getCompanyName(site.clientId) || t("sites.noClient"),
+          subtitle: describeClient(site),
           leading: <IconTile icon="map-marker-outline" />,
           trailing: site.active ? null : renderStatus(site),
         })}
         columns={[
           { title: t("sites.name"), flex: 2, render: (site) => site.name },
-          { title: t("roles.client"), flex: 2, render: (site) => getCompanyName(site.clientId) },
+          { title: t("roles.client"), flex: 2, render: describeClient },
           { title: t("sites.coordinates"), flex: 2, render: formatSiteCoordinates },
           { title: t("common.status"), render: renderStatus },
         ]}

@@ -55,6 +55,15 @@ it("shows the new code and QR code of a resent invite", async () => {
   expect(screen.getByLabelText("QR code of the invite link")).toBeOnTheScreen();
 });
 
+it("does not say No client for a site whose client's name is unknown", async () => {
+  await openAsAdmin("/sites", {
+    "GET /sites": createPage([{ ...SITE, clientId: "meridian" }]),
+    "GET /companies": createPage([]),
+  });
+
+  expect(await screen.findByRole("button", { name: SITE.name })).not.toHaveTextContent(/No client/);
+});
+
 it("saves coordinates pasted from a map", async () => {
   const findRequests = await saveCoordinates("(53.4794, -2.2571)");
 

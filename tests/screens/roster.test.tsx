@@ -143,6 +143,16 @@ it("opens a listed employee while offline", async () => {
   expect(await screen.findByRole("heading", { name: "Ana Costa" })).toBeOnTheScreen();
 });
 
+it("keeps the heading of certifications that are not saved on the device", async () => {
+  const { api } = await openAs("supervisor", "/roster");
+  await screen.findByText("Ana Costa");
+  await setOnline(api, false);
+
+  await pressButton(/Ana Costa/);
+
+  expect(await screen.findByRole("heading", { name: "Certifications" })).toBeOnTheScreen();
+});
+
 it("counts an employee's missing courses beside their badge", async () => {
   await openAs("supervisor", "/roster/lee");
 
