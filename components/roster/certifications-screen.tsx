@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/shell/screen";
 import { EmptyState } from "~/components/ui/empty-state";
 import { QueryState } from "~/components/ui/query-state";
+import { parseFailure } from "~/lib/api/errors";
 import { useCurrentUser } from "~/providers/account";
 import { useCertificationsQuery } from "~/services/training";
 
@@ -18,11 +19,12 @@ export function CertificationsScreen(): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const holder = companyId ? { companyId } : undefined;
   const add = holder && { label: t("training.vendor.add"), onPress: () => setIsAdding(true) };
+  const isForbidden = parseFailure(query.error).status === 403;
   return (
     <Screen
       title={t("modules.certifications")}
       layout="scroll"
-      primaryAction={add}
+      primaryAction={isForbidden ? undefined : add}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>

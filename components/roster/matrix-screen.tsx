@@ -8,6 +8,7 @@ import { Chip, ChipRow } from "~/components/ui/chip";
 import { EmptyState } from "~/components/ui/empty-state";
 import { QueryState } from "~/components/ui/query-state";
 import { SearchField } from "~/components/ui/search-field";
+import { parseFailure } from "~/lib/api/errors";
 import type { CourseOutput, MatrixRow } from "~/lib/api/generated";
 import { flattenPages } from "~/lib/api/pagination";
 import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
@@ -45,6 +46,7 @@ export function MatrixScreen(): ReactElement {
   const jobs = allJobs?.filter(({ courses }) => courses.length > 0) ?? [];
   const rows = flattenPages(query.data);
   const hasNoRequirements = allJobs && jobs.length + rows.length === 0;
+  const isForbidden = parseFailure(query.error).status === 403;
   const openRequirements = {
     label: t("matrix.requirements"),
     icon: "pencil-outline",
@@ -91,7 +93,7 @@ export function MatrixScreen(): ReactElement {
         ) : undefined
       }
     >
-      {!hasNoRequirements && (
+      {!hasNoRequirements && !isForbidden && (
         <>
           <SearchField label={t("roster.search")} value={searchText} onChange={setSearchText} />
           <ChipRow>
