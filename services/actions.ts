@@ -1,10 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
+import { isConnectionFailure } from "~/lib/api/errors";
 import {
   listActions,
   listColleagues,
   type ActionClosure,
+  type ActionDetail,
   type ActionInput,
   type ActionSummary,
   type ListActionsData,
@@ -16,7 +18,7 @@ import {
   listColleaguesQueryKey,
   updateActionMutation,
 } from "~/lib/api/generated/@tanstack/react-query.gen";
-import { fetchAllPages } from "~/lib/api/pagination";
+import { fetchAllPages, flattenPages } from "~/lib/api/pagination";
 import type { LocalFile } from "~/lib/device/types";
 import { STAFF_ROLES } from "~/lib/roles";
 import type { RequestItem } from "~/lib/sync/items";
@@ -53,7 +55,18 @@ export function useSubmissionActionsQuery(submissionId: string) {
   });
 }
 
-export const useActionQuery = (id: string) => useQuery(getActionOptions({ path: { id } }));
+/** An action whose detail fields are missing while only its list row is on the device. */
+export type StoredAction = ActionSummary & Partial<ActionDetail>;
+
+/** Without a connection, falls back on the open list's row, so that the action can be closed. */
+export function useActionQuery(id: string) {
+  const { data: detail, error, refetch } = useQuery(getActionOptions({ path: { id } }));
+  const openActions = flattenPages(useActionsQuery({ status: "open" }).data);
+  const summary = openActions.find((action) => action.id === id);
+  const data: StoredAction | undefined =
+    detail ?? (isConnectionFailure(error) ? summary : undefined);
+  return { data, error, refetch };
+}
 
 export const useActionCountsQuery = () =>
   useQuery({ ...countActionsOptions(), enabled: useHasRole(STAFF_ROLES) });

@@ -7,6 +7,7 @@ import { useHasRole } from "~/providers/account";
 
 import { useActionsQuery, useAssignedActionsQuery, useAssigneesQuery } from "./actions";
 import { useFormsQuery } from "./forms";
+import { useNotificationsQuery } from "./notifications";
 import { useEquipmentCatalogueQuery } from "./record-links";
 import { useSitesQuery } from "./sites";
 
@@ -22,6 +23,7 @@ export function useFetchAhead(): OfflineContents {
   const queryClient = useQueryClient();
   const assignedActions = useAssignedActionsQuery().data?.pages[0]?.items;
   useActionsQuery({ status: "open" });
+  useNotificationsQuery({ unreadOnly: false });
 
   useEffect(() => {
     for (const { id } of assignedActions ?? []) {

@@ -9,13 +9,13 @@ import { IconTile } from "~/components/ui/icon-tile";
 import { ListRow } from "~/components/ui/list-row";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import type { ActionDetail } from "~/lib/api/generated";
 import { formatDate, formatDateTime } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
+import type { StoredAction } from "~/services/actions";
 
 import { ActionStateBadge, getActionState, PriorityBadge } from "./badges";
 
-function SourceSection({ action }: { action: ActionDetail }): ReactElement | null {
+function SourceSection({ action }: { action: StoredAction }): ReactElement | null {
   const { t } = useTranslation();
   const { formTitle, answerLabel, equipmentName } = action;
   if (!formTitle && !answerLabel && !equipmentName) return null;
@@ -51,12 +51,13 @@ function SourceSection({ action }: { action: ActionDetail }): ReactElement | nul
 }
 
 interface ActionViewProps {
-  action: ActionDetail;
+  action: StoredAction;
   hasUnsentClosure: boolean;
 }
 
 export function ActionView({ action, hasUnsentClosure }: ActionViewProps): ReactElement {
   const { t } = useTranslation();
+  const { photoIds = [], closingPhotoIds = [] } = action;
   return (
     <>
       <Card>
@@ -64,10 +65,10 @@ export function ActionView({ action, hasUnsentClosure }: ActionViewProps): React
         <Text variant="heading" selectable>
           {action.description}
         </Text>
-        {action.photoIds.length > 0 && <PhotoStrip ids={action.photoIds} />}
+        {photoIds.length > 0 && <PhotoStrip ids={photoIds} />}
         <Text variant="caption" color="muted">
           {joinDetails(
-            t("actions.raisedBy", { name: action.creatorName }),
+            action.creatorName && t("actions.raisedBy", { name: action.creatorName }),
             formatDateTime(action.createdAt),
           )}
         </Text>
@@ -76,7 +77,7 @@ export function ActionView({ action, hasUnsentClosure }: ActionViewProps): React
         <Section title={t("actions.closingNote")}>
           <Card>
             <Text selectable>{action.closingNote}</Text>
-            {action.closingPhotoIds.length > 0 && <PhotoStrip ids={action.closingPhotoIds} />}
+            {closingPhotoIds.length > 0 && <PhotoStrip ids={closingPhotoIds} />}
             <Text variant="caption" color="muted">
               {joinDetails(
                 t("actions.closedBy", { name: action.closerName }),

@@ -105,6 +105,17 @@ it("lists an action that is raised offline", async () => {
   );
 });
 
+it("offers to close a listed action offline although its detail was never fetched", async () => {
+  const { api, device } = await createPhone([{ ...ACTION, id: "unfetched" }]);
+  launchApp(device, "/actions");
+  await screen.findByText("Refit the guard rail");
+  await setOnline(api, false);
+
+  await pressButton(/Refit the guard rail/);
+
+  expect(await screen.findByRole("button", { name: "Close action" })).toBeOnTheScreen();
+});
+
 it("opens an assigned action from Home offline, and sends its closure later", async () => {
   const { api, device } = await createPhone([ACTION]);
   launchApp(device);
