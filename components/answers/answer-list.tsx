@@ -22,6 +22,16 @@ interface AnswerListProps {
   onEdit?: (path: string) => void;
 }
 
+/** Ends a card after each repeating group, so that later answers do not read as part of it. */
+function splitIntoCards(questions: FormField[]): FormField[][] {
+  const cards: FormField[][] = [];
+  questions.forEach((field, index) => {
+    if (index === 0 || questions[index - 1]?.type === "group") cards.push([]);
+    cards.at(-1)?.push(field);
+  });
+  return cards;
+}
+
 /** The visible answers of a form, page by page. */
 export function AnswerList({ fields, evaluation, onEdit }: AnswerListProps): ReactElement {
   const { t } = useTranslation();
@@ -78,10 +88,12 @@ export function AnswerList({ fields, evaluation, onEdit }: AnswerListProps): Rea
       {splitIntoPages(fields, evaluation.visiblePaths).map((page, index) => {
         const questions = page.fields.filter(isQuestion);
         if (questions.length === 0) return null;
-        const rows = <RowGroup>{questions.flatMap(renderField)}</RowGroup>;
+        const cards = splitIntoCards(questions).map((cardFields, cardIndex) => (
+          <RowGroup key={cardIndex}>{cardFields.flatMap(renderField)}</RowGroup>
+        ));
         return (
           <Fragment key={index}>
-            {page.title ? <Section title={page.title}>{rows}</Section> : rows}
+            {page.title ? <Section title={page.title}>{cards}</Section> : cards}
           </Fragment>
         );
       })}

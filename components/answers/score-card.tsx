@@ -6,6 +6,7 @@ import { Badge } from "~/components/ui/badge";
 import { Card } from "~/components/ui/card";
 import { Text } from "~/components/ui/text";
 import { formatScore } from "~/lib/format/numbers";
+import { useIsWide } from "~/lib/hooks/use-is-wide";
 
 /** Renders nothing for a form without scored answers. `children` are further badges. */
 export function ScoreCard({
@@ -14,9 +15,10 @@ export function ScoreCard({
   children,
 }: PropsWithChildren<{ score: number | null; flagCount: number }>): ReactElement | null {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   if (score === null) return null;
   return (
-    <Card variant="muted" className="flex-row items-center justify-between">
+    <Card variant={isWide ? "plain" : "muted"} className="flex-row items-center justify-between">
       <View>
         <Text variant="caption" color="muted">
           {t("answers.score")}

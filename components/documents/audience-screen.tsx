@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/shell/screen";
+import { useMainAction } from "~/components/shell/use-screen-buttons";
 import { Avatar } from "~/components/ui/avatar";
-import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { RecordList } from "~/components/ui/record-list";
 import { SearchField } from "~/components/ui/search-field";
@@ -14,6 +14,7 @@ import type { AudienceMember, DocumentReminderReceipt } from "~/lib/api/generate
 import { formatDateTime } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
 import { useDebouncedValue } from "~/lib/hooks/use-debounced-value";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 import {
   useAcknowledgementProgressQuery,
   useDocumentAudienceQuery,
@@ -28,6 +29,7 @@ const TABS = ["outstanding", "acknowledged"] as const;
 
 export function AudienceScreen({ documentId }: { documentId: string }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const getSiteName = useSiteNames();
   const document = useDocumentQuery(documentId).data;
   const progress = useAcknowledgementProgressQuery(documentId).data;
@@ -41,8 +43,10 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
   const query = useDocumentAudienceQuery(documentId, { acknowledged, search });
   const emptyKey = acknowledged ? "none" : "complete";
 
-  const describeSites = ({ siteIds }: AudienceMember): string =>
-    siteIds.map(getSiteName).filter(Boolean).join(", ");
+  const describeSites = ({ role, siteIds }: AudienceMember): string =>
+    role === "admin"
+      ? t("documents.allSites")
+      : siteIds.map(getSiteName).filter(Boolean).join(", ");
   const describeAcknowledgement = ({ acknowledgedAt }: AudienceMember): string =>
     acknowledgedAt ? formatDateTime(acknowledgedAt) : t("documents.audience.outstanding");
 
@@ -51,42 +55,45 @@ export function AudienceScreen({ documentId }: { documentId: string }): ReactEle
     else showToast(t("documents.audience.alreadyReminded"), "neutral");
   }
 
-  const footer = progress && !isComplete && (
-    <Button
-      icon="bell-ring-outline"
-      label={t("documents.audience.remind")}
-      isLoading={reminders.isPending}
-      onPress={() =>
-        reminders.mutate(
-          { path: { id: documentId } },
-          { onSuccess: showReceipt, onError: showErrorToast },
-        )
-      }
-      className="grow lg:ml-auto lg:grow-0"
-    />
+  const reminderAction = {
+    icon: "bell-ring-outline" as const,
+    label: t("documents.audience.remind"),
+    isLoading: reminders.isPending,
+    onPress: () =>
+      reminders.mutate(
+        { path: { id: documentId } },
+        { onSuccess: showReceipt, onError: showErrorToast },
+      ),
+  };
+  const buttonProps = useMainAction(progress && !isComplete ? reminderAction : undefined);
+  const summary = document && (
+    <Card className={isNarrow ? "mb-3" : undefined}>
+      <Text variant="label" numberOfLines={4}>
+        {t("documents.versionTitle", { title: document.title, version: document.version })}
+      </Text>
+      <ProgressSummary documentId={documentId} />
+    </Card>
   );
   return (
-    <Screen title={t("documents.audience.title")} layout="list" footer={footer}>
-      {document && (
-        <Card>
-          <Text variant="label" numberOfLines={2}>
-            {t("documents.versionTitle", { title: document.title, version: document.version })}
-          </Text>
-          <ProgressSummary documentId={documentId} />
-        </Card>
+    <Screen title={t("documents.audience.title")} layout="list" {...buttonProps}>
+      {!isNarrow && summary}
+      {(progress || query.data) && (
+        <>
+          <SegmentedControl
+            options={TABS.map((value) => ({ value, label: t(`documents.audience.${value}`) }))}
+            value={tab}
+            onChange={setChosenTab}
+          />
+          <SearchField
+            label={t("documents.audience.search")}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </>
       )}
-      <SegmentedControl
-        options={TABS.map((value) => ({ value, label: t(`documents.audience.${value}`) }))}
-        value={tab}
-        onChange={setChosenTab}
-      />
-      <SearchField
-        label={t("documents.audience.search")}
-        value={searchText}
-        onChange={setSearchText}
-      />
       <RecordList
         query={query}
+        header={isNarrow && search === "" ? summary : undefined}
         isFiltered={search !== ""}
         describeRow={(member) => ({
           title: member.userName,

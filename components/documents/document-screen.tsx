@@ -10,6 +10,7 @@ import { QueryState } from "~/components/ui/query-state";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import type { DocumentOutput } from "~/lib/api/generated";
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useDocumentQuery, useDocumentStatuses } from "~/services/documents";
 import { useSavedDocuments } from "~/services/offline-documents";
@@ -18,6 +19,9 @@ import { AcknowledgementBar } from "./acknowledgement-bar";
 import { DocumentDetails } from "./document-details";
 import { describeVersion, DocumentIcon } from "./document-row";
 
+// From this text size the summary drops its icon and change note, to leave the file room.
+const COMPACT_SUMMARY_FONT_SCALE = 1.5;
+
 interface DocumentSummaryProps {
   document: DocumentOutput;
   onPress: () => void;
@@ -25,12 +29,13 @@ interface DocumentSummaryProps {
 
 function DocumentSummary({ document, onPress }: DocumentSummaryProps): ReactElement {
   const isSaved = useSavedDocuments();
+  const isCompact = useFontScale() >= COMPACT_SUMMARY_FONT_SCALE;
   return (
     <Pressable role="button" onPress={onPress} className="gap-2 active:opacity-70">
       <View className="flex-row items-center gap-3">
-        <DocumentIcon document={document} isSaved={isSaved(document)} />
+        {!isCompact && <DocumentIcon document={document} isSaved={isSaved(document)} />}
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant={isCompact ? "label" : "heading"} numberOfLines={2}>
             {document.title}
           </Text>
           <Text variant="caption" color="muted">
@@ -38,7 +43,7 @@ function DocumentSummary({ document, onPress }: DocumentSummaryProps): ReactElem
           </Text>
         </View>
       </View>
-      {document.changeNote !== "" && (
+      {!isCompact && document.changeNote !== "" && (
         <Text variant="caption" numberOfLines={2}>
           {document.changeNote}
         </Text>

@@ -13,7 +13,8 @@ import { VersionSheet } from "./version-sheet";
 
 export function VersionsScreen({ documentId }: { documentId: string }): ReactElement {
   const { t } = useTranslation();
-  const title = useDocumentQuery(documentId).data?.title ?? t("documents.document");
+  const documentTitle = useDocumentQuery(documentId).data?.title;
+  const title = documentTitle ?? t("documents.document");
   const query = useDocumentVersionsQuery(documentId);
   const [openVersion, setOpenVersion] = useState<DocumentVersionOutput | null>(null);
   const versions = query.data?.pages.flatMap(({ items }) =>
@@ -25,7 +26,7 @@ export function VersionsScreen({ documentId }: { documentId: string }): ReactEle
     <DocumentStatusBadge status={status} />
   );
   return (
-    <Screen title={t("documents.history")} subtitle={title} layout="list">
+    <Screen title={t("documents.history")} subtitle={documentTitle} layout="list">
       <RecordList
         query={{ ...query, data: versions }}
         getGroupTitle={() => title}

@@ -10,6 +10,7 @@ import { Text } from "~/components/ui/text";
 import type { NewsOutput } from "~/lib/api/generated";
 import { formatDateTime } from "~/lib/format/dates";
 import { joinDetails } from "~/lib/format/text";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 
 import { describePostScope, formatPostAge } from "./post-details";
 
@@ -25,8 +26,13 @@ interface PostCardProps {
 export function PostCard({ post, isUnread, isExpanded }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const time = isExpanded ? formatDateTime(post.postedAt) : formatPostAge(post);
+  const isNarrow = useIsNarrow();
+  const unreadBadge = isUnread && (
+    <Badge tone="warning" icon="circle-medium" label={t("news.new")} />
+  );
   return (
     <Card className="lg:p-6">
+      {isNarrow && unreadBadge}
       <View className="flex-row items-center gap-3">
         <Avatar name={post.authorName} />
         <View className="flex-1">
@@ -37,7 +43,7 @@ export function PostCard({ post, isUnread, isExpanded }: PostCardProps): ReactEl
             {joinDetails(time, post.editedAt && t("news.edited"))}
           </Text>
         </View>
-        {isUnread && <Badge tone="warning" icon="circle-medium" label={t("news.new")} />}
+        {!isNarrow && unreadBadge}
       </View>
       {isExpanded ? (
         <>

@@ -176,6 +176,15 @@ it("opens the audience at Acknowledged when nobody is outstanding", async () => 
   ).toBeOnTheScreen();
 });
 
+it("shows no tabs above the audience of a document that is not found", async () => {
+  const { device } = await createSignedInPhone(buildUser({ role: "admin" }));
+
+  launchApp(device, "/documents/missing/audience");
+
+  await screen.findByText("Not found");
+  expect(screen.queryByRole("tab")).toBeNull();
+});
+
 it("names who acknowledged a replaced version", async () => {
   const { api, device } = await createSignedInPhone(buildUser({ role: "admin" }));
   await setOnline(api, true);
