@@ -50,8 +50,8 @@ function OwnFormList({ onBrowseStarters }: { onBrowseStarters: () => void }): Re
           trailing: renderStatus(form),
         })}
         columns={[
-          { title: t("forms.form"), flex: 2, render: (form) => form.title },
-          { title: t("builder.version"), flex: 2, render: describeVersion },
+          { title: t("forms.form"), flex: 2.5, render: (form) => form.title },
+          { title: t("builder.version"), flex: 1.5, render: describeVersion },
           { title: t("builder.edited"), render: (form) => formatDateTime(form.updatedAt) },
           { title: t("common.status"), render: renderStatus },
         ]}
