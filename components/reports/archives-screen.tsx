@@ -43,7 +43,7 @@ function DownloadButton({ archive }: { archive: ArchiveOutput }): ReactElement {
   }
 
   return (
-    <>
+    <View className="gap-3">
       {download.isPending && (
         <ProgressBar fraction={receivedBytes / (archive.byteCount ?? 1)} label={label} />
       )}
@@ -53,9 +53,8 @@ function DownloadButton({ archive }: { archive: ArchiveOutput }): ReactElement {
         label={label}
         isLoading={download.isPending}
         onPress={downloadArchive}
-        className="lg:self-start"
       />
-    </>
+    </View>
   );
 }
 
@@ -69,18 +68,22 @@ function ArchiveCard({ archive }: { archive: ArchiveOutput }): ReactElement {
     date: expiresAt && formatDate(expiresAt),
   });
   return (
-    <Card className="gap-0 p-0">
-      <ListRow
-        title={archive.siteName}
-        subtitle={describeDateRange(archive)}
-        leading={<IconTile icon="folder-zip-outline" />}
-        trailing={<Badge tone={STATUS_TONES[status]} label={t(`archives.statuses.${status}`)} />}
-      />
-      <View className="gap-3 px-3.5 pb-3.5">
-        {isArchivePending(archive) && (
-          <ProgressBar fraction={renderedCount / Math.max(submissionCount, 1)} label={note} />
-        )}
-        <View>
+    <Card className="gap-0 p-0 lg:flex-row lg:items-center lg:gap-6">
+      <View className="lg:w-2/5">
+        <ListRow
+          title={archive.siteName}
+          subtitle={describeDateRange(archive)}
+          leading={<IconTile icon="folder-zip-outline" />}
+          trailing={<Badge tone={STATUS_TONES[status]} label={t(`archives.statuses.${status}`)} />}
+        />
+      </View>
+      <View className="gap-3 px-3.5 pb-3.5 lg:flex-1 lg:flex-row lg:items-center lg:py-3">
+        <View className="lg:flex-1">
+          {isArchivePending(archive) && (
+            <View className="pb-3">
+              <ProgressBar fraction={renderedCount / Math.max(submissionCount, 1)} label={note} />
+            </View>
+          )}
           <Text variant="caption">{note}</Text>
           <Text variant="caption" color="muted">
             {t("archives.requestedBy", {
@@ -103,7 +106,6 @@ function ArchiveCard({ archive }: { archive: ArchiveOutput }): ReactElement {
                 { onError: showErrorToast },
               )
             }
-            className="lg:self-start"
           />
         )}
       </View>
@@ -123,23 +125,21 @@ export function ArchivesScreen(): ReactElement {
       primaryAction={request}
       layout="list"
     >
-      <View className="flex-1 gap-3 lg:max-w-[756px]">
-        <PagedList
-          query={query}
-          renderItem={({ item }) => (
-            // The key keeps a recycled card from showing another archive's download or request.
-            <View key={item.id} className="pb-3">
-              <ArchiveCard archive={item} />
-            </View>
-          )}
-          empty={{
-            icon: "folder-zip-outline",
-            title: t("archives.emptyTitle"),
-            message: t("archives.contents"),
-            action: { ...request, label: t("archives.buildFirst") },
-          }}
-        />
-      </View>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          // The key keeps a recycled card from showing another archive's download or request.
+          <View key={item.id} className="pb-3">
+            <ArchiveCard archive={item} />
+          </View>
+        )}
+        empty={{
+          icon: "folder-zip-outline",
+          title: t("archives.emptyTitle"),
+          message: t("archives.contents"),
+          action: { ...request, label: t("archives.buildFirst"), icon: "plus" },
+        }}
+      />
       {isRequesting && <ArchiveSheet onClose={() => setIsRequesting(false)} />}
     </Screen>
   );

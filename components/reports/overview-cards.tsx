@@ -32,7 +32,7 @@ function StatisticCard({ label, icon, value, detail, query }: Statistic): ReactE
           </Text>
           <Icon name={icon} size={22} color="accent" />
         </View>
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <View className="gap-x-2 lg:flex-row lg:flex-wrap lg:items-baseline">
           <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink">
             {label}
           </Text>

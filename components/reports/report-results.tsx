@@ -6,7 +6,6 @@ import { ActivityIndicator, View } from "react-native";
 import { getTargetHref } from "~/components/notifications/targets";
 import { EmptyState } from "~/components/ui/empty-state";
 import { QueryState } from "~/components/ui/query-state";
-import { Text } from "~/components/ui/text";
 import type { ReportQuery, ReportRow, ReportSourceDetail } from "~/lib/api/generated";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useThemeColors } from "~/lib/theme/colors";
@@ -80,10 +79,7 @@ export function ReportResults({
     return (
       <>
         {chart}
-        <Text role="heading" aria-level={2} variant="captionStrong" color="muted">
-          {countLabel}
-        </Text>
-        <ResultTable {...list} />
+        <ResultTable {...list} countLabel={countLabel} />
       </>
     );
   }

@@ -56,26 +56,32 @@ function ReportScreen({ query, saved, isSaved = false }: ReportScreenProps): Rea
     return source?.title ? t("reports.allVersions", { name: sourceName }) : sourceName;
   }
 
-  const buttonLayout = isWide ? ({ size: "compact" } as const) : { className: "shrink grow" };
-  const buttons = source && (
-    <>
-      <Button
-        {...buttonLayout}
-        variant={isAdmin ? "outline" : "primary"}
-        icon="tray-arrow-down"
-        label={t("reports.export.action")}
-        disabled={!firstPage?.rowCount}
-        onPress={() => setSheet("export")}
-      />
-      {isAdmin && (
-        <Button
-          {...buttonLayout}
-          label={t(isSaved ? "reports.save.manage" : "reports.save.title")}
-          onPress={() => setSheet("save")}
-        />
-      )}
-    </>
+  const size = isWide ? "compact" : "regular";
+  const isSavePrimary = isAdmin && !isSaved;
+  const exportButton = (
+    <Button
+      size={size}
+      key="export"
+      className={isWide ? undefined : "grow"}
+      variant={isSavePrimary ? "outline" : "primary"}
+      icon="tray-arrow-down"
+      label={t("reports.export.action")}
+      disabled={!firstPage?.rowCount}
+      onPress={() => setSheet("export")}
+    />
   );
+  const saveButton = isAdmin && (
+    <Button
+      size={size}
+      key="save"
+      className={isWide ? undefined : "shrink grow"}
+      variant={isSavePrimary ? "primary" : "outline"}
+      label={t(isSaved ? "reports.save.manage" : "reports.save.title")}
+      onPress={() => setSheet("save")}
+    />
+  );
+  const buttons =
+    source && (isSavePrimary ? [exportButton, saveButton] : [saveButton, exportButton]);
   return (
     <Screen
       layout="list"
@@ -115,7 +121,7 @@ export function NewReportScreen(): ReactElement {
   const query = useQueryParam();
   if (query) return <ReportScreen query={query} />;
   return (
-    <Screen title={t("modules.reports")}>
+    <Screen layout="list" title={t("modules.reports")}>
       <UnavailableState reason="notFound" />
     </Screen>
   );
@@ -132,7 +138,7 @@ export function SavedReportScreen({ id }: { id: string }): ReactElement {
     return <ReportScreen query={query} saved={saved} isSaved={!changedQuery} />;
   }
   return (
-    <Screen title={t("modules.reports")}>
+    <Screen layout="list" title={t("modules.reports")}>
       <QueryState query={savedQuery}>{() => null}</QueryState>
     </Screen>
   );

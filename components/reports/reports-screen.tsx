@@ -18,7 +18,7 @@ import { useHasRole } from "~/providers/account";
 import { useSavedReportsQuery } from "~/services/reports";
 
 import { Overview } from "./overview";
-import { openSavedReport, useSavedReportRows } from "./saved-report-rows";
+import { openSavedReport, useSavedReportColumns, useSavedReportRows } from "./saved-report-rows";
 import { SourceSheet } from "./source-sheet";
 
 const TABS = ["overview", "saved"] as const;
@@ -36,6 +36,7 @@ function SavedReports({ header, onBuild }: SavedReportsProps): ReactElement {
     <RecordList
       query={useSavedReportsQuery()}
       describeRow={useSavedReportRows()}
+      columns={useSavedReportColumns()}
       getGroupTitle={isManager ? undefined : () => t("reports.sharedWithYou")}
       header={header}
       onPressItem={openSavedReport}
@@ -43,7 +44,7 @@ function SavedReports({ header, onBuild }: SavedReportsProps): ReactElement {
         icon: "chart-bar",
         title: t("reports.emptyTitle"),
         message: t(isAdmin ? "reports.emptyForAdmin" : "reports.emptyForViewer"),
-        action: { label: t("reports.build"), onPress: onBuild },
+        action: { label: t("reports.build"), icon: "plus", onPress: onBuild },
       }}
     />
   );
@@ -83,6 +84,7 @@ export function ReportsScreen(): ReactElement {
     <Screen
       layout={isOverview ? "scroll" : "list"}
       title={t("modules.reports")}
+      subtitle={isManager ? undefined : t("reports.sharedWithYou")}
       actions={isManager && isWide ? archivesButton : undefined}
       primaryAction={{ label: t("reports.new"), onPress: chooseSource }}
       onRefresh={() => invalidateTags(queryClient, ["reports"])}

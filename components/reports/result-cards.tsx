@@ -7,18 +7,35 @@ import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import type { ReportRow } from "~/lib/api/generated";
+import type { ReportColumn, ReportRow } from "~/lib/api/generated";
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 
 import { CellView } from "./cell-view";
-import { formatCell } from "./labels";
+import { formatCell, type Cell } from "./labels";
 import type { ResultListProps } from "./result-table";
 
 const BRIEF_DETAIL_COUNT = 4;
+const MAX_FONT_SCALE_SIDE_BY_SIDE = 1.3;
 
 interface ResultCardsProps extends ResultListProps {
   chart: ReactNode;
-  countLabel: string;
   onRefresh: () => Promise<unknown>;
+}
+
+function CardDetail({ column, cell }: { column: ReportColumn; cell: Cell }): ReactElement {
+  const isStacked = useFontScale() > MAX_FONT_SCALE_SIDE_BY_SIDE;
+  return (
+    <View className={isStacked ? "" : "flex-row items-center gap-3"}>
+      <View className={isStacked ? "" : "flex-1"}>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {column.name}
+        </Text>
+      </View>
+      <View className={isStacked ? "" : "max-w-[60%]"}>
+        <CellView isAlignedRight={!isStacked} column={column} cell={cell} />
+      </View>
+    </View>
+  );
 }
 
 /** The phone layout: a card per row, titled by its first column. */
@@ -52,20 +69,13 @@ export function ResultCards({
       >
         <Card className="gap-1.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="label" numberOfLines={2} className="flex-1">
+            <Text variant="label" numberOfLines={3} className="min-w-0 flex-1">
               {title || t("reports.blank")}
             </Text>
             {onPress && <Icon name="chevron-right" color="input" />}
           </View>
           {shownColumns.map((column) => (
-            <View key={column.key} className="flex-row items-center gap-3">
-              <Text variant="caption" color="muted" numberOfLines={2} className="flex-1">
-                {column.name}
-              </Text>
-              <View className="max-w-[60%] flex-row">
-                <CellView isAlignedRight column={column} cell={item.values[column.key]} />
-              </View>
-            </View>
+            <CardDetail key={column.key} column={column} cell={item.values[column.key]} />
           ))}
         </Card>
       </Pressable>

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View, type ViewStyle } from "react-native";
 
 import { Text } from "~/components/ui/text";
@@ -24,6 +25,7 @@ const LONG_TEXT_WIDTH = 300;
 export interface ResultListProps {
   columns: ReportColumn[];
   rows: ReportRow[];
+  countLabel: string;
   /** Undefined for a row without a record. */
   getOpenAction: (row: ReportRow) => (() => void) | undefined;
   onEndReached: () => void;
@@ -42,11 +44,14 @@ function getCellStyle(column: ReportColumn): ViewStyle {
 export function ResultTable({
   columns,
   rows,
+  countLabel,
   getOpenAction,
   onEndReached,
 }: ResultListProps): ReactElement {
+  const { t } = useTranslation();
   const [availableWidth, setAvailableWidth] = useState(0);
   const contentWidth = columns.reduce((sum, column) => sum + getMinWidth(column), 0);
+  const isOverflowing = availableWidth > 0 && contentWidth > availableWidth;
 
   function renderRow({ item }: { item: ReportRow }): ReactElement {
     const onPress = getOpenAction(item);
@@ -55,7 +60,7 @@ export function ResultTable({
         role={onPress && "button"}
         disabled={!onPress}
         onPress={onPress}
-        className="min-h-12 flex-row items-center border-b border-border py-2 active:bg-control web:hover:bg-canvas"
+        className="min-h-12 flex-row items-center border-b border-border py-2 active:bg-control web:hover:bg-control"
       >
         {columns.map((column) => (
           <View key={column.key} style={getCellStyle(column)}>
@@ -71,34 +76,46 @@ export function ResultTable({
   }
 
   return (
-    <View className="mb-6 flex-1 overflow-hidden rounded-2xl border border-border bg-surface">
-      <ScrollView
-        horizontal
-        onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
-      >
-        <View style={{ width: Math.max(contentWidth, availableWidth) }}>
-          <View className="flex-row items-center border-b border-border bg-canvas py-2.5">
-            {columns.map((column) => (
-              <View key={column.key} style={getCellStyle(column)}>
-                <Text
-                  variant="captionStrong"
-                  color="muted"
-                  numberOfLines={2}
-                  className={column.type === "number" ? "text-right" : ""}
-                >
-                  {column.name}
-                </Text>
-              </View>
-            ))}
+    <>
+      <View className="flex-row justify-between gap-3">
+        <Text role="heading" aria-level={2} variant="captionStrong" color="muted">
+          {countLabel}
+        </Text>
+        {isOverflowing && (
+          <Text variant="caption" color="muted">
+            {t("reports.results.scrollHint")}
+          </Text>
+        )}
+      </View>
+      <View className="mb-6 flex-1 overflow-hidden rounded-2xl border border-border bg-surface">
+        <ScrollView
+          horizontal
+          onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
+        >
+          <View style={{ width: Math.max(contentWidth, availableWidth) }}>
+            <View className="flex-row items-center border-b border-border bg-canvas py-2.5">
+              {columns.map((column) => (
+                <View key={column.key} style={getCellStyle(column)}>
+                  <Text
+                    variant="captionStrong"
+                    color="muted"
+                    numberOfLines={2}
+                    className={column.type === "number" ? "text-right" : ""}
+                  >
+                    {column.name}
+                  </Text>
+                </View>
+              ))}
+            </View>
+            <FlashList
+              data={rows}
+              renderItem={renderRow}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={onEndReached}
+            />
           </View>
-          <FlashList
-            data={rows}
-            renderItem={renderRow}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={onEndReached}
-          />
-        </View>
-      </ScrollView>
-    </View>
+        </ScrollView>
+      </View>
+    </>
   );
 }

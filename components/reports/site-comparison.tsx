@@ -6,11 +6,50 @@ import { RowGroup } from "~/components/ui/card";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import type { ReportOverview, SiteOutput } from "~/lib/api/generated";
+import { useFontScale } from "~/lib/hooks/use-font-scale";
 
-import { buildStatistics } from "./overview-figures";
+import { buildStatistics, type Statistic } from "./overview-figures";
 import { openReport } from "./query-param";
 
 const BRIEF_SITE_COUNT = 5;
+// Two figures whose labels keep their words whole, at the default text size.
+const MIN_PAIR_WIDTH = 164;
+
+/** Four figures on one line, or two lines of two. */
+function SiteFigures({
+  siteName,
+  statistics,
+}: {
+  siteName: string;
+  statistics: Statistic[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const flexBasis = MIN_PAIR_WIDTH * useFontScale();
+  return (
+    <View className="flex-row flex-wrap">
+      {[statistics.slice(0, 2), statistics.slice(2)].map((pair, index) => (
+        <View key={index} className="shrink grow flex-row" style={{ flexBasis }}>
+          {pair.map(({ label, value, query }) => (
+            <Pressable
+              key={label}
+              role="button"
+              aria-label={t("reports.overview.siteFigure", { site: siteName, label, value })}
+              onPress={() => openReport(query)}
+              className="min-h-12 flex-1 rounded-xl py-1.5 pl-1.5 active:bg-control web:hover:bg-control"
+            >
+              <Text variant="label" color="primary">
+                {value}
+              </Text>
+              <Text variant="small" color="muted">
+                {label}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** The headline figures per site, busiest first. */
 export function SiteComparison({
@@ -34,24 +73,7 @@ export function SiteComparison({
             <Text variant="label" className="px-1.5">
               {site.name}
             </Text>
-            <View className="flex-row flex-wrap">
-              {buildStatistics(overview, site.id).map(({ label, value, query }) => (
-                <Pressable
-                  key={label}
-                  role="button"
-                  aria-label={t("reports.overview.siteFigure", { site: site.name, label, value })}
-                  onPress={() => openReport(query)}
-                  className="min-h-12 min-w-[84px] flex-1 rounded-xl p-1.5 active:bg-control web:hover:bg-canvas"
-                >
-                  <Text variant="label" color="primary">
-                    {value}
-                  </Text>
-                  <Text variant="small" color="muted">
-                    {label}
-                  </Text>
-                </Pressable>
-              ))}
-            </View>
+            <SiteFigures siteName={site.name} statistics={buildStatistics(overview, site.id)} />
           </View>
         ))}
       </RowGroup>
