@@ -60,7 +60,7 @@ test("a pasted checklist with a condition is published, scheduled and completed"
   await expect(findText(office, "Text · when “Feet have grips” is Fail")).toBeVisible();
   await pressButton(office, "Publish version 1");
   await office.getByRole("tab", { name: "Schedule" }).click();
-  await pressButton(office, "Schedule a form");
+  await pressButton(office, "Schedule this form");
   await chooseOption(office, "Role", "Employees");
   // A one-off stays due past midnight, so the test does not depend on the time of day.
   await chooseOption(office, "How often", "Once");

@@ -73,7 +73,7 @@ export function AuditScreen(): ReactElement {
         getGroupTitle={(entry) => formatDay(entry.at)}
         describeRow={(entry) => ({
           title: describeEvent(entry),
-          subtitle: [joinDetails(entry.actorName, formatTime(entry.at)), describeSubject(entry)]
+          subtitle: [joinDetails(formatTime(entry.at), entry.actorName), describeSubject(entry)]
             .filter(Boolean)
             .join("\n"),
           leading: (

@@ -66,7 +66,7 @@ export function BuilderScreen(): ReactElement {
   const query = useFormDraftQuery(id);
   if (query.data) return <BuilderProvider key={id} draft={query.data} />;
   return (
-    <Screen title={t("modules.builder")}>
+    <Screen layout="list" title={t("modules.builder")}>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );

@@ -14,6 +14,7 @@ import { Text } from "~/components/ui/text";
 import type { FormField } from "~/lib/api/generated";
 import { locateField } from "~/lib/builder/field-tree";
 import { describeFieldCode } from "~/lib/format/errors";
+import { useIsNarrow } from "~/lib/hooks/use-is-narrow";
 import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { mergeClasses } from "~/lib/theme/class-names";
 
@@ -32,6 +33,7 @@ function FieldRow({ field }: { field: FormField }): ReactElement {
   const { t } = useTranslation();
   const builder = useBuilder();
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const isSelected = useBuilderView((view) => isWide && view.selectedKey === field.key);
   const problem = useBuilderView((view) => view.problems[field.key]);
   const isPage = field.type === "page";
@@ -59,7 +61,7 @@ function FieldRow({ field }: { field: FormField }): ReactElement {
         onPress={() => builder.selectField(field.key)}
         className="min-h-12 flex-1 flex-row items-center gap-3 py-2 active:opacity-70"
       >
-        {!isPage && (
+        {!isPage && !isNarrow && (
           <IconTile
             icon={problem ? "alert-circle-outline" : FIELD_ICONS[getFieldKind(field)]}
             tone={problem ? "danger" : "primary"}
@@ -69,12 +71,12 @@ function FieldRow({ field }: { field: FormField }): ReactElement {
           <Text
             variant={isPage ? "captionStrong" : "label"}
             color={isPage || !field.label ? "muted" : "foreground"}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color={problem ? "danger" : "muted"} numberOfLines={2}>
+            <Text variant="small" color={problem ? "danger" : "muted"} numberOfLines={3}>
               {subtitle}
             </Text>
           ) : null}

@@ -105,7 +105,7 @@ export function ApiKeyList({ createAction }: { createAction: ButtonAction }): Re
         query={useApiKeysQuery()}
         describeRow={(key) => ({
           title: key.name,
-          subtitle: `${describeScopes(key)}\n${t("integrations.lastUsedAt", { time: describeLastUse(key) })}`,
+          subtitle: `${describeScopes(key)}\n${key.lastUsedAt ? t("integrations.lastUsedAt", { time: describeLastUse(key) }) : t("integrations.notUsedYet")}`,
           leading: <IconTile icon="key-outline" tone={key.revokedAt ? "neutral" : "primary"} />,
           trailing: getKeyStatus(key) === "active" ? null : renderStatus(key),
         })}

@@ -39,7 +39,7 @@ export function FormSchedules({
           variant="outline"
           size="compact"
           icon="plus"
-          label={t("schedules.add")}
+          label={t("schedules.addForForm")}
           onPress={addSchedule}
           className="lg:self-start"
         />

@@ -35,6 +35,8 @@ const GROUP_STATUSES: Record<GroupName, OccurrenceStatus[]> = {
   due: ["due"],
   missed: ["missed"],
 };
+// Three totals share a phone's width, and stay in view above the list.
+const MAX_FONT_SCALE = 1.3;
 const STATUS_TONES = {
   done: "success",
   doneLate: "warning",
@@ -72,13 +74,19 @@ function StatusTotals({ filters, selected, onSelect }: StatusTotalsProps): React
             className={mergeClasses(
               "flex-1 rounded-2xl border-2 px-2.5 py-2 active:opacity-70",
               background,
-              isSelected ? "border-primary" : "border-transparent",
+              isSelected ? "border-primary" : "border-transparent lg:border-border",
             )}
           >
-            <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="title"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {counts ? formatNumber(total) : "–"}
             </Text>
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {t(`schedules.statuses.${name}`)}
             </Text>
           </Pressable>
@@ -94,9 +102,10 @@ export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
   const [range, setRange] = useState<ProgressRange>("last7Days");
   const hasSchedules = flattenPages(useSchedulesQuery().data).length > 0;
   const [group, setGroup] = useState<GroupName | null>(null);
+  const { sites, selectedSite } = useSiteSelection();
   const filters = {
     ...getRangeDates(range, useOrganisationDate()),
-    siteId: useSiteSelection().selectedSite?.id,
+    siteId: selectedSite?.id,
   };
   const getAssignee = (item: OccurrenceOutput): string =>
     item.assigneeName ?? t("schedules.anyone");
@@ -112,20 +121,24 @@ export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
 
   return (
     <>
-      <View className="gap-3 lg:flex-row-reverse lg:items-center lg:justify-between">
-        <View>
-          <SiteSelector />
+      <View className="gap-3 lg:flex-row-reverse lg:items-center">
+        {sites.length > 0 && (
+          <View>
+            <SiteSelector />
+          </View>
+        )}
+        <View className="lg:flex-1">
+          <ChipRow>
+            {PROGRESS_RANGES.map((name) => (
+              <Chip
+                key={name}
+                label={t(`schedules.ranges.${name}`)}
+                isSelected={name === range}
+                onPress={() => setRange(name)}
+              />
+            ))}
+          </ChipRow>
         </View>
-        <ChipRow>
-          {PROGRESS_RANGES.map((name) => (
-            <Chip
-              key={name}
-              label={t(`schedules.ranges.${name}`)}
-              isSelected={name === range}
-              onPress={() => setRange(name)}
-            />
-          ))}
-        </ChipRow>
       </View>
       <StatusTotals filters={filters} selected={group} onSelect={setGroup} />
       <RecordList
@@ -134,7 +147,7 @@ export function OccurrenceList({ onAdd }: { onAdd: () => void }): ReactElement {
           status: group ? GROUP_STATUSES[group] : [],
           soonestFirst: range === "later",
         })}
-        getGroupTitle={(item) => formatDateTime(item.dueAt)}
+        getGroupTitle={(item) => t("schedules.dueGroup", { time: formatDateTime(item.dueAt) })}
         describeRow={(item) => ({
           title: item.formTitle,
           subtitle: joinDetails(getAssignee(item), item.siteName),

@@ -83,8 +83,12 @@ export function ScheduleList({
         empty={{
           icon: "calendar-check-outline",
           title: t("schedules.emptyTitle"),
-          message: t("schedules.emptyMessage"),
-          action: { label: t("schedules.add"), icon: "plus", onPress: onAdd },
+          message: t(formId ? "schedules.emptyForForm" : "schedules.emptyMessage"),
+          action: {
+            label: t(formId ? "schedules.addForForm" : "schedules.add"),
+            icon: "plus",
+            onPress: onAdd,
+          },
         }}
       />
       {openSchedule && (
