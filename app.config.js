@@ -47,7 +47,7 @@ module.exports = {
   name: "Crewmark",
   slug: "crewmark",
   scheme: "crewmark",
-  version: "0.1.0",
+  version: "0.2.0",
   icon: resolveImage("icon.png"),
   userInterfaceStyle: "automatic",
   ios: {

@@ -74,7 +74,7 @@ ROUTERS = [
 def create_api(**options: Any) -> FastAPI:
     app = FastAPI(
         title="Crewmark API",
-        version="0.1.0",
+        version="0.2.0",
         # The interactive documentation pages load their scripts from a CDN.
         docs=None,
         webhooks=webhooks,
