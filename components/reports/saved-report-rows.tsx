@@ -28,11 +28,12 @@ export function useSavedReportRows(): (
   const { t } = useTranslation();
   const isAdmin = useHasRole(["admin"]);
   return (report) => {
+    const sourceName = getReportSourceName(report);
     const isShared =
       isAdmin && (report.sharedWithSupervisors || Boolean(report.sharedClientIds?.length));
     return {
       title: report.name,
-      subtitle: joinDetails(getReportSourceName(report), describeDateRange(report)),
+      subtitle: joinDetails(sourceName !== report.name && sourceName, describeDateRange(report)),
       leading: <IconTile icon={ICONS[report.chart ? (report.chart.type ?? "bar") : "table"]} />,
       trailing: isShared ? <Badge tone="primary" label={t("reports.shared")} /> : undefined,
     };
