@@ -13,7 +13,7 @@ import { uploadBytes } from "../api-records";
 import type { ApiUser } from "../api-users";
 import { createProcedurePdf } from "../procedure-pdf";
 import type { DemoOrganisation } from "./organisation";
-import { FIRST_WORKDAY, getWorkTime } from "./timeline";
+import { FIRST_WORKDAY, getWorkTime, LOAD_TIME } from "./timeline";
 
 interface Procedure extends DocumentSettings {
   steps: string[];
@@ -90,7 +90,7 @@ function listProcedures(demo: DemoOrganisation): Procedure[] {
 }
 
 function formatWorkday(workday: number): string {
-  return format(subBusinessDays(new Date(), workday), "yyyy-MM-dd");
+  return format(subBusinessDays(LOAD_TIME, workday), "yyyy-MM-dd");
 }
 
 /** A version is published when it takes effect, unless that is before set-up or still to come. */

@@ -3,6 +3,9 @@ import { min, set, subBusinessDays, subMinutes } from "date-fns";
 /** The organisation is set up this many workdays ago. A token lasts 30 days, which bounds it. */
 export const FIRST_WORKDAY = 20;
 
+/** Fixed, so that a load that passes midnight keeps its dates consistent. */
+export const LOAD_TIME = new Date();
+
 interface TimelineEvent {
   time: Date;
   run: (time: Date) => Promise<unknown>;
@@ -11,8 +14,8 @@ interface TimelineEvent {
 /** A time within the hour `hours`. A time that today has not reached moves to the last hour. */
 export function getWorkTime(workdaysAgo: number, hours: number): Date {
   const minutes = (workdaysAgo * 13 + hours * 7) % 60;
-  const time = set(subBusinessDays(new Date(), workdaysAgo), { hours, minutes });
-  return min([time, subMinutes(new Date(), 60 - 2 * hours)]);
+  const time = set(subBusinessDays(LOAD_TIME, workdaysAgo), { hours, minutes });
+  return min([time, subMinutes(LOAD_TIME, 60 - 2 * hours)]);
 }
 
 /** The values of `workdaysAgo` from the day after set-up to `lastWorkday`, oldest first. */
