@@ -71,3 +71,12 @@ async def test_library_offers_eight_forms_and_creates_none(admin):
     starters = await get_json(admin, "/forms/starters")
 
     assert (len(starters["items"]), (await get_json(admin, "/forms/summaries"))["items"]) == (8, [])
+
+
+async def test_incident_and_insurance_starters_are_confidential(admin):
+    starters = (await get_json(admin, "/forms/starters"))["items"]
+
+    assert {starter["title"] for starter in starters if starter["confidential"]} == {
+        "Incident report",
+        "Vendor insurance declaration",
+    }

@@ -71,6 +71,7 @@ INSURANCE_DECLARATION = StarterForm(
     title="Vendor insurance declaration",
     audience_roles=[Role.VENDOR],
     approver_role=Role.ADMIN,
+    confidential=True,
     fields=[
         build_field("liabilityPage", "page", "Public liability"),
         build_field("insurer", "text", "Insurer"),
