@@ -60,7 +60,7 @@ async def test_source_names_its_columns_and_options_in_the_language_of_the_reque
     (status,) = (column for column in response.json()["columns"] if column["key"] == "status")
     assert (status["name"], status["optionNames"]) == (
         "Estado",
-        {"inService": "Operativo", "outOfService": "No operativo"},
+        {"inService": "En servicio", "outOfService": "Fuera de servicio"},
     )
 
 
