@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeQuestion, findFlaggedAnswers } from "~/components/submissions/answer-findings";
@@ -20,6 +20,12 @@ import { RaiseSheet } from "./raise-sheet";
 
 interface SubmissionActionsProps {
   submission: SubmissionDetail;
+  onAdd: () => void;
+}
+
+interface SubmissionActionSheetProps {
+  submission: SubmissionDetail;
+  onClose: () => void;
 }
 
 function listFlaggedAnswers({ fields, answers }: SubmissionDetail): Option[] {
@@ -29,31 +35,34 @@ function listFlaggedAnswers({ fields, answers }: SubmissionDetail): Option[] {
   }));
 }
 
-function ActionSection({ submission }: SubmissionActionsProps): ReactElement {
+/** Raises an action for a submission, starting at its first failed item without one. */
+export function SubmissionActionSheet({
+  submission,
+  onClose,
+}: SubmissionActionSheetProps): ReactElement {
+  const { data } = useSubmissionActionsQuery(submission.id);
+  const answerOptions = listFlaggedAnswers(submission);
+  const unaddressed = answerOptions.find(
+    ({ value }) => !data?.some(({ answerPath }) => answerPath === value),
+  );
+  return (
+    <RaiseSheet
+      submissionId={submission.id}
+      answerOptions={answerOptions}
+      initialValues={{ siteId: submission.siteId, answerPath: unaddressed?.value ?? "" }}
+      onClose={onClose}
+    />
+  );
+}
+
+function ActionSection({ submission, onAdd }: SubmissionActionsProps): ReactElement {
   const { t } = useTranslation();
   const { data, error, refetch } = useSubmissionActionsQuery(submission.id);
   const rows = useActionRows(data ?? [], (unsent) => unsent.submissionId === submission.id);
-  const [isRaising, setIsRaising] = useState(false);
-
-  function renderSheet(): ReactElement {
-    const answerOptions = listFlaggedAnswers(submission);
-    const unaddressed = answerOptions.find(
-      ({ value }) => !data?.some(({ answerPath }) => answerPath === value),
-    );
-    return (
-      <RaiseSheet
-        submissionId={submission.id}
-        answerOptions={answerOptions}
-        initialValues={{ siteId: submission.siteId, answerPath: unaddressed?.value ?? "" }}
-        onClose={() => setIsRaising(false)}
-      />
-    );
-  }
-
   return (
     <Section
       title={t("modules.actions")}
-      action={{ label: t("actions.add"), icon: "plus", onPress: () => setIsRaising(true) }}
+      action={{ label: t("actions.add"), icon: "plus", onPress: onAdd }}
     >
       {rows.length > 0 && (
         <RowGroup>
@@ -74,7 +83,6 @@ function ActionSection({ submission }: SubmissionActionsProps): ReactElement {
           action={{ label: t("common.retry"), onPress: () => void refetch() }}
         />
       )}
-      {isRaising && renderSheet()}
     </Section>
   );
 }

@@ -32,7 +32,7 @@ export function InboxScreen(): ReactElement {
         <UnreadFilter
           allLabel={t("notifications.all")}
           isUnreadOnly={isUnreadOnly}
-          hasUnread={unreadCount > 0}
+          hasUnread={unreadCount > 0 && query.data !== undefined}
           isMarking={markAllRead.isPending}
           onChange={setIsUnreadOnly}
           onMarkAllRead={() => markAllRead.mutate({}, { onError: showErrorToast })}

@@ -25,12 +25,18 @@ const schema = z.object({ body: textSchema });
 
 interface CommentListProps {
   submission: SubmissionDetail;
+  onAdd: () => void;
 }
 
-function CommentSheet({
+interface CommentSheetProps {
+  submission: SubmissionDetail;
+  onClose: () => void;
+}
+
+export function CommentSheet({
   submission: { id, title, companyName },
   onClose,
-}: CommentListProps & { onClose: () => void }): ReactElement {
+}: CommentSheetProps): ReactElement {
   const { t } = useTranslation();
   const isClient = useHasRole(["client"]);
   const teamAudience = companyName
@@ -82,14 +88,13 @@ function CommentRow(props: { authorName: string; detail: string; body: string })
   );
 }
 
-export function CommentList({ submission }: CommentListProps): ReactElement {
+export function CommentList({ submission, onAdd }: CommentListProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useCommentsQuery(submission.id);
   const unsent = useUnsentComments(submission.id).filter(
     (item) => !query.data?.some(({ id }) => id === item.id),
   );
-  const [isWriting, setIsWriting] = useState(false);
   const isClient = user.role === "client";
   const clientComment = query.data?.findLast(({ isFromClient }) => isFromClient);
 
@@ -141,9 +146,8 @@ export function CommentList({ submission }: CommentListProps): ReactElement {
         size="compact"
         icon="comment-plus-outline"
         label={t("comments.add")}
-        onPress={() => setIsWriting(true)}
+        onPress={onAdd}
       />
-      {isWriting && <CommentSheet submission={submission} onClose={() => setIsWriting(false)} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SubmissionActions } from "~/components/actions/submission-actions";
+import { SubmissionActions, SubmissionActionSheet } from "~/components/actions/submission-actions";
 import { ScoreCard } from "~/components/answers/score-card";
 import { WarningSummary } from "~/components/record-links/warnings";
 import { Notice } from "~/components/ui/notice";
@@ -18,7 +18,7 @@ import { useIsWide } from "~/lib/hooks/use-is-wide";
 import { useCommentsQuery } from "~/services/comments";
 
 import { findRevisionChanges } from "./answer-findings";
-import { CommentList } from "./comment-list";
+import { CommentList, CommentSheet } from "./comment-list";
 import { LocationCard } from "./location-card";
 import { PdfButton } from "./pdf-button";
 import { StatusBadge } from "./status";
@@ -31,6 +31,11 @@ type Tab = (typeof TABS)[number];
 
 interface SubmissionProps {
   submission: SubmissionDetail;
+}
+
+interface LayoutProps extends SubmissionProps {
+  onAddAction: () => void;
+  onAddComment: () => void;
 }
 
 function Heading({ submission }: SubmissionProps): ReactElement {
@@ -98,7 +103,7 @@ function Notices({
   );
 }
 
-function WideView({ submission }: SubmissionProps): ReactElement {
+function WideView({ submission, onAddAction, onAddComment }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const hasFlags = submission.flagCount > 0;
   return (
@@ -108,15 +113,15 @@ function WideView({ submission }: SubmissionProps): ReactElement {
       <View className="flex-row items-start gap-6">
         <View className="flex-[3] gap-3">
           <SubmissionAnswers submission={submission}>
-            {hasFlags && <SubmissionActions submission={submission} />}
+            {hasFlags && <SubmissionActions submission={submission} onAdd={onAddAction} />}
           </SubmissionAnswers>
         </View>
         <View className="flex-[2] gap-3">
           <ScoreCard score={submission.score} flagCount={submission.flagCount} />
           <LocationCard submission={submission} />
-          {!hasFlags && <SubmissionActions submission={submission} />}
+          {!hasFlags && <SubmissionActions submission={submission} onAdd={onAddAction} />}
           <Section title={t("submissions.tabs.comments")}>
-            <CommentList submission={submission} />
+            <CommentList submission={submission} onAdd={onAddComment} />
           </Section>
           <Section title={t("submissions.tabs.history")}>
             <SubmissionHistory submission={submission} />
@@ -128,7 +133,7 @@ function WideView({ submission }: SubmissionProps): ReactElement {
   );
 }
 
-function PhoneView({ submission }: SubmissionProps): ReactElement {
+function PhoneView({ submission, onAddAction, onAddComment }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = TABS.find((name) => name === params.tab) ?? "answers";
@@ -158,12 +163,12 @@ function PhoneView({ submission }: SubmissionProps): ReactElement {
       {tab === "answers" && (
         <>
           <SubmissionAnswers submission={submission}>
-            {hasFlags && <SubmissionActions submission={submission} />}
+            {hasFlags && <SubmissionActions submission={submission} onAdd={onAddAction} />}
             <ScoreCard score={submission.score} flagCount={submission.flagCount} />
             {hasLocation && <LocationCard submission={submission} />}
           </SubmissionAnswers>
           {!hasLocation && <LocationCard submission={submission} />}
-          {!hasFlags && <SubmissionActions submission={submission} />}
+          {!hasFlags && <SubmissionActions submission={submission} onAdd={onAddAction} />}
         </>
       )}
       {tab === "history" && (
@@ -172,11 +177,25 @@ function PhoneView({ submission }: SubmissionProps): ReactElement {
           <RecordDetails submission={submission} />
         </>
       )}
-      {tab === "comments" && <CommentList submission={submission} />}
+      {tab === "comments" && <CommentList submission={submission} onAdd={onAddComment} />}
     </>
   );
 }
 
 export function SubmissionView({ submission }: SubmissionProps): ReactElement {
-  return useIsWide() ? <WideView submission={submission} /> : <PhoneView submission={submission} />;
+  const Layout = useIsWide() ? WideView : PhoneView;
+  // The sheets are outside Layout, so that typed text survives a tablet's rotation.
+  const [openSheet, setOpenSheet] = useState<"action" | "comment" | null>(null);
+  const sheetProps = { submission, onClose: () => setOpenSheet(null) };
+  return (
+    <>
+      <Layout
+        submission={submission}
+        onAddAction={() => setOpenSheet("action")}
+        onAddComment={() => setOpenSheet("comment")}
+      />
+      {openSheet === "action" && <SubmissionActionSheet {...sheetProps} />}
+      {openSheet === "comment" && <CommentSheet {...sheetProps} />}
+    </>
+  );
 }

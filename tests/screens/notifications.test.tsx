@@ -8,6 +8,7 @@ import {
   createSignedInPhone,
   launchApp,
   pressButton,
+  setOnline,
   SITE,
 } from "../support/render-app";
 
@@ -102,6 +103,16 @@ it("marks an inbox item read when it is opened", async () => {
   await pressButton(/rejected Gate check/);
 
   await waitFor(() => expect(api.findRequests("POST /notifications/n1/read")).toHaveLength(1));
+});
+
+it("opens the inbox offline after only Home was opened", async () => {
+  const { api } = await launchWithInbox();
+  await waitFor(() => expect(api.findRequests("GET /notifications")).not.toEqual([]));
+  await setOnline(api, false);
+
+  await pressButton(/^Notifications/);
+
+  expect(await screen.findByText("Dana Reyes rejected Gate check")).toBeOnTheScreen();
 });
 
 it("requests only unread items for the Unread filter", async () => {

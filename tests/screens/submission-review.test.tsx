@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 
 import { createPage, Reply } from "../support/fake-api";
 import {
@@ -176,6 +177,24 @@ it("asks a client for a signature before signing off", async () => {
   await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Sign off" })[0]));
 
   expect(await screen.findByText("Add your signature")).toBeOnTheScreen();
+});
+
+describe("on a tablet that is rotated to the wide layout", () => {
+  const initialWindow = Dimensions.get("window");
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  it.each([
+    ["comments", "Add a comment", "Comment"],
+    ["answers", "Add an action", "What needs doing"],
+  ])("keeps the text typed in the sheet of tab=%s", async (tab, buttonName, label) => {
+    await openApp(`/submissions/a?tab=${tab}`, [buildSubmission("a")]);
+    await pressButton(buttonName);
+    await enterText(label, "Check the hinge");
+
+    act(() => Dimensions.set({ window: { ...initialWindow, width: 1180 } }));
+
+    expect(await screen.findByDisplayValue("Check the hinge")).toBeOnTheScreen();
+  });
 });
 
 it("queues a comment that is written offline", async () => {
